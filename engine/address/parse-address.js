@@ -1,0 +1,45 @@
+import { parse as splitHost } from 'tldts';
+import { URL } from 'whatwg-url-minimum';
+
+// Without private suffixes, every tenant of pages.dev would be one site.
+const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false };
+
+/**
+ * Splits a web address into the parts that every check reads; null unless it is http(s).
+ * `href` has no fragment, `host` is ASCII with no root dot, and absent parts are ''.
+ */
+export function parseAddress(href, base) {
+  const url = URL.parse(href, base);
+  if (url === null) return null;
+  const scheme = url.protocol.slice(0, -1);
+  if (scheme !== 'https' && scheme !== 'http') return null;
+
+  const { href: whole, hostname, username, password } = url;
+  const host = hostname.endsWith('.') ? hostname.slice(0, -1) : hostname;
+  if (host === '') return null;
+
+  const fragmentAt = whole.indexOf('#');
+  const parts = splitHost(host, HOST_OPTIONS);
+  return {
+    href: fragmentAt === -1 ? whole : whole.slice(0, fragmentAt),
+    scheme,
+    userInfo: password === '' ? username : `${username}:${password}`,
+    host,
+    port: url.port,
+    path: url.pathname,
+    query: url.search,
+    fragment: fragmentAt === -1 ? '' : whole.slice(fragmentAt),
+    isIp: parts.isIp === true,
+    suffix: parts.publicSuffix ?? '',
+    domain: parts.domain ?? host,
+    name: parts.domainWithoutSuffix ?? host,
+    subdomain: parts.subdomain ?? '',
+    isPrivateSuffix: parts.isPrivate === true,
+  };
+}
+
+/** Whether the host ends in a top-level domain that exists. */
+export function hasKnownSuffix(host) {
+  const { isIcann, isPrivate } = splitHost(host, HOST_OPTIONS);
+  return isIcann === true || isPrivate === true;
+}
