@@ -1,5 +1,44 @@
+const fs = require('node:fs');
+const path = require('node:path');
+
 const APP_ID = 'org.urlsafetychecker.app';
 const DARK_GROUND = '#09090E';
+const LOCALES = path.join(__dirname, 'src/i18n/locales');
+
+const iosDefaultBrowser = process.env.IOS_DEFAULT_BROWSER === '1';
+
+const cameraText = (language) =>
+  require(path.join(LOCALES, language, 'entry.json')).permissions.camera;
+
+const languages = fs.readdirSync(LOCALES).filter((name) => /^[a-z]{2}$/.test(name));
+
+// Expo's template and the libraries ask for these; the app uses none of them.
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// An iOS extension gets little memory, so it links only what index.share.js needs.
+const NOT_IN_SHARE_EXTENSION = [
+  '@expo/ui',
+  'browsing-data',
+  'expo-camera',
+  'expo-clipboard',
+  'expo-glass-effect',
+  'expo-image-picker',
+  'expo-notifications',
+  'expo-router',
+  'expo-splash-screen',
+  'expo-sqlite',
+  'expo-symbols',
+  'expo-web-browser',
+  'no-backup',
+];
 
 module.exports = {
   name: 'Url Safety Checker',
@@ -9,21 +48,68 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  locales: Object.fromEntries(
+    languages.map((code) => [code, { ios: { NSCameraUsageDescription: cameraText(code) } }]),
+  ),
+  extra: { iosDefaultBrowser },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoadsInWebContent: true,
+        NSAllowsLocalNetworking: true,
+      },
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
+    blockedPermissions: UNUSED_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: DARK_GROUND,
     },
+    // With no host this makes the app a browser. Android matches schemes case by case.
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT', 'BROWSABLE'],
+        data: ['http', 'https', 'Http', 'Https', 'HTTP', 'HTTPS'].map((scheme) => ({ scheme })),
+      },
+    ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    'expo-router',
-    ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+    // A plugin's changes are applied after those of the plugins below it.
+    './plugins/without-remote-push',
+    './plugins/with-share-extension-fixes',
+    './plugins/with-share-activity',
+    ['./plugins/with-default-browser', { ios: iosDefaultBrowser }],
+    ['expo-router', { sitemap: false }],
+    // The secure browser must open http pages, and Android has no switch for web content alone.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: cameraText('en'),
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    'expo-localization',
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#F97316' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-share-extension',
+      {
+        activationRules: [{ type: 'text' }, { type: 'url', max: 1 }],
+        backgroundColor: { red: 0, green: 0, blue: 0, alpha: 0 },
+        height: 520,
+        excludedPackages: NOT_IN_SHARE_EXTENSION,
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/images/splash.png', imageWidth: 160, backgroundColor: DARK_GROUND },
