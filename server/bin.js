@@ -1,0 +1,92 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { Command, CommanderError, Option } from 'commander';
+import { LANGUAGES } from '../engine/vocabulary.js';
+import { EXIT_CODES } from './commands/exit-codes.js';
+import { printable } from './commands/terminal.js';
+import { readSettings } from './settings.js';
+
+const { description, version } = JSON.parse(
+  readFileSync(new URL('../package.json', import.meta.url), 'utf8'),
+);
+
+/** Loads a subcommand only when it runs, so that `check` does not wait for the web server. */
+const run =
+  (name) =>
+  async (...parsed) => {
+    const command = parsed.at(-1);
+    const { default: subcommand } = await import(`./commands/${name}.js`);
+    await subcommand({
+      args: command.args,
+      options: command.opts(),
+      settings: readSettings(process.env),
+    });
+  };
+
+const languageOption = (help) => new Option('--language <code>', help).choices(LANGUAGES);
+const OFFLINE_HELP = 'judge the address alone, and follow no link';
+
+const program = new Command('url-safety-checker')
+  .description(description)
+  .version(version)
+  .showHelpAfterError('Add --help to see how it is used.')
+  .exitOverride();
+
+program
+  .command('check')
+  .description('check links and email addresses, with no account or server')
+  .argument('[input...]', 'what to check; with none, each line of standard input')
+  .addOption(
+    new Option('--as <kind>', 'how to read the input').choices(['link', 'email', 'qr', 'share']),
+  )
+  .addOption(languageOption('the language of the reasons').default('en'))
+  .option('--offline', OFFLINE_HELP)
+  .option('--json', 'print one line of JSON for each input')
+  .addHelpText(
+    'after',
+    `
+Exit codes: 0 all Safe, 3 some not checked, 4 some Unknown, 5 some Risky (the highest applies);
+1 the command failed, 2 wrong usage. With --json, 0 means that every input got its line.`,
+  )
+  .action(run('check'));
+
+program
+  .command('serve')
+  .description('run the backend')
+  .option('--port <number>', 'the port to listen on; 0 picks a free one (default: 4000)')
+  .option('--offline', OFFLINE_HELP)
+  .action(run('serve'));
+
+program
+  .command('token')
+  .description('print a bearer token for an account, creating the account if need be')
+  .argument('<email>')
+  .action(run('token'));
+
+program
+  .command('announce')
+  .description("publish a security update to the app's inbox")
+  .requiredOption('--title <text>')
+  .requiredOption('--body <text>')
+  .option('--url <link>', 'an article that the update opens')
+  .addOption(languageOption('only for people who use the app in this language'))
+  .action(run('announce'));
+
+program
+  .command('blocklist')
+  .description('manage the list of known bad addresses')
+  .command('import')
+  .description('load a list of known bad addresses')
+  .argument('<file>')
+  .action(run('import-blocklist'));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode === 0 ? 0 : EXIT_CODES.usage;
+  } else {
+    console.error(`error: ${printable(error.message)}`);
+    process.exitCode = error.exitCode ?? EXIT_CODES.failed;
+  }
+}

@@ -1,0 +1,84 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { readInput } from '../../engine/input/read-input.js';
+import { errorText, reasonText } from '../../engine/messages/messages.js';
+import { verdictFor } from '../../engine/verdict.js';
+import { createAnalyser } from '../analysis/analyser.js';
+import { hasDatabase } from '../database/location.js';
+import { EXIT_CODES, UsageError } from './exit-codes.js';
+import { formatForPeople, formatJson, formatTally, outcomeOf } from './format-result.js';
+import { createProgress } from './progress.js';
+import { LONGEST_LINE, readLines } from './read-lines.js';
+
+const CHECKS_AT_ONCE = 8;
+
+async function checkOne(input, analyser, { as, language }) {
+  const { error, type, target } =
+    input.length > LONGEST_LINE ? { error: 'too-long' } : readInput(input, as);
+  if (error) return { input, error, message: errorText(error, language) };
+  const judgement = await analyser.analyse({ type, target });
+  const { phishingScore, reasonKey, reasonValues, signals, finalUrl, modelVersion } = judgement;
+  const verdict = verdictFor(phishingScore);
+  const reason = reasonText(reasonKey, reasonValues, language);
+  return { input, type, target, verdict, phishingScore, reason, signals, finalUrl, modelVersion };
+}
+
+/** Prints each result in the order of the inputs, and resolves to a count of each outcome. */
+async function checkAll(inputs, analyser, options) {
+  const tally = { risky: 0, unknown: 0, safe: 0, unchecked: 0 };
+  const format = options.json ? formatJson : formatForPeople;
+  const progress = createProgress(() => formatTally(tally, options.language));
+
+  async function* print(results) {
+    for await (const result of results) {
+      tally[outcomeOf(result)] += 1;
+      progress.update();
+      yield format(result, options.language);
+    }
+  }
+
+  const results = Readable.from(inputs).map((input) => checkOne(input, analyser, options), {
+    concurrency: CHECKS_AT_ONCE,
+  });
+  try {
+    await pipeline(results, print, process.stdout, { end: false });
+  } finally {
+    progress.clear();
+  }
+  return tally;
+}
+
+function report(tally, { json, language }) {
+  if (json) return;
+  const outcomes = Object.keys(tally).filter((outcome) => tally[outcome] > 0);
+  if (outcomes.length === 0) throw new UsageError('Give a link or an email address to check.');
+  const total = outcomes.reduce((sum, outcome) => sum + tally[outcome], 0);
+  if (total > 1) console.error(formatTally(tally, language));
+  process.exitCode = Math.max(...outcomes.map((outcome) => EXIT_CODES[outcome]));
+}
+
+export default async function check({ args, options, settings }) {
+  if (args.length === 0 && process.stdin.isTTY) {
+    console.error('Type or paste one link or email address on each line. Ctrl-D ends.');
+  }
+  const inputs = args.length > 0 ? args : readLines(process.stdin);
+
+  async function checkWith(db) {
+    const offline = options.offline ?? settings.offline;
+    const analyser = createAnalyser({ db, offline, domainAge: settings.domainAge });
+    try {
+      report(await checkAll(inputs, analyser, options), options);
+    } catch (error) {
+      // The reader, such as `head`, has seen enough. The rest is unchecked, so this is no success.
+      if (error.code !== 'EPIPE') throw error;
+      process.exitCode = EXIT_CODES.unchecked;
+    } finally {
+      await analyser.close();
+    }
+  }
+
+  // A database is opened only for its blocklist, so none is created.
+  if (!hasDatabase(settings)) return checkWith(undefined);
+  const { withDatabase } = await import('./with-database.js');
+  return withDatabase(settings, checkWith);
+}

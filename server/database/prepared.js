@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+
+class Slot {
+  constructor(name) {
+    this.name = name;
+  }
+}
+
+const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+
+/**
+ * For the queries that every check runs: builds the SQL once, not at each call.
+ * `build(db, slot)` writes `slot.userId` where a value goes, and the returned function takes a
+ * database or a transaction with `{ userId }`, and resolves to the rows.
+ */
+export function prepared(build) {
+  const compiledByDialect = new WeakMap();
+  return async (db, values) => {
+    const { adapter } = db.getExecutor();
+    if (!compiledByDialect.has(adapter)) compiledByDialect.set(adapter, build(db, slots).compile());
+    const query = compiledByDialect.get(adapter);
+    const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
+    return (await db.executeQuery({ ...query, parameters })).rows;
+  };
+}

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { parseAddress } from '../../engine/address/parse-address.js';
+import { readInput } from '../../engine/input/read-input.js';
+import { errorText, reasonText } from '../../engine/messages/messages.js';
+import { notSignedIn, Refusal } from '../http/refusal.js';
+import { checksPerUser, spend } from '../limits/rate-limits.js';
+import { findScanRow, saveScanRow } from './history.js';
+import { isTombstone, toScan } from './scan-rows.js';
+
+const READINGS = {
+  url: { entry: 'link', mismatch: 'invalid-link' },
+  email: { entry: 'email', mismatch: 'invalid-email' },
+};
+
+function readTarget({ target, type, language }) {
+  const { entry, mismatch } = READINGS[type];
+  const input = readInput(target, entry);
+  if (input.type === type) return input.target;
+  const error = input.error ?? mismatch;
+  throw new Refusal(400, error, errorText(error, language));
+}
+
+function domainOf({ type, target }, finalUrl) {
+  const judged = type === 'email' ? `https://${target.split('@').at(-1)}` : (finalUrl ?? target);
+  return parseAddress(judged)?.domain ?? null;
+}
+
+/** When the phone made the scan, unless its clock is ahead of ours. */
+function creationTime(claimed, now) {
+  const time = Date.parse(claimed);
+  return time < now ? time : now;
+}
+
+async function judgeAndSave({ db, analyser, settings }, userId, check) {
+  const createdAt = creationTime(check.createdAt, Date.now());
+  const retryAfter = await spend(db, checksPerUser(settings.checksPerMinute), userId);
+  if (retryAfter) {
+    const message = `The limit is ${settings.checksPerMinute} checks a minute. Try again in ${retryAfter} s.`;
+    throw new Refusal(429, 'too-many-checks', message, { retryAfter });
+  }
+  const { id = randomUUID(), type, source, target, language } = check;
+  const judgement = await analyser.analyse({ type, target });
+  const { phishingScore, reasonKey, reasonValues, signals, finalUrl, modelVersion } = judgement;
+  return saveScanRow(db, {
+    userId,
+    id,
+    type,
+    source,
+    target,
+    domain: domainOf(check, finalUrl),
+    phishingScore,
+    // A reason may quote a page, and PostgreSQL refuses text that holds a zero byte.
+    reason: reasonText(reasonKey, reasonValues, language).replaceAll('\0', ''),
+    reasonKey,
+    reasonValues: JSON.stringify(reasonValues),
+    signals: JSON.stringify(signals),
+    finalUrl,
+    modelVersion,
+    createdAt,
+    completedAt: Date.now(),
+  });
+}
+
+/** Answers `POST /scans/check`. An id seen before gets its stored verdict, and costs no check. */
+export async function runCheck(services, userId, request) {
+  const check = { ...request, target: readTarget(request) };
+  const earlier = check.id && (await findScanRow(services.db, { userId, id: check.id }));
+  const row = earlier ?? (await judgeAndSave(services, userId, check));
+  if (!row) throw notSignedIn();
+  if (isTombstone(row)) throw new Refusal(410, 'scan-deleted', 'This scan has been deleted.');
+  // One address must never be given another's verdict.
+  if (row.target !== check.target) {
+    throw new Refusal(409, 'id-in-use', 'This id belongs to the scan of another target.');
+  }
+  const scan = toScan(row);
+  if (earlier)
+    scan.reason = reasonText(scan.reasonKey, scan.reasonValues, check.language) ?? scan.reason;
+  return scan;
+}

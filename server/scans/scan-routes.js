@@ -1,0 +1,56 @@
+import { LANGUAGES, SCAN_SOURCES, SCAN_TYPES } from '../../engine/vocabulary.js';
+import { objectOf, textMatching } from '../http/schemas.js';
+import { CURSOR_PATTERN } from './changes.js';
+import { clearScans, deleteScan } from './deletion.js';
+import { readFeed } from './history.js';
+import { runCheck } from './run-check.js';
+
+const DEFAULT_PAGE_SIZE = 200;
+
+const ID = textMatching(/^[\w-]{1,64}$/, 'a UUID, or up to 64 letters, digits and hyphens');
+const CURSOR = textMatching(CURSOR_PATTERN, 'a nextCursor that GET /scans gave');
+const LIMIT = textMatching(/^([1-9]\d{0,2}|1000)$/, 'a whole number from 1 to 1000');
+const CHECK = objectOf(
+  {
+    target: { type: 'string' },
+    type: { enum: SCAN_TYPES },
+    source: { enum: SCAN_SOURCES },
+    language: { enum: LANGUAGES },
+    id: ID,
+    createdAt: { type: 'string', format: 'date-time', description: 'an ISO 8601 time with a zone' },
+  },
+  ['target', 'type', 'source', 'language'],
+);
+
+export async function scanRoutes(app, services) {
+  const { db } = services;
+
+  app.post('/scans/check', { schema: { body: CHECK } }, ({ session, body }) =>
+    runCheck(services, session.userId, body),
+  );
+
+  app.get(
+    '/scans',
+    { schema: { querystring: objectOf({ cursor: CURSOR, limit: LIMIT }) } },
+    ({ session, query: { cursor, limit = DEFAULT_PAGE_SIZE } }) =>
+      readFeed(db, session.userId, { cursor, limit: Number(limit) }),
+  );
+
+  app.delete(
+    '/scans',
+    { schema: { querystring: objectOf({ cursor: CURSOR }) } },
+    async ({ session, query }, reply) => {
+      await clearScans(db, session.userId, query.cursor);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/scans/:id',
+    { schema: { params: objectOf({ id: ID }) } },
+    async ({ session, params }, reply) => {
+      await deleteScan(db, session.userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+}
