@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import sirv from 'sirv';
+
+import { launchChromium } from './chromium.js';
+import { APP_HOST, SERVER_HOST, WEB_BUILD } from './web-build.js';
+
+export const APP_URL = `http://${APP_HOST}`;
+
+async function serveWebBuild(t) {
+  const server = createServer(sirv(WEB_BUILD, { single: true })).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  t.after(() => server.close());
+  return server.address().port;
+}
+
+function cameraArguments(camera) {
+  if (!camera) return ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  return [
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    `--use-file-for-fake-video-capture=${camera}`,
+  ];
+}
+
+// Runs in the page, once, and stores what signing in would have.
+function storeSession({ token, user, origin }) {
+  if (location.origin !== origin || localStorage.getItem('test-session-stored')) return;
+  localStorage.setItem('test-session-stored', 'yes');
+  localStorage.setItem('session-token', token);
+  localStorage.setItem('user', JSON.stringify(user));
+}
+
+/**
+ * The web build in a small phone's window, until the test `t` ends. With `account`, from
+ * `backend.signIn()`, it starts signed in. `camera` is a video file; without one access is denied.
+ * Gives the page, with `requestedHosts` and `pageErrors` filling as it runs.
+ */
+export async function openPhone(t, options) {
+  const { backend, account, camera, path = '/', language = 'en', colorScheme = 'light' } = options;
+  const browser = await launchChromium({
+    hostRules: [
+      `MAP ${APP_HOST} 127.0.0.1:${await serveWebBuild(t)}`,
+      `MAP ${SERVER_HOST} ${new URL(backend.url).host}`,
+    ],
+    args: cameraArguments(camera),
+  });
+  t.after(() => browser.close());
+
+  const context = await browser.newContext({
+    viewport: { width: 360, height: 640 },
+    deviceScaleFactor: options.deviceScaleFactor ?? 1,
+    locale: `${language}-IN`,
+    timezoneId: 'Asia/Kolkata',
+    reducedMotion: 'reduce',
+    colorScheme,
+  });
+  context.setDefaultTimeout(30_000);
+  if (account) {
+    const { token, user } = account;
+    await context.addInitScript(storeSession, { token, user, origin: APP_URL });
+  }
+
+  const requestedHosts = new Set();
+  const pageErrors = [];
+  context.on('request', (request) => {
+    const { protocol, host } = new URL(request.url());
+    if (protocol.startsWith('http')) requestedHosts.add(host);
+  });
+  context.on('weberror', (event) => pageErrors.push(event.error().message));
+
+  const page = await context.newPage();
+  await page.goto(APP_URL + path);
+  return Object.assign(page, { requestedHosts, pageErrors });
+}

@@ -1,0 +1,42 @@
+const path = require('node:path');
+const preset = require('jest-expo/jest-preset');
+
+const fromHere = (file) => path.join(__dirname, file);
+
+const babel = [
+  require.resolve('babel-jest'),
+  {
+    configFile: fromHere('babel.config.js'),
+    caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+    // Jest runs CommonJS, where the app's `import()` must become `require`.
+    plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
+  },
+];
+
+// Libraries that ship only ES modules.
+const ES_MODULES = 'linkify-it|uc\\.micro|make-plural|i18n-js';
+
+module.exports = {
+  preset: 'jest-expo',
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+  testTimeout: 90_000,
+  resolver: fromHere('node_modules/react-native-worklets/jest/resolver.js'),
+  setupFiles: [fromHere('test/support/setup.js')],
+  setupFilesAfterEnv: [fromHere('test/support/patience.js')],
+  // The engine lives outside the app, and takes Babel's helpers from it.
+  modulePaths: [fromHere('node_modules')],
+  moduleNameMapper: {
+    '^@/(.*)$': fromHere('src/$1'),
+    '^@engine/(.*)$': fromHere('../engine/$1'),
+    // Jest has no XMLHttpRequest, so axios speaks through Node's HTTP.
+    '^axios$': fromHere('node_modules/axios/dist/node/axios.cjs'),
+  },
+  transform: {
+    '\\.[jt]sx?$': babel,
+    '\\.mjs$': babel,
+  },
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+  ),
+};

@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const fromHere = (folder) => path.resolve(__dirname, folder);
+
+// The engine and its libraries live outside the app. Babel's helpers for them come from the app.
+config.watchFolders = [fromHere('../engine'), fromHere('../node_modules')];
+config.resolver.nodeModulesPaths = [fromHere('node_modules')];
+
+// The web build's SQLite and QR decoder.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,20 @@
+import { Card } from '@/components/shared/Card';
+import { Fact } from '@/components/shared/Fact';
+import { useLanguage } from '@/features/preferences/preferences.store';
+import { useTranslate } from '@/i18n';
+import { formatDateAndTime } from '@/i18n/dates';
+
+export function Details({ scan }) {
+  const t = useTranslate();
+  const leadsElsewhere = scan.finalUrl !== scan.normalizedTarget;
+  return (
+    <Card>
+      {leadsElsewhere && (
+        <Fact label={t('result.finalAddress')} value={scan.finalUrl} language="en" />
+      )}
+      <Fact label={t('result.domain')} value={scan.domain} language="en" />
+      <Fact label={t('result.source')} value={t(`source.${scan.source}`)} />
+      <Fact label={t('result.time')} value={formatDateAndTime(scan.createdAt, useLanguage())} />
+    </Card>
+  );
+}

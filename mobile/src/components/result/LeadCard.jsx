@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { VerdictBadge } from '@/components/shared/VerdictBadge';
+import { STATE_LOOKS, stateOf } from '@/constants/scan-looks';
+import { useTheme } from '@/theme/useTheme';
+
+/** The top of a result: its state, what to do, and the address that it is about. */
+export function LeadCard({ scan, headline, beside, children }) {
+  const { tw } = useTheme();
+  const state = stateOf(scan);
+  return (
+    <Card stripe={STATE_LOOKS[state].tone}>
+      <View style={tw('flex-row flex-wrap items-center justify-between gap-2')}>
+        <View style={tw('max-w-full')}>
+          <VerdictBadge state={state} isLarge />
+        </View>
+        {beside}
+      </View>
+      <AppText role="heading" variant="title" aria-live="polite">
+        {headline}
+      </AppText>
+      <View style={tw('rounded-tile bg-chip px-3 py-2')}>
+        <AppText testID="target" variant="caption" language="en" numberOfLines={3} selectable>
+          {scan.normalizedTarget}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { Modal, ScrollView, View } from 'react-native';
+
+import { useTranslate } from '@/i18n';
+import { useTheme } from '@/theme/useTheme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+
+/** Draws useConfirmation's question. The harmless answer is the prominent one. */
+export function ConfirmDialog({ question }) {
+  const { tw } = useTheme();
+  const t = useTranslate();
+  if (!question) return null;
+
+  const { title, body, icon, tone = 'danger', confirmLabel, cancelLabel, answer } = question;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+      <ScrollView style={tw('bg-scrim')} contentContainerStyle={tw('grow justify-center p-6')}>
+        <View
+          style={tw(
+            'w-full max-w-100 items-center gap-3 self-center p-6',
+            'rounded-sheet border border-line-strong bg-card',
+          )}
+        >
+          <IconTile icon={icon} tone={tone} size={66} />
+          <AppText role="heading" variant="heading" style={tw('text-center')}>
+            {title}
+          </AppText>
+          <AppText color="muted" style={tw('self-stretch text-center')}>
+            {body}
+          </AppText>
+          <View style={tw('gap-2 self-stretch pt-2')}>
+            <Button
+              kind="neutral"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => answer(false)}
+            />
+            <Button kind="outline" label={confirmLabel} onPress={() => answer(true)} />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { useTheme } from '@/theme/useTheme';
+
+import { AppText } from './AppText';
+
+function Note({ message, tone }) {
+  const { tw } = useTheme();
+  return (
+    <View
+      role="status"
+      style={tw(
+        'w-11/12 max-w-130 flex-row overflow-hidden shadow-lg',
+        'rounded-control border border-line-strong bg-raised',
+      )}
+    >
+      <View style={tw(`w-1 bg-${tone}`)} />
+      <AppText variant="strong" style={tw('flex-1 px-4 py-3')}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const LAYOUTS = { note: ({ text1, props }) => <Note message={text1} tone={props.tone} /> };
+
+export function ToastHost() {
+  return <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + 8} />;
+}

@@ -1,0 +1,34 @@
+import { reasonText } from '@engine/messages/messages';
+import { verdictFor } from '@engine/verdict';
+import { useEffect, useState } from 'react';
+
+import { useLanguage } from '@/features/preferences/preferences.store';
+
+// The model is megabytes, so it loads only when it is needed.
+async function judgeOnPhone(type, target) {
+  if (type === 'email') return (await import('@engine/judge-email')).judgeEmail(target);
+  return (await import('@engine/judge-link')).judgeLink(target);
+}
+
+/**
+ * While the server's verdict is out of reach: the reason, if the phone itself finds the address
+ * Risky. The phone only ever warns; it never calls anything Safe.
+ */
+export function usePhoneWarning(scan) {
+  const language = useLanguage();
+  const [judged, setJudged] = useState(null);
+  const type = scan?.type;
+  const target = scan?.obstacle && !scan.verdict ? scan.normalizedTarget : null;
+
+  useEffect(() => {
+    if (!target) return;
+    judgeOnPhone(type, target).then(
+      (judgement) => setJudged({ target, ...judgement }),
+      // The web build fetches the model, which it cannot do offline. "Not checked" then stands.
+      () => setJudged(null),
+    );
+  }, [type, target]);
+
+  const isRisky = judged?.target === target && verdictFor(judged.phishingScore) === 'risky';
+  return isRisky ? reasonText(judged.reasonKey, judged.reasonValues, language) : null;
+}

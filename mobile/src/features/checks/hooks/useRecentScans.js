@@ -1,0 +1,15 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
+
+import { useUserId } from '@/features/session/session.store';
+import { useStoredData } from '@/hooks/useStoredData';
+
+import { listLatestScans } from '../scans.repository';
+
+const RECENT_COUNT = 3;
+
+export function useRecentScans() {
+  const userId = useUserId();
+  const read = useCallback(() => listLatestScans(userId ?? null, RECENT_COUNT), [userId]);
+  return useStoredData(read, { isActive: useIsFocused() });
+}

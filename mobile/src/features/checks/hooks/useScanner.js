@@ -1,0 +1,60 @@
+import { readInput } from '@engine/input/read-input';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+
+import { useTranslate } from '@/i18n';
+import { resultRoute } from '@/lib/navigation';
+import { scanFromURLAsync } from '@/lib/qr-camera';
+import { showErrorToast } from '@/lib/toast';
+
+import { startCheck } from '../checks.service';
+
+// On Android `data` is a display string, and `raw` is what the code really holds.
+const textOf = (barcode) => barcode.raw ?? barcode.data;
+
+/** `found` is null while looking, then `{ text }`, with `error` and `code` if it holds no link. */
+export function useScanner() {
+  const t = useTranslate();
+  const [found, setFound] = useState(null);
+  // The camera reports one code many times, faster than state changes.
+  const isLooking = useRef(true);
+
+  function lookAgain() {
+    isLooking.current = true;
+    setFound(null);
+  }
+
+  async function examine(text) {
+    const input = readInput(text, 'qr');
+    setFound({ text, error: input.error, code: input.code });
+    if (input.error) return;
+    try {
+      router.replace(resultRoute(await startCheck(input, 'qr')));
+    } catch {
+      showErrorToast(t('common.saveFailed'));
+      lookAgain();
+    }
+  }
+
+  function onBarcodeScanned(barcode) {
+    if (!isLooking.current) return;
+    isLooking.current = false;
+    examine(textOf(barcode));
+  }
+
+  async function scanPicture() {
+    isLooking.current = false;
+    try {
+      const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+      const [barcode] = canceled ? [] : await scanFromURLAsync(assets[0].uri, ['qr']);
+      if (barcode) return await examine(textOf(barcode));
+      if (!canceled) showErrorToast(t('scanner.noCodeInPicture'));
+    } catch {
+      showErrorToast(t('scanner.unreadablePicture'));
+    }
+    return lookAgain();
+  }
+
+  return { found, onBarcodeScanned, scanPicture, lookAgain };
+}

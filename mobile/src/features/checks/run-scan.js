@@ -1,0 +1,60 @@
+import { currentLanguage } from '@/features/preferences/preferences.store';
+import { callAsUser } from '@/features/session/session.api';
+import { ApiError } from '@/lib/api-client';
+
+import { requestVerdict } from './checks.api';
+import { completePendingScan, findScan, queueDeletion, recordObstacle } from './scans.repository';
+import { cacheVerdict } from './verdict-cache';
+
+const runningIds = new Set();
+const completionListeners = new Set();
+
+/** Tells `listener` of each scan that this phone completes. Gives a way to stop. */
+export function onScanCompleted(listener) {
+  completionListeners.add(listener);
+  return () => completionListeners.delete(listener);
+}
+
+async function complete(scan) {
+  const call = (...request) => callAsUser(scan.userId, ...request);
+  const reply = await requestVerdict(call, scan, currentLanguage());
+  if (!(await completePendingScan(scan.id, reply))) return;
+  await cacheVerdict(scan, reply);
+  const completed = await findScan(scan.userId, scan.id);
+  if (completed) completionListeners.forEach((listener) => listener(completed));
+}
+
+function setbackFrom(error, isQueued) {
+  if (error.kind === 'timeout') return { status: 'failed', obstacle: 'timeout' };
+  if (error.kind === 'unreachable' || error.status === 401) {
+    return { status: 'pending', obstacle: 'offline' };
+  }
+  // Nobody is watching a queued scan, so it waits its turn instead of failing.
+  if (error.status === 429) return { status: isQueued ? 'pending' : 'failed', obstacle: 'busy' };
+  return { status: 'failed', obstacle: 'server' };
+}
+
+/**
+ * Asks the server about a pending scan, and stores what came of it. If the scan must go on
+ * waiting, gives `{ retryAfterMs }`.
+ */
+export async function runScan(userId, id, { isQueued = false } = {}) {
+  if (runningIds.has(id)) return null;
+  runningIds.add(id);
+  try {
+    const scan = await findScan(userId, id);
+    if (scan?.status === 'pending') await complete(scan);
+    return null;
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (error.code === 'scan-deleted') {
+      await queueDeletion({ id, userId });
+      return null;
+    }
+    const setback = setbackFrom(error, isQueued);
+    await recordObstacle(id, setback);
+    return setback.status === 'pending' ? { retryAfterMs: error.retryAfterMs } : null;
+  } finally {
+    runningIds.delete(id);
+  }
+}

@@ -1,0 +1,24 @@
+import { defang } from '@engine/input/defang';
+import { reasonText } from '@engine/messages/messages';
+
+const DOTTED_WORD = /[^\s.]+(?:\.[^\s.]+)+/g;
+
+/** In the current language; a reason from a newer server stays in the language it came in. */
+export const reasonOf = (scan, language) =>
+  reasonText(scan.reasonKey, scan.reasonValues, language) ?? scan.reason;
+
+/** A link that redirects opens at the address that was judged. */
+export const addressToOpen = (scan) => (scan.finalUrl ?? scan.normalizedTarget) + scan.fragment;
+
+export const addressToCopy = (scan) => scan.normalizedTarget + scan.fragment;
+
+/** A Risky address is broken up, so that nobody who gets the warning can tap it. */
+export function verdictMessage(scan, t, language) {
+  const disarm = (text) => (scan.verdict === 'risky' ? text.replace(DOTTED_WORD, defang) : text);
+  return t('result.shareMessage', {
+    verdict: t(`verdict.${scan.verdict}`),
+    score: scan.phishingScore,
+    address: disarm(scan.normalizedTarget),
+    reason: disarm(reasonOf(scan, language)),
+  });
+}

@@ -1,0 +1,5 @@
+import * as Linking from 'expo-linking';
+
+export { CameraView, scanFromURLAsync, useCameraPermissions } from 'expo-camera';
+
+export const openCameraSettings = () => Linking.openSettings();

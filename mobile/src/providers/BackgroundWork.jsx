@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+
+import { runPendingQueue } from '@/features/checks/pending-queue';
+import { useUserId } from '@/features/session/session.store';
+
+/** Each starts work for one user, and gives the function that stops it. */
+const JOBS = [runPendingQueue];
+
+export function BackgroundWork() {
+  const userId = useUserId();
+
+  useEffect(() => {
+    if (!userId) return undefined;
+    const stoppers = JOBS.map((start) => start(userId));
+    return () => stoppers.forEach((stop) => stop());
+  }, [userId]);
+
+  return null;
+}

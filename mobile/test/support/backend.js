@@ -1,0 +1,34 @@
+import { fork } from 'node:child_process';
+import { EventEmitter, once } from 'node:events';
+
+/**
+ * Starts the real server with the stand-in scan service, and points the app at it. Each method
+ * gives a promise. `env` holds the server's settings.
+ */
+export async function startBackend(env = {}) {
+  const child = fork(require.resolve('./backend-process.mjs'), [JSON.stringify(env)]);
+  const answers = new EventEmitter();
+  child.on('message', ({ id, answer }) => answers.emit(id, answer));
+  await once(answers, 'ready');
+
+  let sent = 0;
+  const remote =
+    (order) =>
+    async (...args) => {
+      const id = `order-${(sent += 1)}`;
+      child.send({ id, order, args });
+      const [answer] = await once(answers, id);
+      return answer;
+    };
+
+  const url = await remote('url')();
+  process.env.EXPO_PUBLIC_API_URL = url;
+  return {
+    url,
+    behave: remote('behave'),
+    requests: remote('requests'),
+    signIn: remote('signIn'),
+    call: remote('call'),
+    stop: () => child.disconnect(),
+  };
+}
