@@ -5,12 +5,12 @@ import { chromium } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-/** The browser named by CHROMIUM, or the first one on PATH. */
+/** The browser named by CHROMIUM, the first one on PATH, or Playwright's own. */
 export function findChromium() {
   const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
     NAMES.map((name) => path.join(folder, name)),
   );
-  return process.env.CHROMIUM ?? onPath.find((file) => existsSync(file));
+  return process.env.CHROMIUM ?? [...onPath, chromium.executablePath()].find(existsSync);
 }
 
 /** `hostRules` are Chromium's resolver rules. Any host that they leave out does not resolve. */
