@@ -2,7 +2,7 @@ import { asLatin, imitatesLatin, mixesScripts } from './scripts.js';
 import { unicodeLabel } from './unicode-label.js';
 
 // Controls, spaces, direction marks and look-alikes of "/" or "." would let a name redraw itself.
-const MISLEADING = /[^!-~\u00df-\u1fff\u200c\u200d\u3041-\ud7a3]|[\u0337\u0338\u061c\u06d4\u3164]/;
+const MISLEADING = /[^!-~\u00df-\u1fff\u200c-\u200d\u3041-\ud7a3]|[\u0337\u0338\u061c\u06d4\u3164]/;
 // Accents that no everyday spelling needs but that hide well, such as the dot under "ạ".
 const FAINT_ACCENTS = /[\u0131\u1e00-\u1e9f\u1ea1\u1eb9\u1ecb\u1ecd\u1ee5\u1ef5]/;
 

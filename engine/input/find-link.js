@@ -5,7 +5,7 @@ import { hasKnownSuffix, parseAddress } from '../address/parse-address.js';
 // Spaces, quotes, angle brackets, dandas, ellipses, symbols and emoji all end a link.
 const BETWEEN_WORDS = /[\s"<>`«»।॥\u2013-\u2027\u2190-\u2bff、，！？「」\ud800-\udfff]+/;
 const ANY_SCHEME = /https?:[/\\]{1,2}|[a-z]:\/\//i;
-const HOST_RUN = /[a-z0-9\u00c0-\u1fff][a-z0-9\u00c0-\u1fff\u200c\u200d.@_-]*/gi;
+const HOST_RUN = /[a-z0-9\u00c0-\u1fff][a-z0-9\u00c0-\u1fff\u200c-\u200d.@_-]*/gi;
 const DOTTED_QUAD = /^\d{1,3}(?:\.\d{1,3}){3}$/;
 const PATH_OR_PORT = /^(?:\/[a-z0-9?#]|:\d|\?\w+=)/i;
 const NEXT_LINK = /[,;|)\]]\(?https?:\/\//i;

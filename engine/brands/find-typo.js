@@ -1,0 +1,63 @@
+// Finds a word that is one slip away from a brand's keyword.
+
+import { KEYWORDS } from './find-keywords.js';
+
+const SHORTEST_KEYWORD = 5;
+// Ordinary words and other firms' names that happen to be one slip from a keyword.
+const INNOCENT = new Set(
+  `finance delivery deliveri goggle goggles googly googol amazin paypay cloud email apply ample
+  canada canary ledge lodger leger legder chaser chased twister titter yahoos discard abode
+  adore paytv naukari hotstart onlinesbo dropbot`.split(/\s+/),
+);
+
+// One slip leaves either the first two letters or the last two as they were.
+const pairAt = (word, at) => (word.charCodeAt(at) << 8) | word.charCodeAt(at + 1);
+const firstPair = (word) => pairAt(word, 0);
+const lastPair = (word) => -pairAt(word, word.length - 2);
+
+const KEYWORDS_BY_PAIR = new Map();
+for (const keyword of KEYWORDS.filter(({ text }) => text.length >= SHORTEST_KEYWORD)) {
+  for (const pair of [firstPair(keyword.text), lastPair(keyword.text)]) {
+    KEYWORDS_BY_PAIR.set(pair, [...(KEYWORDS_BY_PAIR.get(pair) ?? []), keyword]);
+  }
+}
+
+const LETTER_PAIRS_LIKE = { m: ['rn', 'nn'], w: ['vv'], d: ['cl'] };
+
+/** 'sly' for a slip that the eye skips, 'plain' for any other single slip, else null. */
+function slipBetween(word, real) {
+  if (Math.abs(word.length - real.length) > 1 || word === real) return null;
+  let at = 0;
+  while (word[at] === real[at]) at += 1;
+  const agreeAfter = (inWord, inReal) => word.slice(at + inWord) === real.slice(at + inReal);
+
+  if (word.length > real.length) {
+    if (agreeAfter(1, 0)) return word[at] === word[at - 1] ? 'sly' : 'plain';
+    const isLookalike = LETTER_PAIRS_LIKE[real[at]]?.includes(word.slice(at, at + 2));
+    return isLookalike && agreeAfter(2, 1) ? 'sly' : null;
+  }
+  if (word.length < real.length) {
+    if (!agreeAfter(0, 1)) return null;
+    return real[at] === real[at - 1] ? 'sly' : 'plain';
+  }
+  if (agreeAfter(1, 1)) return 'plain';
+  return word[at] === real[at + 1] && word[at + 1] === real[at] && agreeAfter(2, 2) ? 'sly' : null;
+}
+
+function closestOf(keywords, word) {
+  if (keywords === undefined) return null;
+  for (const keyword of keywords) {
+    const slip = slipBetween(word, keyword.text);
+    if (slip !== null && !INNOCENT.has(word)) return { keyword, isSly: slip === 'sly' };
+  }
+  return null;
+}
+
+/** The keyword that a lower-case word misspells, and whether it `isSly` ("arnazon"), or null. */
+export function findTypo(word) {
+  if (word.length < SHORTEST_KEYWORD) return null;
+  return (
+    closestOf(KEYWORDS_BY_PAIR.get(firstPair(word)), word) ??
+    closestOf(KEYWORDS_BY_PAIR.get(lastPair(word)), word)
+  );
+}

@@ -1,0 +1,68 @@
+// How a name that is not a brand's own makes use of that brand.
+
+import { asLatin } from '../address/scripts.js';
+import { unicodeLabel } from '../address/unicode-label.js';
+import { BAIT, baitIn } from './bait-words.js';
+import { findKeywords } from './find-keywords.js';
+import { findTypo } from './find-typo.js';
+
+/** From least to most telling. */
+export const USE = { mention: 1, borrowed: 2, lookalike: 3 };
+
+// What follows the name in "paytm.com.example.net" and "www-sbi-co-in.example.net".
+const FALSE_ENDING = /^[.-](?:com|(?:co|bank|gov|org)[.-]in)(?:[.-]|$)/;
+const SHORT_FALSE_ENDING = /^\.(?:in|org|net|io|co)(?:[.-]|$)/;
+// From this length, no honest name lands one slip from a keyword by chance.
+const UNMISTAKABLE_LENGTH = 8;
+
+const baitAround = (before, after) => baitIn(`${before} ${after}`);
+
+function useOf({ keyword, before, after, isMisspelt, standsAlone }, hasForeignLetters) {
+  const { isEveryday, text } = keyword;
+  const bait = baitAround(before, after);
+  if (hasForeignLetters && standsAlone) return USE.lookalike;
+  if (isMisspelt) return text.length >= 5 || bait === BAIT.strong ? USE.lookalike : 0;
+  if (bait === BAIT.strong || FALSE_ENDING.test(after)) return USE.borrowed;
+  if (isEveryday) return 0;
+  if (bait === BAIT.weak || SHORT_FALSE_ENDING.test(after)) return USE.borrowed;
+  return standsAlone || text.length >= 5 ? USE.mention : 0;
+}
+
+function typoIn(text) {
+  for (let start = 0, end = 0; end <= text.length; end += 1) {
+    if (end < text.length && text[end] !== '.' && text[end] !== '-') continue;
+    const typo = findTypo(text.slice(start, end));
+    if (typo !== null) {
+      const { text: real, isEveryday, brand } = typo.keyword;
+      const isTelling =
+        (typo.isSly && real.length >= (isEveryday ? 6 : 5)) ||
+        (!isEveryday && real.length >= UNMISTAKABLE_LENGTH) ||
+        (real.length >= (isEveryday ? 6 : 5) &&
+          baitAround(text.slice(0, start), text.slice(end)) === BAIT.strong);
+      if (isTelling) return { brand, use: USE.lookalike };
+      if (!isEveryday && end - start === text.length) return { brand, use: USE.mention };
+    }
+    start = end + 1;
+  }
+  return null;
+}
+
+/**
+ * The most telling use of a brand in a lower-case name, such as a host less its suffix:
+ * `{ brand, use, match? }` or null. It does not ask who owns the name.
+ */
+export function imitationIn(name) {
+  const isPunycode = name.includes('xn--');
+  const decoded = isPunycode ? name.split('.').map(unicodeLabel).join('.') : name;
+  const text = isPunycode ? asLatin(decoded) : name;
+
+  let best = null;
+  for (const match of findKeywords(text)) {
+    const hasForeignLetters = isPunycode && !decoded.includes(match.keyword.text);
+    const use = useOf(match, hasForeignLetters);
+    if (use > (best?.use ?? 0)) best = { brand: match.keyword.brand, use, match };
+  }
+  if (best !== null && best.use > USE.mention) return best;
+  const typo = typoIn(text);
+  return typo !== null && typo.use > (best?.use ?? 0) ? typo : best;
+}

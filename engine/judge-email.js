@@ -1,0 +1,61 @@
+import { displayHost } from './address/display-host.js';
+import { parseAddress } from './address/parse-address.js';
+import { isListedAs, MODEL_VERSION, modelScore } from './model/model.js';
+import { findingsOf, subjectFor, weigh } from './signals/findings.js';
+import {
+  FAMILIAR_SENDER_SIGNALS,
+  OPEN_PROVIDER_SIGNALS,
+  SENDER_SIGNALS,
+} from './signals/registry.js';
+import { standingOf } from './signals/standing.js';
+import { mailProviderOf } from './sites/mail-provider.js';
+import { RISKY_FROM, UNKNOWN_FROM } from './verdict.js';
+
+const KNOWN_SENDER_SCORE = 18;
+
+const isKnownSender = ({ address: { domain }, site }) =>
+  !site.isTenant &&
+  (site.isVisited || isListedAs('trusted-sender', domain) || isListedAs('bank', domain));
+
+/** The model was trained on links and is weak on senders, so it only moves a score within Unknown. */
+const strangersScore = (address) =>
+  UNKNOWN_FROM + Math.floor((modelScore(address) * (RISKY_FROM - 1 - UNKNOWN_FROM)) / 100);
+
+function weighSender(subject) {
+  const { address, site, provider } = subject;
+  if (provider !== null) return weigh(findingsOf(OPEN_PROVIDER_SIGNALS, subject), UNKNOWN_FROM);
+  if (!site.isFamiliar && !isKnownSender(subject)) {
+    const weighed = weigh(findingsOf(SENDER_SIGNALS, subject), strangersScore(address));
+    return { ...weighed, reasonKey: weighed.reasonKey ?? 'unfamiliar-sender' };
+  }
+
+  const standing = standingOf(site);
+  const score = site.isFamiliar ? standing.score : KNOWN_SENDER_SCORE;
+  const weighed = weigh(findingsOf(FAMILIAR_SENDER_SIGNALS, subject), score);
+  if (weighed.verdict !== 'safe') return weighed;
+  const reasonKey = site.brand ? 'official-sender' : 'known-sender';
+  return { ...weighed, signals: [standing.signal], reasonKey, values: standing.values };
+}
+
+/** Judges a normalised email address. `takesMail` is what DNS said, where it was asked. */
+export function judgeEmail(target, { takesMail } = {}) {
+  const at = target.lastIndexOf('@');
+  const address = parseAddress(`https://${target.slice(at + 1)}`);
+  if (at === -1 || address === null) throw new TypeError('judgeEmail needs an email address');
+
+  const subject = subjectFor(address);
+  const { phishingScore, signals, reasonKey, values } = weighSender({
+    ...subject,
+    local: target.slice(0, at),
+    provider: mailProviderOf(address, subject.site),
+    takesMail,
+  });
+  return {
+    phishingScore,
+    signals,
+    reasonKey,
+    reasonValues: { site: displayHost(address.host), ...values, checked: 'sender' },
+    finalUrl: null,
+    modelVersion: MODEL_VERSION,
+  };
+}

@@ -1,0 +1,77 @@
+import { displayHost } from './address/display-host.js';
+import { parseAddress } from './address/parse-address.js';
+import { MODEL_VERSION, modelScore } from './model/model.js';
+import { findingsOf, subjectFor, weigh } from './signals/findings.js';
+import { FAMILIAR_LINK_SIGNALS, LINK_SIGNALS } from './signals/registry.js';
+import { standingOf } from './signals/standing.js';
+import { carriedAddresses } from './sites/carried-addresses.js';
+import { unwrap } from './sites/unwrap.js';
+import { UNKNOWN_FROM } from './verdict.js';
+
+const MODELS_REASONS = { safe: 'nothing-suspicious', unknown: 'unclear', risky: 'scam-pattern' };
+// A sign-in page's return address is carried the same way as a scam's, so the depth is small.
+const DEEPEST_CARRIED = 2;
+
+const judgementOf = (address, { phishingScore, signals, reasonKey, values }) => ({
+  phishingScore,
+  signals,
+  reasonKey,
+  reasonValues: { site: displayHost(address.host), ...values, checked: 'address' },
+  finalUrl: address.href,
+  modelVersion: MODEL_VERSION,
+});
+
+function judgeFamiliar(subject) {
+  const standing = standingOf(subject.site);
+  const weighed = weigh(findingsOf(FAMILIAR_LINK_SIGNALS, subject), standing.score);
+  if (weighed.verdict === 'safe') {
+    weighed.signals.unshift(standing.signal);
+    weighed.reasonKey = standing.reasonKey;
+    weighed.values = standing.values;
+  }
+  return judgementOf(subject.address, weighed);
+}
+
+function judgeUnfamiliar(subject, score) {
+  const weighed = weigh(findingsOf(LINK_SIGNALS, subject), score);
+  weighed.reasonKey ??= MODELS_REASONS[weighed.verdict];
+  if (weighed.reasonKey === MODELS_REASONS.risky) weighed.signals.unshift('scam-pattern');
+  return judgementOf(subject.address, weighed);
+}
+
+/** A familiar site's good name does not pass to an address that it may redirect to. */
+function withCarried(own, carried) {
+  if (carried.phishingScore < Math.max(UNKNOWN_FROM, own.phishingScore + 1)) return own;
+  const isDoubtOnly = carried.reasonKey === MODELS_REASONS.unknown;
+  return {
+    ...carried,
+    signals: [...new Set(['forwards-elsewhere', ...carried.signals])],
+    reasonKey: isDoubtOnly ? 'forwards-elsewhere' : carried.reasonKey,
+    finalUrl: own.finalUrl,
+  };
+}
+
+/** Makes a judgeLink around `scoreAddress`, so that training can try a model not yet shipped. */
+export function createLinkJudge(scoreAddress) {
+  function judge(address, depth) {
+    const inner = unwrap(address);
+    if (inner !== null) {
+      const judgement = judge(inner, depth);
+      if (!judgement.signals.includes('wrapped-link')) judgement.signals.push('wrapped-link');
+      return judgement;
+    }
+    const subject = subjectFor(address);
+    if (!subject.site.isFamiliar) return judgeUnfamiliar(subject, scoreAddress(address));
+    const carried = depth < DEEPEST_CARRIED ? carriedAddresses(address) : [];
+    return carried.map((one) => judge(one, depth + 1)).reduce(withCarried, judgeFamiliar(subject));
+  }
+
+  return (href) => {
+    const address = parseAddress(href);
+    if (address === null) throw new TypeError('judgeLink needs an http or https address');
+    return judge(address, 0);
+  };
+}
+
+/** Judges a normalised link from its address alone. */
+export const judgeLink = createLinkJudge(modelScore);
