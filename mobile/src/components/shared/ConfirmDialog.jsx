@@ -14,8 +14,10 @@ export function ConfirmDialog({ question }) {
   if (!question) return null;
 
   const { title, body, icon, tone = 'danger', confirmLabel, cancelLabel, answer } = question;
+  // For a question whose prominent answer does more than close it.
+  const dismiss = question.dismiss ?? (() => answer(false));
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => answer(false)}>
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={dismiss}>
       <ScrollView style={tw('bg-scrim')} contentContainerStyle={tw('grow justify-center p-6')}>
         <View
           style={tw(
