@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { BottomSheet } from '@/components/shared/BottomSheet';
+import { Button } from '@/components/shared/Button';
+import { VerdictBadge } from '@/components/shared/VerdictBadge';
+import { reasonOf } from '@/features/checks/scan-text';
+import { useLanguage } from '@/features/preferences/preferences.store';
+import { useTranslate } from '@/i18n';
+import { useTheme } from '@/theme/useTheme';
+
+import { RecoverySteps } from './RecoverySteps';
+
+function Menu({ browser }) {
+  const t = useTranslate();
+  const hasNoPage = !browser.url;
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon="copy"
+        label={t('browser.menu.copy')}
+        disabled={hasNoPage}
+        onPress={browser.copyAddress}
+      />
+      <Button
+        kind="outline"
+        icon="external-link"
+        label={t('browser.menu.system')}
+        disabled={hasNoPage}
+        onPress={browser.leaveForSystemBrowser}
+      />
+      <Button
+        kind="outline"
+        icon="life-buoy"
+        label={t('browser.menu.recovery')}
+        onPress={() => browser.openSheet('recovery')}
+      />
+    </>
+  );
+}
+
+function Reason({ browser: { banner, closeSheet } }) {
+  const t = useTranslate();
+  const language = useLanguage();
+  return (
+    <>
+      {banner?.finding && (
+        <>
+          <VerdictBadge state={banner.kind} />
+          <AppText>{reasonOf(banner.finding, language)}</AppText>
+        </>
+      )}
+      <Button kind="neutral" label={t('browser.done')} onPress={closeSheet} />
+    </>
+  );
+}
+
+/** Not a Modal: iOS shows one at a time, and a warning must be able to come up over a sheet. */
+export function BrowserSheet({ browser }) {
+  const { tw } = useTheme();
+  const { sheet, closeSheet } = browser;
+  return (
+    <View aria-modal role="dialog" style={tw('absolute inset-0')}>
+      <BottomSheet key={sheet} onClose={closeSheet}>
+        {sheet === 'menu' && <Menu browser={browser} />}
+        {sheet === 'reason' && <Reason browser={browser} />}
+        {sheet === 'recovery' && <RecoverySteps onDone={closeSheet} />}
+      </BottomSheet>
+    </View>
+  );
+}

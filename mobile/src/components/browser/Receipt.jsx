@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Button } from '@/components/shared/Button';
+import { Card } from '@/components/shared/Card';
+import { Icon } from '@/components/shared/Icon';
+import { Notice } from '@/components/shared/Notice';
+import { PageTitle } from '@/components/shared/PageTitle';
+import { Screen } from '@/components/shared/Screen';
+import { SectionTitle } from '@/components/shared/SectionTitle';
+import { useTranslate } from '@/i18n';
+import { goBack } from '@/lib/navigation';
+import { useTheme } from '@/theme/useTheme';
+
+const WIPE_LOOKS = {
+  wiping: { tone: 'info', icon: 'clock' },
+  complete: { tone: 'neutral', icon: 'check' },
+  partial: { tone: 'neutral', icon: 'info' },
+  failed: { tone: 'danger', icon: 'alert-circle' },
+};
+
+function Attempt({ what, count }) {
+  const { tw } = useTheme();
+  const t = useTranslate();
+  return (
+    <View style={tw('flex-row items-center gap-3')}>
+      <Icon name="slash" size={18} color="danger-ink" />
+      <View style={tw('flex-1')}>
+        <AppText>{t(`browser.blocked.${what}`)}</AppText>
+        {count > 1 && (
+          <AppText variant="caption" color="muted">
+            {t('browser.receipt.times', { times: count })}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Receipt({ blocked, wipe, onRecover }) {
+  const { tw } = useTheme();
+  const t = useTranslate();
+  const attempts = Object.entries(blocked);
+  return (
+    <View testID="browser-receipt" style={tw('flex-1')}>
+      <Screen>
+        <PageTitle title={t('browser.receipt.title')} />
+        <Notice {...WIPE_LOOKS[wipe]}>{t(`browser.receipt.${wipe}`)}</Notice>
+        <Card>
+          <SectionTitle>{t('browser.receipt.blocked')}</SectionTitle>
+          {attempts.map(([what, count]) => (
+            <Attempt key={what} what={what} count={count} />
+          ))}
+          {attempts.length === 0 && <AppText>{t('browser.receipt.nothingBlocked')}</AppText>}
+        </Card>
+        <View style={tw('grow justify-end gap-2')}>
+          <Button
+            kind="outline"
+            icon="life-buoy"
+            label={t('browser.menu.recovery')}
+            onPress={onRecover}
+          />
+          <Button kind="neutral" label={t('browser.done')} onPress={goBack} />
+        </View>
+      </Screen>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { Platform } from 'react-native';
+
+import { wipeWebViewData } from '../../../modules/browsing-data';
+
+const GIVE_UP_AFTER_MS = 10_000;
+
+let lastWipe = Promise.resolve();
+
+function wipeOnce() {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, GIVE_UP_AFTER_MS, 'failed');
+    wipeWebViewData()
+      .then(resolve, () => resolve('failed'))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Resolves to 'complete', 'partial' (an old Android WebView) or 'failed'. Wipes take turns, so that
+ * one visit's last cannot run into the next visit.
+ */
+export async function wipeBrowsingData() {
+  // iOS keeps a view's data in memory, and the web build's frame has no storage at all.
+  if (Platform.OS !== 'android') return 'complete';
+  lastWipe = lastWipe.then(wipeOnce);
+  return lastWipe;
+}
+
+/** The app may have been killed during a visit. A failure here is met again before a page loads. */
+export function wipeAtLaunch() {
+  wipeBrowsingData();
+}

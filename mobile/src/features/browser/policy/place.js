@@ -1,0 +1,38 @@
+import { displayHost } from '@engine/address/display-host';
+import { parseAddress } from '@engine/address/parse-address';
+import { judgeLink } from '@engine/judge-link';
+import { siteOf } from '@engine/sites/site-of';
+import { verdictFor } from '@engine/verdict';
+
+// Sign-in redirects reach a few thousand characters. Longer ones would only stall the screening.
+const LONGEST_ADDRESS = 16_384;
+
+/** Where a web address is: its site and its name. Null for anything but a web address. */
+export function locate(url) {
+  const address = url.length <= LONGEST_ADDRESS ? parseAddress(url) : null;
+  if (!address) return null;
+
+  const { scheme, host, port, path, query, fragment } = address;
+  const authority = port ? `${host}:${port}` : host;
+  const origin = `${scheme}://${authority}`;
+  const { id, isFamiliar } = siteOf(address);
+  return {
+    address,
+    authority,
+    origin,
+    // User-info only ever disguises the host, so it is never shown, copied or loaded again.
+    href: origin + path + query,
+    url: origin + path + query + fragment,
+    name: displayHost(host),
+    siteId: id,
+    isFamiliar,
+  };
+}
+
+/** A place, with `finding` set to the engine's judgement when its address alone is Risky. */
+export function screen(url) {
+  const place = locate(url);
+  if (!place) return null;
+  const judgement = judgeLink(place.address.href);
+  return { ...place, finding: verdictFor(judgement.phishingScore) === 'risky' ? judgement : null };
+}

@@ -1,0 +1,106 @@
+import { Linking } from 'react-native';
+import { createStore } from 'zustand';
+
+import { translate } from '@/i18n';
+import { showErrorToast } from '@/lib/toast';
+
+import { wipeBrowsingData } from './browsing-data';
+import { BLUR_SCRIPT, PAGE_SCRIPT } from './page-script';
+
+// The native view goes a moment after React drops it, and could write until then.
+const VIEW_TEARDOWN_MS = 100;
+
+const STARTING = { view: null, isLoading: true, progress: 0, notices: [], blocked: {} };
+const cannotStart = (kind) => ({
+  ...STARTING,
+  isLoading: false,
+  failure: { kind, canRetry: true },
+});
+
+const COMMANDS = {
+  goBack: (view) => view.goBack(),
+  goForward: (view) => view.goForward(),
+  reload: (view) => view.reload(),
+  stopLoading: (view) => view.stopLoading(),
+  runPageScript: (view) => view.injectJavaScript(PAGE_SCRIPT),
+  blur: (view) => view.injectJavaScript(BLUR_SCRIPT),
+};
+
+export function openAppLink(url) {
+  Linking.openURL(url).catch(() => showErrorToast(translate('browser.handoff.noApp')));
+}
+
+// The policy brings the engine's model, which is too large to load with the app.
+const loadPolicy = () => import('./policy/policy').catch(() => null);
+
+/** One visit: it feeds events to the policy, carries out the decisions, and holds what to draw. */
+export function createVisit() {
+  const store = createStore(() => STARTING);
+  let opening = null;
+  let policy = null;
+  let state = null;
+  let webView = null;
+  let attempt = 0;
+  let lastWipe = null;
+
+  /** Gives whether a requested load may go on, because the WebView needs that answer at once. */
+  function dispatch(event) {
+    if (!policy) return false;
+    const { state: next, isAllowed, command, appLink } = policy.decide(state, event);
+    if (next !== state) {
+      const hadPrompt = Boolean(store.getState().prompt);
+      const shown = policy.present(next);
+      state = next;
+      store.setState(shown, true);
+      if (shown.prompt && !hadPrompt && !shown.view?.isLookOnly) run('blur');
+    }
+    if (command) run(command);
+    if (appLink) openAppLink(appLink);
+    return isAllowed;
+  }
+
+  function run(command) {
+    if (webView) COMMANDS[command](webView);
+  }
+
+  /** The link's own check may finish at any time, before the page loads or after. */
+  function follow(url, scan) {
+    opening = { url, scan };
+    if (scan) dispatch({ type: 'checked', scan });
+  }
+
+  async function start() {
+    const thisAttempt = (attempt += 1);
+    store.setState(STARTING, true);
+    const [loaded, wipe] = await Promise.all([loadPolicy(), wipeBrowsingData()]);
+    if (thisAttempt !== attempt) return;
+    if (!loaded || wipe === 'failed') {
+      store.setState(cannotStart(loaded ? 'wipe' : 'offline'), true);
+      return;
+    }
+    [policy, state, lastWipe] = [loaded, loaded.NEW_VISIT, null];
+    dispatch({ type: 'opened', ...opening });
+  }
+
+  /** Resolves to the wipe's outcome, or null if no page was ever opened. It wipes only once. */
+  function finish() {
+    attempt += 1;
+    if (!policy) return Promise.resolve(null);
+    lastWipe ??= new Promise((resolve) => setTimeout(resolve, VIEW_TEARDOWN_MS)).then(
+      wipeBrowsingData,
+    );
+    return lastWipe;
+  }
+
+  return {
+    store,
+    follow,
+    start,
+    finish,
+    dispatch,
+    hasStarted: () => policy !== null,
+    attachView(view) {
+      webView = view;
+    },
+  };
+}

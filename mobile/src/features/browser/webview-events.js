@@ -1,0 +1,64 @@
+import { failureKind } from './load-errors';
+
+const history = ({ canGoBack, canGoForward }) => ({
+  type: 'historyChanged',
+  canGoBack,
+  canGoForward,
+});
+
+const EITHER_PLATFORM = {
+  onOpenWindow: ({ targetUrl }) => [{ type: 'popupRequested', url: targetUrl }],
+  onMessage: ({ data, url }) => [{ type: 'messageReceived', data, url, at: Date.now() }],
+};
+
+// Only onLoadStart names a committed address: onLoad also fires for loads that never commit.
+const ANDROID = {
+  onLoadStart: (event) => [history(event), { type: 'committed', url: event.url }],
+  onLoadProgress: ({ progress }) => [
+    { type: 'progressed', progress, isLoading: progress < 1, mayBeUnasked: true },
+  ],
+  onError: (error) => [{ type: 'failed', kind: failureKind(error), url: error.url }],
+  onLoadSubResourceError: ({ url }) => [{ type: 'certificateRefused', url }],
+  onRenderProcessGone: () => [{ type: 'crashed' }],
+};
+
+/**
+ * While iOS is loading, the address that it reports may be one that the page only pretends to go
+ * to. It counts once loading is over, or when our patch reports a commit in `mainDocumentURL`.
+ */
+function iosReport(event, committedUrl) {
+  const { url, loading, progress } = event;
+  const isSettled = Boolean(committedUrl) || !loading;
+  return [
+    history(event),
+    { type: isSettled ? 'committed' : 'approached', url: committedUrl || url },
+    { type: 'progressed', progress, isLoading: loading },
+  ];
+}
+
+const IOS = {
+  onLoadStart: ({ url }) => [
+    { type: 'approached', url },
+    { type: 'progressed', progress: 0, isLoading: true },
+  ],
+  onLoad: (event) => iosReport(event, event.mainDocumentURL),
+  onLoadProgress: (event) => iosReport(event),
+  onError: (error) => [{ type: 'failed', kind: failureKind(error) }],
+  onFileDownload: ({ downloadUrl }) => [{ type: 'downloadRefused', file: downloadUrl }],
+  onContentProcessDidTerminate: () => [{ type: 'crashed' }],
+};
+
+/** The WebView's callback props, each turning what its platform says into the policy's events. */
+export function webViewHandlers(platform, dispatch) {
+  const isIos = platform === 'ios';
+  const translators = Object.entries({ ...EITHER_PLATFORM, ...(isIos ? IOS : ANDROID) });
+  const handlers = translators.map(([prop, translate]) => [
+    prop,
+    ({ nativeEvent }) => translate(nativeEvent).forEach((event) => dispatch(event)),
+  ]);
+  return {
+    ...Object.fromEntries(handlers),
+    onShouldStartLoadWithRequest: ({ url, isTopFrame, navigationType }) =>
+      dispatch({ type: 'requested', url, ...(isIos && { isTopFrame, cause: navigationType }) }),
+  };
+}
