@@ -1,11 +1,43 @@
+import { parseAddress } from '../../engine/address/parse-address.js';
+import { judgeJourney } from '../../engine/journey/judge-journey.js';
 import { judgeEmail } from '../../engine/judge-email.js';
 import { judgeLink } from '../../engine/judge-link.js';
+import { createBlocklist } from '../blocklist/blocklist.js';
+import { wrapperLayers } from './wrapper-layers.js';
 
-/** Turns a normalised link or email address into a Judgement. */
-export function createAnalyser() {
+/**
+ * Turns a normalised link or email address into a Judgement. Without `db` there is no blocklist;
+ * with `offline` nothing is fetched or resolved. Only tests pass `network`.
+ */
+export function createAnalyser({ db, offline = false, domainAge = false, network } = {}) {
+  const blocklist = db && createBlocklist(db);
+  // Imported on demand, so that an offline command starts without the network and HTML libraries.
+  const lookUps = offline
+    ? null
+    : import('./look-ups.js').then(({ createLookUps }) => createLookUps({ domainAge, network }));
+
+  async function withListing(hop) {
+    return { ...hop, listing: await blocklist.listingOf(wrapperLayers(parseAddress(hop.href))) };
+  }
+
+  async function analyseLink(target) {
+    const hasBlocklist = blocklist && !(await blocklist.isEmpty());
+    if (offline && !hasBlocklist) return judgeLink(target);
+    const journey = offline
+      ? { hops: [{ href: target }], ending: 'not-followed' }
+      : await (await lookUps).follow(target);
+    const hops = hasBlocklist ? await Promise.all(journey.hops.map(withListing)) : journey.hops;
+    return judgeJourney({ ...journey, hops });
+  }
+
+  async function analyseEmail(target) {
+    if (offline) return judgeEmail(target);
+    const domain = target.slice(target.lastIndexOf('@') + 1);
+    return judgeEmail(target, { takesMail: await (await lookUps).takesMail(domain) });
+  }
+
   return {
-    analyse: async ({ type, target }) =>
-      type === 'email' ? judgeEmail(target) : judgeLink(target),
-    close: async () => {},
+    analyse: ({ type, target }) => (type === 'email' ? analyseEmail(target) : analyseLink(target)),
+    close: async () => (await lookUps)?.close(),
   };
 }

@@ -1,0 +1,8 @@
+import { unwrap } from '../../engine/sites/unwrap.js';
+
+/** The address, then each one wrapped inside it. Every layer is shorter, so this always ends. */
+export function wrapperLayers(address) {
+  const layers = [];
+  for (let layer = address; layer; layer = unwrap(layer)) layers.push(layer);
+  return layers;
+}

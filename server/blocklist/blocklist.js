@@ -1,0 +1,80 @@
+import { parseAddress } from '../../engine/address/parse-address.js';
+import { brandOwning } from '../../engine/brands/brands.js';
+import { isShortener } from '../../engine/sites/shorteners.js';
+import { siteOf } from '../../engine/sites/site-of.js';
+import { hostFingerprint, neighbourFingerprint, pageFingerprint } from './fingerprints.js';
+
+/** How long a server trusts having found the list empty, which spares each check a query. */
+export const EMPTY_TRUSTED_MS = 100;
+const MAX_QUERY_PARAMETERS = 12;
+const MAX_SUBDOMAIN_LEVELS = 6;
+
+/** The query and its beginnings, so that adding "&utm_source=sms" escapes no entry. */
+function queriesOf({ query }) {
+  const parameters = query.split('&', MAX_QUERY_PARAMETERS);
+  const beginnings = parameters.map((_, index) => parameters.slice(0, index + 1).join('&'));
+  return [...new Set(['', ...beginnings, query])];
+}
+
+function hostsOf({ host, domain, subdomain }) {
+  const labels = subdomain === '' ? [] : subdomain.split('.').slice(-MAX_SUBDOMAIN_LEVELS);
+  const parents = labels.map((_, index) => [...labels.slice(index), domain].join('.'));
+  return [...new Set([host, ...parents, domain])];
+}
+
+/** False where `host` is shared, and the address is only one tenant's page or short link on it. */
+const answersFor = (host, address) =>
+  !isShortener(address) && siteOf(parseAddress(`https://${host}/`)).id === siteOf(address).id;
+
+/** Each entry that could concern the address, the strongest first. `applies` runs only on a hit. */
+function candidatesFor(address) {
+  const { host } = address;
+  const isSmallSite = () => !siteOf(address).isFamiliar && answersFor(host, address);
+  return [
+    ...queriesOf(address).map((query) => ({
+      fingerprint: pageFingerprint({ ...address, query }),
+      listing: 'listed',
+      applies: () => true,
+    })),
+    ...hostsOf(address).map((each) => ({
+      fingerprint: hostFingerprint(each),
+      listing: 'listed',
+      applies: () => !brandOwning(address) && answersFor(each, address),
+    })),
+    {
+      fingerprint: pageFingerprint({ host, path: '/', query: '' }),
+      listing: 'listed',
+      applies: isSmallSite,
+    },
+    { fingerprint: neighbourFingerprint(host), listing: 'neighbour', applies: isSmallSite },
+  ];
+}
+
+export function createBlocklist(db) {
+  const entries = () => db.selectFrom('blocklistEntries').select('fingerprint');
+  let hasEntries = false;
+  let foundEmptyAt = -Infinity;
+
+  return {
+    async isEmpty() {
+      const now = performance.now();
+      if (!hasEntries && now - foundEmptyAt >= EMPTY_TRUSTED_MS) {
+        hasEntries = (await entries().limit(1).executeTakeFirst()) !== undefined;
+        foundEmptyAt = now;
+      }
+      return !hasEntries;
+    },
+
+    /** 'listed', 'neighbour' (another page of the same small site is listed) or undefined. */
+    async listingOf(addresses) {
+      const candidates = addresses.flatMap(candidatesFor);
+      const wanted = candidates.map(({ fingerprint }) => fingerprint);
+      const rows = await entries().where('fingerprint', 'in', wanted).execute();
+      const found = new Set(rows.map(({ fingerprint }) => fingerprint));
+      const listings = candidates
+        .filter(({ fingerprint, applies }) => found.has(fingerprint) && applies())
+        .map(({ listing }) => listing);
+      return listings.includes('listed') ? 'listed' : listings[0];
+    },
+  };
+}

@@ -1,0 +1,146 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { reasonText } from '../../../engine/messages/messages.js';
+import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
+import { html, redirect, useInternet } from './support/loopback-internet.js';
+
+const used = useInternet();
+const SITE = `https://${QUIET_HOST}/`;
+const SHORT = 'https://bit.ly/k3q';
+const FAMILIAR = 'https://www.wikipedia.org/';
+const SCAM = 'https://hdfcbank-kyc-update.example/login';
+const SINGLE_USE = `${SITE}reset?token=9f8e7d6c5b4a39281706f5e4d3c2b1a0`;
+const HELLO = html('<title>Hello</title>');
+
+function chain(...hrefs) {
+  hrefs.forEach((href, index) => {
+    used.internet.sites[href] = hrefs[index + 1] ? redirect(hrefs[index + 1]) : HELLO;
+  });
+}
+
+test('an ordinary page is Safe, and the reason says that it was opened', async () => {
+  chain(SITE);
+  const { verdict, reasonKey } = await used.check(SITE);
+  assert.deepEqual([verdict, reasonKey], ['safe', 'page-clear']);
+});
+
+test('offline, nothing is requested or resolved', async () => {
+  const { verdict, reasonValues } = await used.check(SITE, { offline: true, domainAge: true });
+  assert.deepEqual([verdict, reasonValues.checked], ['safe', 'address']);
+  assert.deepEqual([used.internet.requests, used.internet.queries], [[], []]);
+});
+
+const REDIRECTS = {
+  'a 301': (to) => ({ status: 301, headers: { location: to } }),
+  'a 308': (to) => ({ status: 308, headers: { location: to } }),
+  'a Refresh header': (to) => ({ status: 200, headers: { refresh: `0; url=${to}` } }),
+  'a meta refresh': (to) => html(`<meta http-equiv=refresh content="3;url=${to}">`),
+  'a script': (to) => html(`<script>location = "${to}"</script>`),
+  "an app link's fallback": (to) =>
+    redirect(`intent://x#Intent;S.browser_fallback_url=${encodeURIComponent(to)};end`),
+};
+
+for (const [means, replyFor] of Object.entries(REDIRECTS)) {
+  test(`a short link is judged by where ${means} leads`, async () => {
+    for (const [destination, expected] of [
+      [FAMILIAR, 'safe'],
+      [SCAM, 'risky'],
+    ]) {
+      used.internet.sites = { [SHORT]: replyFor(destination), [destination]: HELLO };
+      const { verdict, finalUrl, signals } = await used.check(SHORT);
+      assert.deepEqual([verdict, finalUrl], [expected, destination]);
+      assert.ok(signals.includes('shortened-link'));
+    }
+  });
+}
+
+test('a Location in raw UTF-8 is read as a browser reads it', async () => {
+  used.internet.sites[SHORT] = redirect(Buffer.from(`${FAMILIAR}é`).toString('latin1'));
+  assert.equal((await used.check(SHORT)).finalUrl, `${FAMILIAR}%C3%A9`);
+});
+
+test('five redirects are followed and a sixth is not', async () => {
+  const steps = [1, 2, 3, 4, 5, 6].map((step) => `${SHORT}${step}`);
+  chain(...steps, FAMILIAR);
+  const { verdict, reasonKey } = await used.check(steps[0]);
+  assert.deepEqual([verdict, reasonKey], ['unknown', 'too-many-redirects']);
+  assert.deepEqual(used.internet.requested(), steps);
+  assert.equal((await used.check(steps[1])).verdict, 'safe');
+});
+
+test('a loop is Unknown as "Redirect loop", also when each turn sets a new cookie', async () => {
+  let turn = 0;
+  for (const headers of [() => ({}), () => ({ 'set-cookie': `turn=${++turn}` })]) {
+    used.internet.sites[SITE] = () => redirect('/about', headers());
+    used.internet.sites[`${SITE}about`] = redirect('/');
+    const { verdict, reasonKey, reasonValues } = await used.check(SITE);
+    assert.equal(verdict, 'unknown');
+    assert.match(reasonText(reasonKey, reasonValues, 'en'), /^Redirect loop/);
+  }
+});
+
+test('a cookie bounce is no loop, and the cookie reaches no other site or check', async () => {
+  used.internet.sites[SHORT] = ({ headers }) =>
+    headers.cookie ? redirect(FAMILIAR) : redirect(SHORT, { 'set-cookie': 'seen=1' });
+  const analyser = used.analyser();
+  for (let round = 0; round < 2; round += 1) {
+    assert.equal((await analyser.analyse({ type: 'url', target: SHORT })).finalUrl, FAMILIAR);
+  }
+  const cookies = used.internet.requests.map(({ headers }) => headers.cookie);
+  assert.deepEqual(cookies, [undefined, 'seen=1', undefined, undefined, 'seen=1', undefined]);
+});
+
+test('a wrapper is unwrapped as text, at any hop', async () => {
+  const wrapped = `https://www.google.com/url?q=${encodeURIComponent(SITE)}`;
+  chain(SITE);
+  used.internet.sites[SHORT] = redirect(wrapped);
+  for (const target of [wrapped, SHORT]) assert.equal((await used.check(target)).finalUrl, SITE);
+  assert.deepEqual(used.internet.requested(), [SITE, SHORT, SITE]);
+});
+
+test('a single-use address is never requested: typed, wrapped or redirected to', async () => {
+  chain(SHORT, SINGLE_USE);
+  const wrapped = `https://www.google.com/url?q=${encodeURIComponent(SINGLE_USE)}`;
+  for (const target of [SINGLE_USE, wrapped, SHORT]) {
+    const { verdict, signals } = await used.check(target);
+    assert.notEqual(verdict, 'safe');
+    assert.ok(signals.includes('single-use'));
+  }
+  assert.deepEqual(used.internet.requested(), [SHORT]);
+});
+
+test('a short link is expanded even if it looks single-use', async () => {
+  const target = `${SHORT}?reset=1&token=9f8e7d6c5b4a39281706`;
+  chain(target, FAMILIAR);
+  assert.equal((await used.check(target)).finalUrl, FAMILIAR);
+});
+
+test('a redirect off the web says where it leads', async () => {
+  const endings = {
+    'upi://pay?pa=stall@examplebank&am=500': 'opens-payment',
+    'whatsapp://send?text=hi': 'opens-app',
+    'http://[broken': 'unreachable',
+  };
+  for (const [location, expected] of Object.entries(endings)) {
+    used.internet.sites[SITE] = redirect(location);
+    const { verdict, reasonKey } = await used.check(SITE);
+    assert.deepEqual([verdict, reasonKey], ['unknown', expected]);
+  }
+});
+
+test("a fake bank page is Risky, even if it then refreshes to the bank's own site", async () => {
+  const fake = '<title>HDFC Bank NetBanking</title><form><input type=password></form>';
+  const exit = '<meta http-equiv=refresh content="600;url=https://www.hdfcbank.com/">';
+  for (const reply of [html(fake), html(fake, 404), html(fake + exit)]) {
+    used.internet.sites[SITE] = reply;
+    const { verdict, reasonValues } = await used.check(SITE);
+    assert.deepEqual([verdict, reasonValues.brand], ['risky', 'HDFC Bank']);
+  }
+});
+
+test('an app behind an address that looks like a page is Risky, however large', async () => {
+  const headers = { 'content-type': 'application/vnd.android.package-archive' };
+  used.internet.sites[SITE] = { status: 200, headers, body: Buffer.alloc(3_000_000) };
+  const { verdict, reasonKey } = await used.check(SITE);
+  assert.deepEqual([verdict, reasonKey], ['risky', 'sends-app']);
+});

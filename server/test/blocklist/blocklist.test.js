@@ -1,0 +1,144 @@
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterEach, beforeEach, test } from 'node:test';
+import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
+import { importBlocklist } from '../../blocklist/import-blocklist.js';
+import { openDatabase } from '../../database/database.js';
+import { html, redirect, useInternet } from '../analysis/support/loopback-internet.js';
+import { describeOnBothDatabases, scratchFolder } from '../support/databases.js';
+
+const used = useInternet();
+const SITE = `https://${QUIET_HOST}/`;
+
+describeOnBothDatabases('the blocklist', (newLocation) => {
+  let location, db;
+  beforeEach(async () => {
+    location = await newLocation();
+    db = await openDatabase(location);
+  });
+  afterEach(() => db.destroy());
+
+  function list(lines, into = db) {
+    const file = join(scratchFolder(), 'list.txt');
+    writeFileSync(file, lines.join('\n'));
+    return importBlocklist(into, file);
+  }
+
+  async function assertListings(expected) {
+    for (const [target, signal] of Object.entries(expected)) {
+      const { signals } = await used.check(target, { db, offline: true });
+      assert.equal(signals.find((each) => each.endsWith('-blocklist')) ?? null, signal, target);
+    }
+  }
+
+  test('a listed host covers its pages and subdomains, and no neighbour', async () => {
+    await list(['bad.example', 'shop.mall.example', '203.0.113.7']);
+    await assertListings({
+      'http://bad.example/': 'on-blocklist',
+      'https://user@a.b.bad.example.:8443/x?y': 'on-blocklist',
+      'https://www.google.com/url?q=https://bad.example/x': 'on-blocklist',
+      'http://203.0.113.7:81/bin.sh': 'on-blocklist',
+      'https://notbad.example/': null,
+      'https://bad.example.org/': null,
+      'https://cafe.mall.example/': null,
+    });
+  });
+
+  test('a listed page is found however it is written, and casts doubt on its site', async () => {
+    await list([
+      'http://bakery.example/kit/a b/',
+      'cafe.example/go?id=7',
+      'https://front.example/',
+    ]);
+    await assertListings({
+      'https://www.bakery.example//%6bit/a%20b?from=sms': 'on-blocklist',
+      'https://cafe.example/go?id=7&utm_source=sms': 'on-blocklist',
+      'https://cafe.example/go?id=70': 'near-blocklist',
+      'https://bakery.example/menu': 'near-blocklist',
+      'https://front.example/any/page': 'on-blocklist',
+    });
+  });
+
+  test('a listed page condemns no shared or familiar host', async () => {
+    const others = {
+      'https://sites.google.com/view/bad': 'https://sites.google.com/view/school',
+      'https://drive.google.com/open?id=bad': 'https://drive.google.com/open?id=good',
+      'https://bad.pages.dev/': 'https://good.pages.dev/',
+      'https://bit.ly/Bad': 'https://bit.ly/bad',
+      'https://en.wikipedia.org/': 'https://en.wikipedia.org/wiki/Tea',
+    };
+    await list(Object.keys(others));
+    for (const [listed, other] of Object.entries(others)) {
+      await assertListings({ [listed]: 'on-blocklist', [other]: null });
+    }
+  });
+
+  test("a shared host's or a brand's name on a list condemns nobody", async () => {
+    await list(['sites.google.com', 'pages.dev', 'bit.ly', 'hdfcbank.com', 'bad.weebly.com']);
+    await assertListings({
+      'https://sites.google.com/view/school': null,
+      'https://good.pages.dev/': null,
+      'https://bit.ly/abc': null,
+      'https://www.hdfcbank.com/': null,
+      'https://good.weebly.com/': null,
+      'https://bad.weebly.com/page': 'on-blocklist',
+    });
+  });
+
+  test('a listed hop makes a followed link Risky, wherever it ends', async () => {
+    await list([QUIET_HOST]);
+    used.internet.sites = {
+      'https://bit.ly/abc': redirect(SITE),
+      [SITE]: redirect('https://www.wikipedia.org/'),
+      'https://www.wikipedia.org/': html('Hello'),
+    };
+    const { phishingScore, reasonKey, reasonValues } = await used.check('https://bit.ly/abc', {
+      db,
+    });
+    assert.deepEqual(
+      [phishingScore, reasonKey, reasonValues.site],
+      [100, 'on-blocklist', QUIET_HOST],
+    );
+  });
+
+  test('a running server sees an import at once, and other verdicts do not change', async () => {
+    const analyser = used.analyser({ db, offline: true });
+    const check = (target) => analyser.analyse({ type: 'url', target });
+    const others = [
+      'https://bit.ly/abc',
+      'http://paytm-kyc.example/',
+      'https://www.wikipedia.org/',
+    ];
+    const elsewhere = await openDatabase(location);
+    const before = await Promise.all(others.map(check));
+    await list([QUIET_HOST], elsewhere);
+    assert.equal((await check(SITE)).phishingScore, 100);
+    assert.deepEqual(await Promise.all(others.map(check)), before);
+    await elsewhere.destroy();
+  });
+
+  test('an import counts what it added, already had and skipped', async () => {
+    const many = Array.from({ length: 6000 }, (_, index) => `https://bad.example/${index}`);
+    await list(many.slice(0, 10));
+    assert.deepEqual(await list(['# Comment', 'Not an address', ...many, many.at(-1)]), {
+      added: 5990,
+      alreadyListed: 11,
+      skipped: 1,
+      firstSkippedLine: 2,
+    });
+  });
+
+  test('a bad file changes nothing, and the message names the cause', async () => {
+    const files = [
+      [[], /holds no web addresses/],
+      [['<html>', '<h1>Too many requests</h1>', 'bad.example', '</html>'], /most of its lines/],
+      [['bad.example', 'PK\x03\x04\0\0'], /not text/],
+      [['id,url', '1,http://bad.example/', '2,"http://cut.exa'], /Quote Not Closed.*line 3/],
+    ];
+    for (const [lines, message] of files) await assert.rejects(list(lines), message);
+    await assert.rejects(importBlocklist(db, join(scratchFolder(), 'none')), /no such file/);
+    await assert.rejects(importBlocklist(db, scratchFolder()), /it is a folder/);
+    assert.deepEqual(await db.selectFrom('blocklistEntries').selectAll().execute(), []);
+  });
+});
