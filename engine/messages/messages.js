@@ -1,15 +1,33 @@
+import * as enJourney from '../journey/locales/en.js';
+import * as hiJourney from '../journey/locales/hi.js';
+import * as knJourney from '../journey/locales/kn.js';
+import * as taJourney from '../journey/locales/ta.js';
+import * as teJourney from '../journey/locales/te.js';
 import * as en from './locales/en.js';
 import * as hi from './locales/hi.js';
 import * as kn from './locales/kn.js';
 import * as ta from './locales/ta.js';
 import * as te from './locales/te.js';
 
-const CATALOGUES = new Map(Object.entries({ en, hi, ta, te, kn }));
+const catalogue = (address, journey) => ({
+  reasons: { ...address.reasons, ...journey.reasons },
+  signals: { ...address.signals, ...journey.signals },
+  closings: address.closings,
+  errors: address.errors,
+});
+
+const CATALOGUES = new Map([
+  ['en', catalogue(en, enJourney)],
+  ['hi', catalogue(hi, hiJourney)],
+  ['ta', catalogue(ta, taJourney)],
+  ['te', catalogue(te, teJourney)],
+  ['kn', catalogue(kn, knJourney)],
+]);
 const PLACEHOLDER = /%\{(\w+)\}/;
 const piecesByTemplate = new Map();
 
 function lookUp(section, key, language) {
-  const texts = (CATALOGUES.get(language) ?? en)[section];
+  const texts = (CATALOGUES.get(language) ?? CATALOGUES.get('en'))[section];
   return typeof texts[key] === 'string' ? texts[key] : undefined;
 }
 
