@@ -34,7 +34,6 @@ const NOT_IN_SHARE_EXTENSION = [
   'expo-notifications',
   'expo-router',
   'expo-splash-screen',
-  'expo-sqlite',
   'expo-symbols',
   'expo-web-browser',
   'no-backup',

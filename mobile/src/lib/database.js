@@ -3,8 +3,15 @@ import { create } from 'zustand';
 
 import { MIGRATIONS } from './migrations';
 
+let name = 'url-safety-checker.db';
+
+/** For the iOS share extension, before its first query. */
+export function keepDatabaseInMemory() {
+  name = ':memory:';
+}
+
 async function openAndMigrate() {
-  const database = await openDatabaseAsync('url-safety-checker.db');
+  const database = await openDatabaseAsync(name);
   await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
   const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
   for (let next = version; next < MIGRATIONS.length; next += 1) {

@@ -1,0 +1,20 @@
+import { hasWebScheme } from '@engine/input/read-link';
+
+import { translate } from '@/i18n';
+import { serverAddress } from '@/lib/server-address';
+import { cameStraightBack } from '@/lib/system-browser';
+import { showErrorToast } from '@/lib/toast';
+
+import { keepArrival } from './arrival.store';
+
+const isOurSignInPage = (address) => address.startsWith(`${serverAddress()}/auth/`);
+
+/** Our own scheme only brings the app forward; expo-auth-session reads the sign-in redirect itself. */
+export function receiveTappedLink(address) {
+  if (!hasWebScheme(address)) return;
+  if (cameStraightBack(address) || isOurSignInPage(address)) {
+    showErrorToast(translate('intercept.cameBack'));
+    return;
+  }
+  keepArrival({ link: address, source: 'browser' });
+}
