@@ -30,6 +30,9 @@ const program = new Command('url-safety-checker')
   .description(description)
   .version(version)
   .showHelpAfterError('Add --help to see how it is used.')
+  .configureOutput({
+    outputError: (message, write) => write(`${printable(message.trim().replace('\n(', ' ('))}\n`),
+  })
   .exitOverride();
 
 program

@@ -13,10 +13,9 @@ function readCount(name, text) {
   return Number(text);
 }
 
-export function readPort(name, text) {
-  const port = readCount(name, text);
-  if (port > 65535) throw new Error(`${name} must be at most 65535.`);
-  return port;
+export function readPort(name, text, Failure = Error) {
+  if (/^\d+$/.test(text) && text <= 65535) return Number(text);
+  throw new Failure(`${name} must be a whole number from 0 to 65535.`);
 }
 
 // The message never repeats the value, which may hold a password.

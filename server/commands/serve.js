@@ -3,6 +3,7 @@ import { buildApp } from '../app.js';
 import { startHousekeeping } from '../housekeeping.js';
 import { readPort } from '../settings.js';
 import { createCodeSender } from '../sign-in/send-code.js';
+import { UsageError } from './exit-codes.js';
 import { withDatabase } from './with-database.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM'];
@@ -22,7 +23,8 @@ async function listen(app, { host, port }) {
 }
 
 export default async function serve({ options, settings }) {
-  const port = options.port === undefined ? settings.port : readPort('--port', options.port);
+  const port =
+    options.port === undefined ? settings.port : readPort('--port', options.port, UsageError);
   const offline = options.offline ?? settings.offline;
   const sendCode = await createCodeSender(settings);
 

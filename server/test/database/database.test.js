@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { findOrCreateUser } from '../../accounts/users.js';
+import { commit } from '../../database/commit.js';
+import { openDatabase } from '../../database/database.js';
+import { runCommand } from '../support/command.js';
+import { describeOnBothDatabases } from '../support/databases.js';
+
+const emailsIn = async (db) =>
+  (await db.selectFrom('users').select('email').orderBy('email').execute()).map((it) => it.email);
+
+describeOnBothDatabases('the database', (newLocation) => {
+  async function open(t, location) {
+    const db = await openDatabase(location ?? (await newLocation()));
+    t.after(() => db.destroy());
+    return db;
+  }
+
+  it('is migrated once when several processes start on it together', async (t) => {
+    const location = await newLocation();
+    const emails = ['a@example.com', 'b@example.com', 'c@example.com', 'd@example.com'];
+    const runs = await Promise.all(
+      emails.map((email) => runCommand(['token', email], { location })),
+    );
+    assert.deepEqual(
+      runs.map(({ stderr }) => stderr),
+      ['', '', '', ''],
+    );
+    assert.deepEqual(await emailsIn(await open(t, location)), emails);
+  });
+
+  it('is not opened once a later release has upgraded it', async (t) => {
+    const location = await newLocation();
+    const later = { name: '999-later', timestamp: new Date().toISOString() };
+    await (await open(t, location)).insertInto('kyselyMigration').values(later).execute();
+    await assert.rejects(openDatabase(location), /a later release has upgraded it/);
+  });
+
+  it('undoes only the faulty work among commits that arrive together', async (t) => {
+    const db = await open(t);
+    const add = (email) =>
+      commit(db, async (trx) => {
+        await findOrCreateUser(trx, { email, language: 'en' });
+        if (email === 'faulty') throw new Error('Failed after writing');
+        return email;
+      });
+    const outcomes = await Promise.allSettled(['a', 'faulty', 'b'].map(add));
+    assert.deepEqual(
+      outcomes.map(({ value }) => value),
+      ['a', undefined, 'b'],
+    );
+    assert.deepEqual(await emailsIn(db), ['a', 'b']);
+  });
+});
