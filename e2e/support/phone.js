@@ -33,19 +33,13 @@ function storeSession({ token, user, origin }) {
 }
 
 /**
- * The web build in a small phone's window, until the test `t` ends. With `account`, from
+ * The app at `url` in a small phone's window, until the test `t` ends. With `account`, from
  * `backend.signIn()`, it starts signed in. `camera` is a video file; without one access is denied.
  * Gives the page, with `requestedHosts` and `pageErrors` filling as it runs.
  */
-export async function openPhone(t, options) {
-  const { backend, account, camera, path = '/', language = 'en', colorScheme = 'light' } = options;
-  const browser = await launchChromium({
-    hostRules: [
-      `MAP ${APP_HOST} 127.0.0.1:${await serveWebBuild(t)}`,
-      `MAP ${SERVER_HOST} ${new URL(backend.url).host}`,
-    ],
-    args: cameraArguments(camera),
-  });
+export async function openPhoneAt(t, url, options) {
+  const { hostRules, account, camera, language = 'en', colorScheme = 'light' } = options;
+  const browser = await launchChromium({ hostRules, args: cameraArguments(camera) });
   t.after(() => browser.close());
 
   const context = await browser.newContext({
@@ -56,10 +50,10 @@ export async function openPhone(t, options) {
     reducedMotion: 'reduce',
     colorScheme,
   });
-  context.setDefaultTimeout(30_000);
+  context.setDefaultTimeout(options.patienceMs ?? 30_000);
   if (account) {
     const { token, user } = account;
-    await context.addInitScript(storeSession, { token, user, origin: APP_URL });
+    await context.addInitScript(storeSession, { token, user, origin: new URL(url).origin });
   }
 
   const requestedHosts = new Set();
@@ -71,6 +65,15 @@ export async function openPhone(t, options) {
   context.on('weberror', (event) => pageErrors.push(event.error().message));
 
   const page = await context.newPage();
-  await page.goto(APP_URL + path);
+  await page.goto(url);
   return Object.assign(page, { requestedHosts, pageErrors });
+}
+
+/** The web build, talking to `backend`. The other options are openPhoneAt's. */
+export async function openPhone(t, { backend, path = '/', ...options }) {
+  const hostRules = [
+    `MAP ${APP_HOST} 127.0.0.1:${await serveWebBuild(t)}`,
+    `MAP ${SERVER_HOST} ${new URL(backend.url).host}`,
+  ];
+  return openPhoneAt(t, APP_URL + path, { hostRules, ...options });
 }

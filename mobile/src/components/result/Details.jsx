@@ -6,12 +6,8 @@ import { formatDateAndTime } from '@/i18n/dates';
 
 export function Details({ scan }) {
   const t = useTranslate();
-  const leadsElsewhere = scan.finalUrl !== scan.normalizedTarget;
   return (
     <Card>
-      {leadsElsewhere && (
-        <Fact label={t('result.finalAddress')} value={scan.finalUrl} language="en" />
-      )}
       <Fact label={t('result.domain')} value={scan.domain} language="en" />
       <Fact label={t('result.source')} value={t(`source.${scan.source}`)} />
       <Fact label={t('result.time')} value={formatDateAndTime(scan.createdAt, useLanguage())} />

@@ -6,6 +6,8 @@ import { VerdictBadge } from '@/components/shared/VerdictBadge';
 import { STATE_LOOKS, stateOf } from '@/constants/scan-looks';
 import { useTheme } from '@/theme/useTheme';
 
+import { Addresses } from './Addresses';
+
 /** The top of a result: its state, what to do, and the address that it is about. */
 export function LeadCard({ scan, headline, beside, children }) {
   const { tw } = useTheme();
@@ -21,11 +23,7 @@ export function LeadCard({ scan, headline, beside, children }) {
       <AppText role="heading" variant="title" aria-live="polite">
         {headline}
       </AppText>
-      <View style={tw('rounded-tile bg-chip px-3 py-2')}>
-        <AppText testID="target" variant="caption" language="en" numberOfLines={3} selectable>
-          {scan.normalizedTarget}
-        </AppText>
-      </View>
+      <Addresses scan={scan} />
       {children}
     </Card>
   );

@@ -13,6 +13,7 @@ export function Signals({ scan }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const language = useLanguage();
+  const isRisky = scan.verdict === 'risky';
   if (scan.signals.length === 0) return null;
   return (
     <Card>
@@ -20,7 +21,11 @@ export function Signals({ scan }) {
       <View role="list" style={tw('gap-2')}>
         {scan.signals.map((code) => (
           <View key={code} role="listitem" style={tw('flex-row items-center gap-2.5')}>
-            <Icon name="flag" size={16} color={scan.verdict === 'risky' ? 'danger-ink' : 'muted'} />
+            <Icon
+              name={isRisky ? 'flag' : 'info'}
+              size={16}
+              color={isRisky ? 'danger-ink' : 'muted'}
+            />
             <AppText style={tw('flex-1')}>{signalName(code, language) ?? code}</AppText>
           </View>
         ))}
