@@ -57,6 +57,11 @@ function withholdCapabilities(view) {
   const fullScreen = () => () => reject('fullScreen');
   replace(view.Element.prototype, ['requestFullscreen', 'webkitRequestFullscreen'], fullScreen);
   replace(view.HTMLVideoElement.prototype, ['webkitEnterFullscreen'], fullScreen);
+  // An iPhone plays a video full screen unless the video itself asks not to.
+  replace(view.HTMLMediaElement.prototype, ['play'], (original) => function () {
+    this.playsInline = true;
+    return original.call(this);
+  });
 
   replace(view, ['showOpenFilePicker', 'showSaveFilePicker', 'showDirectoryPicker'], () => () => reject('files'));
   replace(view.HTMLInputElement.prototype, ['showPicker'], (original) => function () {

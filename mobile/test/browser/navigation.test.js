@@ -1,0 +1,189 @@
+import {
+  FAMILIAR,
+  GARDEN,
+  LIBRARY,
+  noticesOf,
+  openVisit,
+  SCAM,
+  scanOf,
+  startVisit,
+} from './support/visit';
+
+describe.each(['android', 'ios'])('on %s', (platform) => {
+  test('an ordinary link goes on, and a Risky one waits behind the warning', () => {
+    const visit = openVisit({ platform });
+    expect(visit.ask(LIBRARY)).toBe(true);
+    expect(visit.ask(SCAM)).toBe(false);
+    expect(visit.shown.prompt).toMatchObject({ kind: 'risky', place: { url: SCAM } });
+
+    visit.send('declined');
+    expect(visit.shown).toMatchObject({ prompt: null, url: GARDEN, blocked: { risky: 1 } });
+  });
+
+  test('a Risky address that commits unasked takes the view with it', () => {
+    const visit = openVisit({ platform });
+    visit.arrive(SCAM);
+    expect(visit.shown).toMatchObject({ view: null, address: null, prompt: { kind: 'risky' } });
+
+    visit.send('declined');
+    expect(visit.shown.view).toMatchObject({ url: GARDEN, isLookOnly: false });
+  });
+
+  test.each([
+    'http://192.168.1.1/admin',
+    'http://0x7f.1/',
+    'http://2130706433/',
+    'http://[::1]:8080/',
+    'http://[::ffff:10.0.0.1]/',
+    'http://100.64.0.1/',
+    'http://router/',
+    'http://printer.local./',
+    'http://app.localhost/',
+    'https://garden.example@10.0.0.1/',
+  ])('a page cannot lead to %s', (url) => {
+    const visit = openVisit({ platform });
+    expect(visit.ask(url)).toBe(false);
+    visit.fire('onOpenWindow', { targetUrl: url });
+    expect(visit.shown).toMatchObject({ view: { url: GARDEN }, blocked: { local: 2 } });
+
+    visit.arrive(url);
+    expect(visit.shown).toMatchObject({ view: null, failure: { canRetry: false } });
+  });
+
+  test('a private address that the person opened works, but only that one', () => {
+    const visit = openVisit({ platform, url: 'http://192.168.1.1/', verdict: 'unknown' });
+    expect(visit.ask('http://192.168.1.1/wifi')).toBe(true);
+    expect(visit.ask('http://192.168.1.1:22/')).toBe(false);
+    expect(visit.ask('http://192.168.1.2/')).toBe(false);
+  });
+
+  test.each([
+    [`${GARDEN}Update.APK?v=2`, 'install'],
+    [`${GARDEN}update%2Eapk`, 'install'],
+    ['itms-services://?action=download-manifest', 'install'],
+    ['intent://pay#Intent;scheme=upi;end', 'app'],
+    ['urlsafetychecker://browser?scanId=1', 'app'],
+    ['file:///etc/hosts', 'app'],
+    [GARDEN + 'a'.repeat(20_000), 'nameless'],
+  ])('refusal %# is explained', (url, what) => {
+    const visit = openVisit({ platform });
+    expect(visit.ask(url)).toBe(false);
+    expect(noticesOf(visit)).toEqual([what]);
+  });
+
+  test('a popup is screened, then takes the place of the page, even twice over', () => {
+    const visit = openVisit({ platform });
+    visit.fire('onOpenWindow', { targetUrl: LIBRARY });
+    expect(visit.shown.view).toMatchObject({ url: LIBRARY, loads: 1 });
+    visit.arrive(GARDEN);
+    visit.fire('onOpenWindow', { targetUrl: LIBRARY });
+    expect(visit.shown.view).toMatchObject({ url: LIBRARY, loads: 2 });
+
+    visit.fire('onOpenWindow', { targetUrl: 'about:blank' });
+    visit.fire('onOpenWindow', { targetUrl: SCAM });
+    expect(visit.shown).toMatchObject({ view: { url: LIBRARY }, prompt: { kind: 'risky' } });
+    expect(noticesOf(visit)).toEqual(['window']);
+  });
+
+  test('a page with no web address is closed', () => {
+    const visit = openVisit({ platform });
+    visit.arrive('blob:https://garden.example/1234');
+    expect(visit.shown).toMatchObject({ view: null, failure: { kind: 'nameless' } });
+    visit.send('wentBack');
+    expect(visit.shown.view.url).toBe(GARDEN);
+  });
+});
+
+describe('the first load', () => {
+  test('waits behind the warning when only the phone knows that it is Risky', () => {
+    const visit = startVisit({ url: SCAM, scan: null });
+    expect(visit.shown).toMatchObject({ view: null, prompt: { kind: 'risky' } });
+    visit.send('declined');
+    expect(visit.shown.ending).toBe('receipt');
+  });
+
+  test('is refused when a public link ends at a private address', () => {
+    const url = 'http://10.0.0.1/';
+    const visit = startVisit({ url, scan: scanOf(GARDEN, 'unknown', { finalUrl: url }) });
+    visit.send('reloaded');
+    expect(visit.shown).toMatchObject({ view: null, failure: { kind: 'empty' } });
+  });
+
+  test('does not spin for ever when it leads only to another app', () => {
+    const visit = startVisit();
+    visit.ask('market://details?id=x');
+    expect(visit.shown).toMatchObject({ isLoading: false, failure: { kind: 'empty' } });
+  });
+});
+
+test('Android covers a load that it did not ask about, until it commits or ends', () => {
+  const visit = openVisit();
+  visit.fire('onLoadProgress', { progress: 0.1 });
+  expect(visit.shown).toMatchObject({ isShowing: false, address: null, banner: null });
+  visit.fire('onLoadProgress', { progress: 1 });
+  expect(visit.shown.url).toBe(GARDEN);
+
+  visit.ask(LIBRARY);
+  visit.fire('onLoadProgress', { progress: 0.1 });
+  expect(visit.shown.url).toBe(GARDEN);
+});
+
+describe('iOS', () => {
+  test('never shows an address that a page only pretends to go to', () => {
+    const visit = openVisit({ platform: 'ios' });
+    visit.fire('onLoadStart', { url: FAMILIAR, loading: false });
+    visit.fire('onLoad', { url: FAMILIAR, loading: true, mainDocumentURL: '' });
+    expect(visit.shown).toMatchObject({ isShowing: false, address: null });
+
+    visit.fire('onLoadProgress', { url: GARDEN, loading: false, progress: 1 });
+    expect(visit.shown.url).toBe(GARDEN);
+  });
+
+  test('shows a page as soon as the patch reports its commit', () => {
+    const visit = openVisit({ platform: 'ios' });
+    visit.fire('onLoadStart', { url: LIBRARY });
+    visit.fire('onLoad', { url: LIBRARY, loading: true, mainDocumentURL: LIBRARY });
+    visit.fire('onLoadProgress', { url: LIBRARY, loading: true, progress: 0.6 });
+    expect(visit.shown).toMatchObject({ url: LIBRARY, isLoading: true, progress: 0.6 });
+  });
+
+  test('loads a tap on another host itself, so that no app can claim it', () => {
+    const visit = openVisit({ platform: 'ios' });
+    expect(visit.ask(`${GARDEN}roses`, { navigationType: 'click' })).toBe(true);
+    expect(visit.ask(LIBRARY, { navigationType: 'click' })).toBe(false);
+    expect(visit.shown.view.url).toBe(LIBRARY);
+
+    visit.fire('onLoadProgress', { url: GARDEN, loading: false, progress: 1 });
+    expect(visit.ask(LIBRARY, { navigationType: 'other' })).toBe(true);
+    expect(visit.ask(FAMILIAR, { navigationType: 'other' })).toBe(true);
+  });
+
+  test('screens frames without a full-screen warning', () => {
+    const visit = openVisit({ platform: 'ios' });
+    const frame = { isTopFrame: false, navigationType: 'other' };
+    expect(visit.ask(LIBRARY, frame)).toBe(true);
+    expect(visit.ask('about:srcdoc', frame)).toBe(true);
+    expect(visit.ask(SCAM, frame)).toBe(false);
+    expect(visit.ask('http://192.168.0.1/', frame)).toBe(false);
+    expect(visit.shown.prompt).toBeNull();
+    expect(noticesOf(visit)).toEqual(['risky', 'local']);
+  });
+});
+
+test('a page that keeps asking is reduced to a notice, which can still be opened', () => {
+  const visit = openVisit();
+  for (let round = 0; round < 4; round += 1) {
+    visit.ask(SCAM);
+    visit.send('declined');
+  }
+  expect(noticesOf(visit)).toEqual(['risky']);
+  visit.send('noticeReviewed');
+  expect(visit.shown.prompt.kind).toBe('risky');
+});
+
+test('a replaced view is not listened to', () => {
+  const visit = openVisit();
+  expect(visit.send('requested', { url: LIBRARY, viewId: 0 })).toBe(false);
+  visit.send('committed', { url: LIBRARY, viewId: 0 });
+  expect(visit.shown.url).toBe(GARDEN);
+});
