@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { RootStack } from '@/components/navigation/RootStack';
 import { ErrorBoundary } from '@/components/shared/ErrorBoundary';
 import { ToastHost } from '@/components/shared/ToastHost';
+import { wipeAtLaunch } from '@/features/browser/browsing-data';
 import { useAppReady } from '@/hooks/useAppReady';
 import { BackgroundWork } from '@/providers/BackgroundWork';
 import { useTheme } from '@/theme/useTheme';
@@ -17,7 +18,10 @@ export default function RootLayout() {
   const isReady = useAppReady();
 
   useEffect(() => {
-    if (isReady) SplashScreen.hideAsync();
+    if (!isReady) return;
+    SplashScreen.hideAsync();
+    // In case the app was killed with a page open.
+    wipeAtLaunch();
   }, [isReady]);
 
   if (!isReady) return null;

@@ -7,7 +7,7 @@ import { useDatabaseRevision } from '@/lib/database';
  * write. `read` must be memoised. A screen out of view passes `isActive: false` to save the work.
  */
 export function useStoredData(read, { isActive = true } = {}) {
-  const revision = useDatabaseRevision();
+  const revision = useDatabaseRevision((count) => (isActive ? count : null));
   const [outcome, setOutcome] = useState({});
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { callAsUser } from '@/features/session/session.api';
 import { ApiError } from '@/lib/api-client';
 
 // A captive portal or a proxy may answer 200 with something else altogether.
@@ -7,14 +8,11 @@ const isJudgement = (reply) =>
   reply.phishingScore <= 100 &&
   typeof reply.reason === 'string';
 
-/**
- * Sends only the normalised target: never the fragment, nor the message around a link.
- * `call(method, path, request)` adds the token, which the share extension holds in its own way.
- */
-export async function requestVerdict(call, scan, language) {
-  const { id, type, source, normalizedTarget: target } = scan;
+/** Sends only the normalised target: never the fragment, nor the message around a link. */
+export async function requestVerdict(scan, language) {
+  const { id, userId, type, source, normalizedTarget: target } = scan;
   const createdAt = new Date(scan.createdAt).toISOString();
-  const reply = await call('POST', '/scans/check', {
+  const reply = await callAsUser(userId, 'POST', '/scans/check', {
     body: { id, target, type, source, language, createdAt },
   });
   if (!isJudgement(reply)) throw new ApiError('refused');

@@ -8,24 +8,18 @@ import { insertPendingScan, reopenScan } from './scans.repository';
 /**
  * The one way into a check, whatever the source. `input` is what the engine's readInput accepted.
  * Gives the scan's id as soon as the scan is stored; the verdict follows through useScan.
- * `id` and `createdAt` are for a scan that began elsewhere, in the share extension.
  */
-export async function startCheck(
-  input,
-  source,
-  { id = randomUUID(), createdAt = Date.now() } = {},
-) {
-  const { type, target, opens, raw } = input;
+export async function startCheck({ type, target, opens, raw }, source) {
   const fragmentStart = type === 'url' ? opens.indexOf('#') : -1;
   const scan = {
-    id,
+    id: randomUUID(),
     userId: currentUserId(),
     type,
     source,
     rawInput: raw,
     normalizedTarget: target,
     fragment: fragmentStart < 0 ? '' : opens.slice(fragmentStart),
-    createdAt,
+    createdAt: Date.now(),
   };
   await insertPendingScan(scan);
   runScan(scan.userId, scan.id);

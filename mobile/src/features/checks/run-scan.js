@@ -1,5 +1,4 @@
 import { currentLanguage } from '@/features/preferences/preferences.store';
-import { callAsUser } from '@/features/session/session.api';
 import { ApiError } from '@/lib/api-client';
 
 import { requestVerdict } from './checks.api';
@@ -16,8 +15,7 @@ export function onScanCompleted(listener) {
 }
 
 async function complete(scan) {
-  const call = (...request) => callAsUser(scan.userId, ...request);
-  const reply = await requestVerdict(call, scan, currentLanguage());
+  const reply = await requestVerdict(scan, currentLanguage());
   if (!(await completePendingScan(scan.id, reply))) return;
   await cacheVerdict(scan, reply);
   const completed = await findScan(scan.userId, scan.id);
@@ -29,9 +27,9 @@ function setbackFrom(error, isQueued) {
   if (error.kind === 'unreachable' || error.status === 401) {
     return { status: 'pending', obstacle: 'offline' };
   }
-  // Nobody is watching a queued scan, so it waits its turn instead of failing.
-  if (error.status === 429) return { status: isQueued ? 'pending' : 'failed', obstacle: 'busy' };
-  return { status: 'failed', obstacle: 'server' };
+  // Nobody is watching a queued scan, so when told to come back later it waits instead of failing.
+  const status = isQueued && error.retryAfterMs > 0 ? 'pending' : 'failed';
+  return { status, obstacle: error.status === 429 ? 'busy' : 'server' };
 }
 
 /**
