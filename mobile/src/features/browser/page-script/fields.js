@@ -6,7 +6,8 @@ const WORDS = FIELD_WORDS.map(([kind, pattern]) => `['${kind}', ${pattern}]`).jo
 export const FIELDS = String.raw`
 const FIELD_WORDS = [${WORDS}];
 const FIELD_SELECTOR = 'input, textarea, [contenteditable]';
-const NOT_TYPED_IN = /^(?:hidden|checkbox|radio|button|submit|reset|image|file|range|color|search)$/;
+const NOT_TYPED_IN = /^(?:hidden|checkbox|radio|button|submit|reset|image|file|range|color)$/;
+const SEARCH_BOX = /\bsearch\b|खोज|தேடு|వెతక|ಹುಡುಕ/;
 const NAMING_ATTRIBUTES = ['autocomplete', 'name', 'id', 'placeholder', 'aria-label', 'title'];
 const LONGEST_LABEL = 120;
 const FEWEST_CODE_BOXES = 4;
@@ -35,10 +36,17 @@ function textBefore(field) {
   return '';
 }
 
-function wordsAbout(field) {
+/** Like field.labels, which walks the whole page for each field, but for many fields at once. */
+function labelFinder(content) {
+  const byTarget = new Map();
+  for (const label of content.querySelectorAll('label[for]')) byTarget.set(label.htmlFor, label);
+  return (field) => [byTarget.get(field.id), field.closest('label')].filter(Boolean);
+}
+
+function wordsAbout(field, ownLabels) {
   const root = field.getRootNode();
   const labelIds = field.getAttribute('aria-labelledby')?.split(/\s+/) ?? [];
-  const labels = [...(field.labels ?? []), ...labelIds.map((id) => root.getElementById?.(id))];
+  const labels = [...ownLabels, ...labelIds.map((id) => root.getElementById?.(id))];
   return NAMING_ATTRIBUTES.map((name) => field.getAttribute(name)?.slice(0, LONGEST_LABEL) ?? '')
     .concat(labels.length > 0 ? labels.map(textOf) : textBefore(field))
     .join(' | ')
@@ -59,10 +67,10 @@ function isMasked(field) {
   return field.type === 'password' || (Boolean(masking) && masking !== 'none');
 }
 
-function kindOf(field) {
-  if (!isField(field)) return null;
-  const words = wordsAbout(field);
-  const named = FIELD_WORDS.find(([, pattern]) => pattern.test(words));
+function kindOf(field, labels) {
+  const words = wordsAbout(field, labels);
+  // "Search credit cards" asks for no card.
+  const named = !SEARCH_BOX.test(words) && FIELD_WORDS.find(([, pattern]) => pattern.test(words));
   if (named) return named[0];
   if (isCodeBox(field)) return 'otp';
   return isMasked(field) ? 'password' : null;

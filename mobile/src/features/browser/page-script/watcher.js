@@ -1,11 +1,11 @@
 /** Follows the focus through shadow roots and frames, and tells the app what the page asks for. */
 export const WATCHER = String.raw`
 const FOCUS_POLL_MS = 200;
-const SURVEY_DELAY_MS = 400;
+const FIRST_SURVEY_MS = 300;
+const SLOWEST_SURVEY_MS = 2400;
 const MOST_FIELDS = 60;
-const MOST_NAMES = 8;
-const NAME_SELECTOR =
-  'h1, h2, meta[property="og:site_name"], header img[alt], img[alt*="logo" i], img[src*="logo" i], img[class*="logo" i]';
+const FRAME_SELECTOR = 'iframe, frame, object, embed';
+const LOGO_SELECTOR = 'header img, [alt*="logo" i], [src*="logo" i], [class*="logo" i]';
 const SHADOW_HOST = /-|^(?:div|span|p|section|article|aside|main|header|footer|nav)$/;
 
 // iOS runs this script in every frame. On Android the library's patch does, and declares the name.
@@ -17,6 +17,7 @@ const changes = new MutationObserver(surveySoon);
 let lastFocused = null;
 let lastSurvey = '';
 let surveyTimer = null;
+let surveyDelay = FIRST_SURVEY_MS;
 
 function listenTo(target, content) {
   target.addEventListener('click', stopFilesAndDownloads, true);
@@ -45,10 +46,8 @@ function guard(content) {
   return content;
 }
 
-const isFrame = (element) => /^(?:iframe|frame|object|embed)$/.test(element.localName);
-
-const contentOf = (element) =>
-  guard(element.shadowRoot ?? closedRoots.get(element) ?? element.contentDocument);
+const shadowOf = (element) => element.shadowRoot ?? closedRoots.get(element);
+const contentOf = (element) => guard(shadowOf(element) ?? element.contentDocument);
 
 function focusedElement() {
   let element = document.activeElement;
@@ -58,7 +57,7 @@ function focusedElement() {
 
 /** Whether the focus went somewhere that no copy of this script can follow. */
 function hidesItsField(element) {
-  if (isFrame(element)) {
+  if (element.matches(FRAME_SELECTOR)) {
     const runsNoScript = element.hasAttribute('sandbox') && !element.sandbox?.contains('allow-scripts');
     return runsNoScript || !reachesEveryFrame;
   }
@@ -67,56 +66,85 @@ function hidesItsField(element) {
   return SHADOW_HOST.test(element.localName) && !canTakeFocus;
 }
 
-const nameOf = (element) => element.getAttribute('alt') ?? element.getAttribute('content') ?? textOf(element);
+const firstOf = (elements, count) => Array.prototype.slice.call(elements, 0, count);
 
-function namesIn(content) {
-  const elements = Array.from(content.querySelectorAll(NAME_SELECTOR)).slice(0, MOST_NAMES - 1);
-  return [content.title, ...elements.map(nameOf)].map((name) => String(name).slice(0, LONGEST_LABEL));
+/** Where a page says whose it is: its title, its first headings and its logo. */
+function ownNames() {
+  const siteName = document.head?.querySelector('meta[property="og:site_name"]')?.content;
+  const headings = firstOf(document.querySelectorAll('h1, h2'), 3).map(textOf);
+  const logos = firstOf(document.images, 3).filter((image) => image.matches(LOGO_SELECTOR));
+  return [document.title, siteName, ...headings, ...logos.map((image) => image.alt)]
+    .filter(Boolean)
+    .map((name) => String(name).slice(0, LONGEST_LABEL));
 }
 
 function description(field, focused) {
   const origin = isTopFrame ? location.origin : Array.from(location.ancestorOrigins).pop();
-  return { guard: 'page', origin, field, focused, names: namesIn(document) };
+  return { guard: 'page', origin, field, focused, names: ownNames() };
+}
+
+function kindInFocus(element) {
+  if (isField(element)) return kindOf(element, element.labels ?? []);
+  return hidesItsField(element) ? 'unseen' : null;
 }
 
 // A field can be relabelled while it has the focus, so a key press looks at it again.
 function followFocus(mayBeRelabelled) {
   const element = focusedElement();
   if (element === lastFocused?.element && (lastFocused.field || mayBeRelabelled !== true)) return;
-  const field = element && (kindOf(element) ?? (hidesItsField(element) ? 'unseen' : null));
+  const field = element && kindInFocus(element);
   lastFocused = { element, field };
   if (field) send(description(field, true));
 }
 
-function fieldsIn(content, found) {
-  found.push(...Array.from(content.querySelectorAll(FIELD_SELECTOR)).filter(isField).slice(0, MOST_FIELDS));
+function innerContents(content) {
+  const found = Array.from(content.querySelectorAll(FRAME_SELECTOR), contentOf);
   const walker = document.createTreeWalker(content, NodeFilter.SHOW_ELEMENT);
-  while (walker.nextNode()) {
-    const inner = contentOf(walker.currentNode);
-    if (inner) fieldsIn(inner, found);
+  for (let element = walker.nextNode(); element; element = walker.nextNode()) {
+    const root = shadowOf(element);
+    if (root) found.push(guard(root));
   }
-  return found;
+  return found.filter(Boolean);
+}
+
+/** The first kind of private detail that a visible field asks for. */
+function kindAskedIn(content) {
+  const fields = Array.from(content.querySelectorAll(FIELD_SELECTOR)).filter(isField);
+  const labelsOf = fields.length > 0 && labelFinder(content);
+  for (const field of fields.slice(0, MOST_FIELDS)) {
+    const kind = kindOf(field, labelsOf(field));
+    if (kind && field.getClientRects().length > 0) return kind;
+  }
+  return null;
+}
+
+function kindAskedWithin(content) {
+  const inner = innerContents(content);
+  return inner.reduce((kind, one) => kind ?? kindAskedWithin(one), kindAskedIn(content));
 }
 
 function survey() {
   surveyTimer = null;
-  const isAsking = (field) => kindOf(field) && field.getClientRects().length > 0;
-  const asking = fieldsIn(document, []).slice(0, MOST_FIELDS).find(isAsking);
-  if (!asking && !isTopFrame) return;
+  const field = kindAskedWithin(document);
+  if (!field && !isTopFrame) return;
 
-  const message = description(asking ? kindOf(asking) : null, false);
+  const message = description(field, false);
   const summary = stringify(message);
   if (summary !== lastSurvey) send(message);
   lastSurvey = summary;
 }
 
+// A page that never stops changing is surveyed less and less often.
 function surveySoon() {
-  surveyTimer ??= setTimeout(survey, SURVEY_DELAY_MS);
+  if (surveyTimer !== null) return;
+  surveyTimer = setTimeout(survey, surveyDelay);
+  surveyDelay = Math.min(surveyDelay * 2, SLOWEST_SURVEY_MS);
 }
 
 function reportAfresh() {
   lastFocused = null;
   lastSurvey = '';
+  surveyDelay = FIRST_SURVEY_MS;
   followFocus();
   surveySoon();
 }
