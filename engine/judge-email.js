@@ -13,26 +13,25 @@ import { RISKY_FROM, UNKNOWN_FROM } from './verdict.js';
 
 const KNOWN_SENDER_SCORE = 18;
 
-const isKnownSender = ({ address: { domain }, site }) =>
-  !site.isTenant &&
-  (site.isVisited || isListedAs('trusted-sender', domain) || isListedAs('bank', domain));
-
-/** The model was trained on links and is weak on senders, so it only moves a score within Unknown. */
-const strangersScore = (address) =>
-  UNKNOWN_FROM + Math.floor((modelScore(address) * (RISKY_FROM - 1 - UNKNOWN_FROM)) / 100);
+/** The model learnt from links and is weak on senders, so alone it never decides a verdict. */
+function domainScore({ address, site }) {
+  const score = modelScore(address);
+  const isKnown =
+    !site.isTenant && (site.isVisited || isListedAs('trusted-sender', address.domain));
+  if (isKnown && score < UNKNOWN_FROM) return KNOWN_SENDER_SCORE;
+  return UNKNOWN_FROM + Math.floor((score * (RISKY_FROM - 1 - UNKNOWN_FROM)) / 100);
+}
 
 function weighSender(subject) {
-  const { address, site, provider } = subject;
+  const { site, provider } = subject;
   if (provider !== null) return weigh(findingsOf(OPEN_PROVIDER_SIGNALS, subject), UNKNOWN_FROM);
-  if (!site.isFamiliar && !isKnownSender(subject)) {
-    const weighed = weigh(findingsOf(SENDER_SIGNALS, subject), strangersScore(address));
+  const standing = standingOf(site);
+  const weighed = site.isFamiliar
+    ? weigh(findingsOf(FAMILIAR_SENDER_SIGNALS, subject), standing.score)
+    : weigh(findingsOf(SENDER_SIGNALS, subject), domainScore(subject));
+  if (weighed.verdict !== 'safe') {
     return { ...weighed, reasonKey: weighed.reasonKey ?? 'unfamiliar-sender' };
   }
-
-  const standing = standingOf(site);
-  const score = site.isFamiliar ? standing.score : KNOWN_SENDER_SCORE;
-  const weighed = weigh(findingsOf(FAMILIAR_SENDER_SIGNALS, subject), score);
-  if (weighed.verdict !== 'safe') return weighed;
   const reasonKey = site.brand ? 'official-sender' : 'known-sender';
   return { ...weighed, signals: [standing.signal], reasonKey, values: standing.values };
 }

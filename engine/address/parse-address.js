@@ -4,11 +4,7 @@ import { URL } from 'whatwg-url-minimum';
 // Without private suffixes, every tenant of pages.dev would be one site.
 const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false };
 
-/**
- * Splits a web address into the parts that every check reads; null unless it is http(s).
- * `href` has no fragment, `host` is ASCII with no root dot, and absent parts are ''.
- */
-export function parseAddress(href, base) {
+function split(href, base) {
   const url = URL.parse(href, base);
   if (url === null) return null;
   const scheme = url.protocol.slice(0, -1);
@@ -36,6 +32,20 @@ export function parseAddress(href, base) {
     subdomain: parts.subdomain ?? '',
     isPrivateSuffix: parts.isPrivate === true,
   };
+}
+
+// A link is read and then judged straight away, so remembering one address halves the parsing.
+let latest = null;
+
+/**
+ * Splits a web address into the parts that every check reads; null unless it is http(s).
+ * `href` has no fragment, `host` is ASCII with no root dot, and absent parts are ''.
+ * The result may be shared between callers, so it must not be changed.
+ */
+export function parseAddress(href, base) {
+  const isRepeat = latest !== null && latest.href === href && latest.fragment === '';
+  if (!isRepeat) latest = split(href, base);
+  return latest;
 }
 
 /** Whether the host ends in a top-level domain that exists. */

@@ -24,7 +24,7 @@ const WEAK = words(`
 `);
 
 /** They say nothing, but may be glued to a name without hiding it: "mysbi". */
-const FILLERS = words('my www the get go new now e i m in com co your');
+const FILLERS = words('my www the get go new now in com co your');
 
 const STRENGTH_OF = new Map([
   ...FILLERS.map((word) => [word, 0]),

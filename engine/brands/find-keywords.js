@@ -27,8 +27,9 @@ for (const keyword of KEYWORDS) {
   IS_OPENING[opening] = 1;
 }
 
-// A shorter keyword turns up inside other words by chance: "sbi" in "frisbie".
-const SHORTEST_EMBEDDED = 6;
+// A shorter keyword turns up inside other words by chance: "frisbie", "taxicloud".
+const SHORTEST_EMBEDDED = 7;
+const LONGEST_HOST = 253;
 
 /** Where the keyword ends if it starts at `start`, else -1. "india-post" spells "indiapost". */
 function endOf(keyword, text, start) {
@@ -49,9 +50,12 @@ function toMatch(keyword, text, start, end) {
   const mayBeEmbedded =
     !keyword.isEveryday &&
     written.length === end - start &&
-    (written.length >= SHORTEST_EMBEDDED || (written.length >= 4 && !/[a-z]$/.test(before)));
+    (written.length >= SHORTEST_EMBEDDED ||
+      (written.length >= 4 && !isMisspelt && !/[a-z]$/.test(before)));
   // "sbl" and "llc" are other people's initials, not disguises of "sbi" and "lic".
   if (isMisspelt && written.length < 5 && !/^[a-z]+\d[a-z]*$/.test(written)) return null;
+  // "app13" is a server's number, not "apple".
+  if (isMisspelt && (/\d\d$/.test(written) || /\d$/.test(before))) return null;
   if (!standsAlone && !mayBeEmbedded) return null;
   return { keyword, before, after, isMisspelt, standsAlone };
 }
@@ -60,7 +64,8 @@ function toMatch(keyword, text, start, end) {
  * Every keyword in a lower-case text, with the text `before` and `after` it, whether it
  * `isMisspelt` with look-alike characters, and whether it `standsAlone` or among bait words only.
  */
-export function findKeywords(text) {
+export function findKeywords(wholeText) {
+  const text = wholeText.slice(0, LONGEST_HOST);
   const matches = [];
   for (let start = 0; start + 3 <= text.length; start += 1) {
     const opening = openingAt(text, start);

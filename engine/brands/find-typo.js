@@ -4,11 +4,10 @@ import { KEYWORDS } from './find-keywords.js';
 
 const SHORTEST_KEYWORD = 5;
 // Ordinary words and other firms' names that happen to be one slip from a keyword.
-const INNOCENT = new Set(
-  `finance delivery deliveri goggle goggles googly googol amazin paypay cloud email apply ample
-  canada canary ledge lodger leger legder chaser chased twister titter yahoos discard abode
-  adore paytv naukari hotstart onlinesbo dropbot`.split(/\s+/),
-);
+const INNOCENT = `finance delivery goggle googly paypay cloud email canada canary ledge lodger leger
+  twister titter discard paytv naukari challan etransfer docsign telegrama bluemart blueart
+  metatask coinbasic macrosoft flipcard flipart bookmyshop airtex airtek`.split(/\s+/);
+const NOT_TYPOS = new Set([...INNOCENT, ...KEYWORDS.map(({ text }) => text)]);
 
 // One slip leaves either the first two letters or the last two as they were.
 const pairAt = (word, at) => (word.charCodeAt(at) << 8) | word.charCodeAt(at + 1);
@@ -48,7 +47,7 @@ function closestOf(keywords, word) {
   if (keywords === undefined) return null;
   for (const keyword of keywords) {
     const slip = slipBetween(word, keyword.text);
-    if (slip !== null && !INNOCENT.has(word)) return { keyword, isSly: slip === 'sly' };
+    if (slip !== null && !NOT_TYPOS.has(word)) return { keyword, isSly: slip === 'sly' };
   }
   return null;
 }

@@ -3,6 +3,7 @@
 import { asLatin } from '../address/scripts.js';
 import { unicodeLabel } from '../address/unicode-label.js';
 import { BAIT, baitIn } from './bait-words.js';
+import { brandSpeltIn } from './brand-table.js';
 import { findKeywords } from './find-keywords.js';
 import { findTypo } from './find-typo.js';
 
@@ -15,7 +16,18 @@ const SHORT_FALSE_ENDING = /^\.(?:in|org|net|io|co)(?:[.-]|$)/;
 // From this length, no honest name lands one slip from a keyword by chance.
 const UNMISTAKABLE_LENGTH = 8;
 
-const baitAround = (before, after) => baitIn(`${before} ${after}`);
+/** Bait in front of a site's own name is only its subdomain, as in "login.axis". */
+function baitAround(before, after) {
+  const isInLastLabel = !after.includes('.');
+  return baitIn(`${isInLastLabel ? before.slice(before.lastIndexOf('.') + 1) : before} ${after}`);
+}
+
+function isTelling({ keyword: { text, isEveryday }, isSly }, bait) {
+  if (text.length < (isEveryday ? 6 : 5)) return false;
+  if (isSly || (!isEveryday && text.length >= UNMISTAKABLE_LENGTH)) return true;
+  // Many banks are a few initials and "bank", and all of them have sign-in pages.
+  return bait === BAIT.strong && !text.endsWith('bank');
+}
 
 function useOf({ keyword, before, after, isMisspelt, standsAlone }, hasForeignLetters) {
   const { isEveryday, text } = keyword;
@@ -33,14 +45,11 @@ function typoIn(text) {
     if (end < text.length && text[end] !== '.' && text[end] !== '-') continue;
     const typo = findTypo(text.slice(start, end));
     if (typo !== null) {
-      const { text: real, isEveryday, brand } = typo.keyword;
-      const isTelling =
-        (typo.isSly && real.length >= (isEveryday ? 6 : 5)) ||
-        (!isEveryday && real.length >= UNMISTAKABLE_LENGTH) ||
-        (real.length >= (isEveryday ? 6 : 5) &&
-          baitAround(text.slice(0, start), text.slice(end)) === BAIT.strong);
-      if (isTelling) return { brand, use: USE.lookalike };
-      if (!isEveryday && end - start === text.length) return { brand, use: USE.mention };
+      const { isEveryday, brand } = typo.keyword;
+      const bait = baitAround(text.slice(0, start), text.slice(end));
+      if (isTelling(typo, bait)) return { brand, use: USE.lookalike };
+      if (!isEveryday && end - start === text.length)
+        return { brand, use: USE.mention, isTypo: true };
     }
     start = end + 1;
   }
@@ -49,12 +58,16 @@ function typoIn(text) {
 
 /**
  * The most telling use of a brand in a lower-case name, such as a host less its suffix:
- * `{ brand, use, match? }` or null. It does not ask who owns the name.
+ * `{ brand, use, match?, isTypo? }` or null. It does not ask who owns the name.
  */
 export function imitationIn(name) {
   const isPunycode = name.includes('xn--');
   const decoded = isPunycode ? name.split('.').map(unicodeLabel).join('.') : name;
   const text = isPunycode ? asLatin(decoded) : name;
+
+  const hasRoomForAddress = text.indexOf('.') !== text.lastIndexOf('.');
+  const spelt = hasRoomForAddress ? brandSpeltIn(text.split('.').slice(0, -1)) : null;
+  if (spelt !== null) return { brand: spelt, use: USE.borrowed };
 
   let best = null;
   for (const match of findKeywords(text)) {

@@ -3,9 +3,9 @@
 // prettier-ignore
 export const WORLD_BRANDS = [
   // Accounts, chat and media
-  ['Google', 'google.com google.co.in gmail.com googlemail.com g.co withgoogle.com googleblog.com android.com googleapis.com gstatic.com googlesource.com', 'gmail googleaccount *google'],
+  ['Google', 'google.com google.co.in gmail.com googlemail.com g.co withgoogle.com googleblog.com android.com', 'gmail googleaccount *google'],
   ['YouTube', 'youtube.com youtu.be youtube-nocookie.com youtubekids.com', '*youtube'],
-  ['Microsoft', 'microsoft.com microsoftonline.com microsoft365.com live.com office.com office365.com outlook.com hotmail.com onedrive.com sharepoint.com azure.com bing.com xbox.com skype.com', 'microsoft microsoftonline office365 hotmail *onedrive *outlook *sharepoint'],
+  ['Microsoft', 'microsoft.com microsoftonline.com microsoft365.com live.com office.com office365.com outlook.com hotmail.com onedrive.com sharepoint.com bing.com xbox.com skype.com', 'microsoft microsoftonline office365 hotmail *onedrive *outlook *sharepoint'],
   ['Apple', 'apple.com icloud.com apple.co apple.news itunes.com', 'appleid icloud *apple *itunes'],
   ['Amazon', 'amazon.in amazon.com amazon.co.uk amazon.de amazon.co.jp amazon.ca amazon.ae amazon.jobs amazonpay.in amzn.in amzn.to amzn.eu a.co primevideo.com aboutamazon.com aboutamazon.in', 'amazonpay amazonprime *amazon'],
   ['Facebook', 'facebook.com fb.com fb.me fb.watch meta.com messenger.com facebookmail.com', 'facebook'],
@@ -22,7 +22,7 @@ export const WORLD_BRANDS = [
   ['Spotify', 'spotify.com atspotify.com', '*spotify'],
   ['Steam', 'steampowered.com steamcommunity.com', 'steampowered steamcommunity'],
   ['Roblox', 'roblox.com', '*roblox'],
-  ['Adobe', 'adobe.com adobe.io adobelogin.com adobesign.com', '*adobe'],
+  ['Adobe', 'adobe.com adobelogin.com adobesign.com', '*adobe'],
   ['Dropbox', 'dropbox.com dropbox.tech dropboxmail.com', 'dropbox'],
   ['Docusign', 'docusign.com docusign.net', 'docusign'],
   ['WeTransfer', 'wetransfer.com', 'wetransfer'],

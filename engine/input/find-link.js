@@ -12,6 +12,11 @@ const NEXT_LINK = /[,;|)\]]\(?https?:\/\//i;
 const SENTENCE_MARKS = ".,;:!?'*|。";
 const OPENER_OF = { ')': '(', ']': '[', '}': '{' };
 const LONGEST_HOST = 253;
+const USER_INFO = /(https?:[/\\]{2})([^\s/\\?#]*)@/gi;
+const FULL_WIDTH_DOT = /([a-z0-9])[。．｡](?=[a-z0-9])/gi;
+// Indian languages glue their own words to a name: "देखेंwww.a.com", "a.com-ல்".
+const GLUED_WORD =
+  /([\u0900-\u0dff])(?=www\.)|(\.[a-z]{2,12})-?(?=[\u0900-\u0dff\u200c-\u200d]+[.,!]?(?:\s|$))/gi;
 
 // How sure we are that a word is meant as a link. "Amazon.in: pay at https://…" must give the second.
 const CERTAIN = 3;
@@ -54,7 +59,8 @@ function certaintyOf(name, hasPath) {
 
 function schemelessLink(word, before) {
   for (const { 0: run, index } of word.matchAll(HOST_RUN)) {
-    if (run.includes('@') || run.length > LONGEST_HOST) continue;
+    const isEmail = run.includes('@') && word[index + run.length] !== '/';
+    if (isEmail || run.length > LONGEST_HOST) continue;
     // "here...bit.ly/x" runs the sentence into the name.
     const start = index + (/^.*\.\.(?=[^.])/.exec(run)?.[0].length ?? 0);
     const lead = before + word.slice(0, start);
@@ -78,11 +84,21 @@ function linkIn(word, before) {
   return link.length > scheme[0].length ? { link, certainty: CERTAIN } : null;
 }
 
+/** Cutting https://bank.com)@scam.net at its bracket would have us judge the bank instead. */
+const withLinksKeptWhole = (text) =>
+  text
+    .replace(
+      USER_INFO,
+      (_, scheme, userInfo) => `${scheme}${userInfo.replace(/[^\w.:@%\u00c0-\u1fff-]/g, '_')}@`,
+    )
+    .replace(FULL_WIDTH_DOT, '$1.')
+    .replace(GLUED_WORD, '$1$2 ');
+
 /** The first web link in the text, as it was written, or null. */
 export function findLink(text) {
   let best = null;
   let openMarkup = '';
-  for (const word of text.split(BETWEEN_WORDS)) {
+  for (const word of withLinksKeptWhole(text).split(BETWEEN_WORDS)) {
     const found = linkIn(word, openMarkup);
     if (found?.certainty === CERTAIN) return found.link;
     if (found !== null && found.certainty > (best?.certainty ?? 0)) best = found;

@@ -8,7 +8,7 @@ const WRITTEN_DOMAIN = /^[^\s#%/:?@\\]+$/;
 const MAIL_DOMAIN = /^(?:[a-z0-9](?:[a-z0-9-]{0,61}[a-z0-9])?\.)+[a-z][a-z0-9-]{0,61}[a-z0-9]$/;
 const HEADER_NAME = /^(?:from|to|reply-to|sender|e-?mail) ?: */i;
 // Name <address>, or Outlook's Name [mailto:address]. The name may itself pose as an address.
-const NAMED_SENDER = /^(?:"[^"]*" *|[^<>,;@]*|[^<>,;]*)(?:<([^<>]*)>|\[(mailto:[^\]]*)\])[.,;]?$/i;
+const NAMED_SENDER = /^(?:"[^"]*" *|[^<>@]*|[^<>,;]*)(?:<([^<>]*)>|\[(mailto:[^\]]*)\])[.,;]?$/i;
 const WRAPPING = /^["'“‘(*]+|["'”’)*.,;!।]+$/g;
 
 function addressIn(line) {

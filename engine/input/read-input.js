@@ -6,14 +6,21 @@ import { hasWebScheme, readLink } from './read-link.js';
 import { readPrivateCode, searchableText } from './structured-code.js';
 
 const LONGEST_MESSAGE = 20_000;
-// Printable ASCII with no brackets or quotes: nothing to clean, refang or search.
-const PLAIN_LINK = /^https?:\/\/[!#-'*-;=?-Z^-z|~]+$/;
-const ONE_WORD = /^[^\s"<>।॥\u2013-\u2027\u2190-\u2bff\ud800-\udfff]+$/;
+// Printable ASCII with nothing defanged in its host: there is nothing to clean or search.
+const PLAIN_LINK = /^https?:\/\/[\w.:@%-]+(?:[/?#][!-~]*)?$/;
+// No address ends in a danda, a quote or an emoji, so a word that does is part of a sentence.
+const ONE_WORD = /^\S*[^\s"<>।॥\u2013-\u2027\u2190-\u2bff\ud800-\udfff]$/;
+const CONTACT_SCHEME = /^(?:mailto|sms|tel|geo|intent|bitcoin):\S*$/i;
 // These hold a program or a document, so an address further on is not where they lead.
 const SCRIPT_SCHEME = /^(?:javascript|vbscript|blob|view-source|data(?=:[\w/+.;=-]*,)):/i;
-const OTHER_SCHEME = /^(?:[a-z][a-z0-9+.-]*:\/\/|[a-z][a-z0-9+-]*:(?!\d+[/?#]|[^/]*@[^/]*\/)\S)/i;
+const OTHER_SCHEME = /^(?:[a-z][a-z0-9+.-]*:\/\/|[a-z][a-z0-9+-]*:(?!\d+[/?#]|[^/@]*@[^/]*\/)\S)/i;
 // Without a scheme, name@host is a link only if it has a path or poses as a site: paytm.com@…
-const POSES_AS_SITE = /^(?:www\.[^@]+|[^@]+\.(?:com|in|org|net)(?::[^@]*)?)@|[/\\]/i;
+const POSES_AS_SITE = /^(?:www\.[^@]+|[^@:]+\.(?:com|in|org|net)(?::[^@]*)?)@|[/\\]/i;
+
+// example.com/@priya is a link, though an email address may hold a slash as well.
+const PATH_BEFORE_AT = /^[^@/\\]*[/\\][^@]*@[^>]*$/;
+
+const isSealed = (text) => SCRIPT_SCHEME.test(text) || CONTACT_SCHEME.test(text);
 
 /** One word that is wholly a link keeps its punctuation, as a browser would. */
 function readExactLink(word, entry) {
@@ -32,7 +39,7 @@ function withoutLink(text, entry) {
     const isAppLink = SCRIPT_SCHEME.test(text) || (isOtherLink && text.includes('://'));
     return { error: isAppLink ? 'not-web-link' : 'no-link', code: { kind: 'text' } };
   }
-  if (isOtherLink || SCRIPT_SCHEME.test(text)) return { error: 'not-web-link' };
+  if (isOtherLink || isSealed(text)) return { error: 'not-web-link' };
   if (entry === 'share') return { error: 'no-link' };
   const isMeantAsEmail = entry === undefined && text.includes('@') && !hasWebScheme(text);
   return { error: isMeantAsEmail ? 'invalid-email' : 'invalid-link' };
@@ -41,7 +48,7 @@ function withoutLink(text, entry) {
 function readMessage(text, entry) {
   const exact = readExactLink(text, entry);
   if (exact !== null && exact.error !== 'invalid-link') return exact;
-  const link = SCRIPT_SCHEME.test(text) ? null : findLink(searchableText(text));
+  const link = isSealed(text) ? null : findLink(searchableText(text));
   if (link === null) return withoutLink(text, entry);
   const found = readLink(link);
   return entry === 'qr' && found.error ? { ...found, code: { kind: 'text' } } : found;
@@ -55,7 +62,7 @@ function readCode(text, entry) {
 }
 
 function readSender(text, entry) {
-  if (entry === 'link' || entry === 'qr' || /^[^@]*[/\\][^@]*@[^>]*$/.test(text)) return null;
+  if (entry === 'link' || entry === 'qr' || PATH_BEFORE_AT.test(text)) return null;
   const sender = readEmail(text);
   return sender.error ? null : sender;
 }

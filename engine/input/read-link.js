@@ -3,7 +3,7 @@ import { parseAddress } from '../address/parse-address.js';
 const LONGEST_LINK = 2048;
 const WEB_SCHEME = /^https?:/i;
 // The URL standard lets through hosts such as "a..b" and "a,b", which no name server knows.
-const REACHABLE_HOST = /^(?:\[.+\]|[\w-]{1,63}(?:\.[\w-]{1,63})*)$/;
+const REACHABLE_HOST = /^(?=.{1,253}$)(?:\[.+\]|[\w-]{1,63}(?:\.[\w-]{1,63})*)$/;
 const WRITTEN_AS_IP = /^(?:[^/]*@)?(?:\d{1,3}(?:\.\d{1,3}){3}|\[[\da-f:.]+\])(?:$|[:/?#])/i;
 
 export const hasWebScheme = (text) => WEB_SCHEME.test(text);

@@ -2,7 +2,7 @@
 //   signal          its stable code
 //   floor           the least score that it allows
 //   modelCeiling    optional: the most that the model alone may give
-//   points          optional: added to the final score
+//   points          optional: added to the final score (only the largest counts)
 //   unknown, risky  optional: the reason to give when the verdict is that
 //   values          optional: for the reason's placeholders
 
@@ -11,10 +11,12 @@ import { verdictFor } from '../verdict.js';
 
 export const brandValues = ({ name, domains }) => ({ brand: name, realAddress: domains[0] });
 
-/** What every signal reads, worked out once. `stem` is the host less its public suffix. */
+/** What every signal reads, worked out once. `stem` is the part of the host that its owner chose. */
 export function subjectFor(address) {
   const { name, subdomain } = address;
-  return { address, site: siteOf(address), stem: subdomain ? `${subdomain}.${name}` : name };
+  const site = siteOf(address);
+  const stem = site.tenant?.label ?? (subdomain ? `${subdomain}.${name}` : name);
+  return { address, site, stem: site.isShortener ? '' : stem };
 }
 
 /** Strongest first; among equals, in the registry's order. */
@@ -37,7 +39,7 @@ export function weigh(findings, modelsScore) {
   const signals = [];
   for (const finding of findings) {
     score = Math.min(score, finding.modelCeiling ?? score);
-    points += finding.points ?? 0;
+    points = Math.max(points, finding.points ?? 0);
     if (!signals.includes(finding.signal)) signals.push(finding.signal);
   }
   const phishingScore = Math.min(100, Math.max(score, findings[0]?.floor ?? 0) + points);

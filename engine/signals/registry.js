@@ -12,6 +12,7 @@ import { credentialPath } from './link/credential-path.js';
 import { download } from './link/download.js';
 import { impersonation } from './link/impersonation.js';
 import { ipHost } from './link/ip-host.js';
+import { lureWords } from './link/lure-words.js';
 import { manySubdomains } from './link/many-subdomains.js';
 import { noTls } from './link/no-tls.js';
 import { sharedHost } from './link/shared-host.js';
@@ -28,6 +29,7 @@ export const LINK_SIGNALS = [
   download,
   ipHost,
   shortened,
+  lureWords,
   sharedHost,
   manySubdomains,
   credentialPath,

@@ -4,14 +4,12 @@ import { percentDecode } from '../address/percent-decode.js';
 const MAY_CARRY = /http|\/\/|%2f%2f|%252f/i;
 const CARRIED = /(?:https?:[/\\]{1,2}|=\/\/)([^&\s"<>]+)/gi;
 const SEARCH_PAGE = /^\/(?:search|results|s)\/?$/;
-const MOST_CARRIED = 4;
 
-/** Other sites' addresses inside this one's path or query, to which it may send its visitor. */
-export function carriedAddresses({ path, query, domain }) {
+/** Addresses inside this one's path or query, to which it may send its visitor. */
+export function carriedAddresses({ path, query }) {
   const place = path + query;
   if (!MAY_CARRY.test(place) || SEARCH_PAGE.test(path)) return [];
   return [...percentDecode(percentDecode(place)).matchAll(CARRIED)]
     .map(([, rest]) => parseAddress(`https://${rest}`))
-    .filter((carried) => carried?.host.includes('.') && carried.href !== `https://${domain}/`)
-    .slice(0, MOST_CARRIED);
+    .filter((carried) => carried?.host.includes('.'));
 }

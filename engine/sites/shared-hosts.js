@@ -11,44 +11,49 @@ export const SUBDOMAIN_HOSTS = new Set(
     zohosites.in business.site mini.store myinstamojo.com mydukaan.io dotpe.in gitbook.io
     sourceforge.net neocities.org livejournal.com over-blog.com itch.io gumroad.com teachable.com
     sharepoint.com onmicrosoft.com googleusercontent.com dropboxusercontent.com amazonaws.com
-    windows.net zendesk.com freshdesk.com atlassian.net force.com my.site.com 000webhostapp.com
+    windows.net azure.com zendesk.com freshdesk.com atlassian.net force.com my.site.com 000webhostapp.com
     glitch.me workers.dev my.canva.site tiiny.site qualtrics.com
   `),
 );
 
 /**
- * Hosts whose tenants are told apart by path: how many segments name one tenant, and `only`, where
- * just a part of the host is let out. A `nameless` address says nothing of who is behind it or
- * what it holds (a form, a file, a chat, a payment page), so it cannot be Safe.
+ * What a tenant's address can tell. A `named` one (github.com/priya) is judged like any site. A
+ * `file` says nothing of who is behind it, so it is never Safe. Nor is an `everyday` form, chat or
+ * payment page, and as most of those are honest, the model alone may not call one Risky either.
  */
+export const TENANCY = { named: 'named', file: 'file', everyday: 'everyday' };
+const { named, file, everyday } = TENANCY;
+
+// [kind, path segments that name one tenant, hosts, the paths that are let out if not all are]
+// prettier-ignore
 const PATH_HOST_GROUPS = [
-  { depth: 1, hosts: 'github.com gist.github.com gitlab.com bitbucket.org codeberg.org' },
-  { depth: 1, hosts: 'raw.githubusercontent.com huggingface.co medium.com telegra.ph' },
-  { depth: 1, hosts: 'storage.googleapis.com storage.cloud.google.com s3.amazonaws.com' },
-  { depth: 2, hosts: 'sites.google.com groups.google.com cdn.jsdelivr.net unpkg.com' },
-  { depth: 2, hosts: 'sourceforge.net archive.org web.archive.org translate.google.com' },
-  {
-    depth: 1,
-    nameless: true,
-    hosts: `forms.gle linktr.ee bio.link heylink.me wa.me t.me telegram.me chat.whatsapp.com
-      api.whatsapp.com paypal.me razorpay.me pages.razorpay.com form.jotform.com sway.office.com
-      sway.cloud.microsoft`,
-  },
-  {
-    depth: 5,
-    nameless: true,
-    hosts: `docs.google.com drive.google.com drive.usercontent.google.com script.google.com
-      lookerstudio.google.com firebasestorage.googleapis.com forms.office.com forms.microsoft.com
-      forms.cloud.microsoft customervoice.microsoft.com onedrive.live.com 1drv.ms forms.zohopublic.in
-      forms.zohopublic.com cdn.discordapp.com ipfs.io tally.so rzp.io payments.cashfree.com
-      p.paytm.me acrobat.adobe.com express.adobe.com new.express.adobe.com indd.adobe.com`,
-  },
-  { depth: 4, nameless: true, only: /^\/(?:s|sh|scl|t|l)\//, hosts: 'dropbox.com' },
-  { depth: 3, nameless: true, only: /^\/design\//, hosts: 'canva.com' },
-  { depth: 3, nameless: true, only: /^\/(?:paypalme|invoice|ncp)\//, hosts: 'paypal.com' },
-  { depth: 3, nameless: true, only: /^\/(?:clouddrive|photos\/share)\//, hosts: 'amazon.com' },
+  [named, 1, 'github.com gist.github.com gitlab.com bitbucket.org codeberg.org huggingface.co'],
+  [named, 1, 'raw.githubusercontent.com medium.com telegra.ph geocities.ws'],
+  [named, 1, 'storage.googleapis.com storage.cloud.google.com'],
+  [named, 2, 'sites.google.com groups.google.com cdn.jsdelivr.net unpkg.com sourceforge.net'],
+  [named, 2, 'archive.org web.archive.org'],
+  [file, 1, 'linktr.ee bio.link heylink.me msha.ke mez.ink magic.ly mrqz.me pastebin.com'],
+  [file, 1, 'form.jotform.com sway.office.com sway.cloud.microsoft'],
+  [file, 5, 'script.google.com lookerstudio.google.com firebasestorage.googleapis.com ipfs.io'],
+  [file, 5, 'customervoice.microsoft.com cdn.discordapp.com survey.alchemer.com embed.tawk.to'],
+  [file, 5, 'acrobat.adobe.com express.adobe.com new.express.adobe.com indd.adobe.com'],
+  [file, 2, 'heyzine.com online.fliphtml5.com'],
+  [file, 3, 'amazon.com', /^\/(?:clouddrive|photos\/share)\//],
+  [everyday, 1, 'wa.me api.whatsapp.com chat.whatsapp.com t.me telegram.me telegram.dog'],
+  [everyday, 5, 'docs.google.com drive.google.com drive.usercontent.google.com forms.gle tally.so'],
+  [everyday, 5, 'forms.office.com forms.microsoft.com forms.cloud.microsoft onedrive.live.com'],
+  [everyday, 5, '1drv.ms forms.zohopublic.in forms.zohopublic.com'],
+  [everyday, 3, 'paypal.me razorpay.me pages.razorpay.com rzp.io p.paytm.me payments.cashfree.com'],
+  [everyday, 4, 'dropbox.com', /^\/(?:s|sh|scl|t|l)\//],
+  [everyday, 2, 'canva.com', /^\/design\//],
+  [everyday, 3, 'paypal.com', /^\/(?:paypalme|invoice|ncp)\//],
+  [everyday, 2, 'razorpay.com', /^\/payment-(?:link|button)\//],
+  [everyday, 1, 'instamojo.com', /^\/@/],
 ];
 
+/** Hosts whose tenants are told apart by path. */
 export const PATH_HOSTS = new Map(
-  PATH_HOST_GROUPS.flatMap(({ hosts, ...rule }) => names(hosts).map((host) => [host, rule])),
+  PATH_HOST_GROUPS.flatMap(([kind, depth, hosts, only]) =>
+    names(hosts).map((host) => [host, { kind, depth, only }]),
+  ),
 );

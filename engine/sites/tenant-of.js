@@ -1,20 +1,22 @@
+import { brandRegistering } from '../brands/brand-table.js';
 import { isListedAs } from '../model/model.js';
-import { PATH_HOSTS, SUBDOMAIN_HOSTS } from './shared-hosts.js';
+import { PATH_HOSTS, SUBDOMAIN_HOSTS, TENANCY } from './shared-hosts.js';
 
 const HOSTS_OWN_SUBDOMAIN = /^(?:www|login|accounts?|auth|signin|help|support)?$/;
 const HOSTS_OWN_PAGE =
   /^\/(?:$|(?:log-?in|sign[-_]?(?:in|up)|settings|pricing|users\/sign_in)(?:\/|$))/;
 // Where the path is the same for everyone, one of these says whose form or file it is.
-const ID_IN_QUERY = /[?&](?:id|resid|phone)=[^&]+/i;
-const LISTED_FILE_HOST = { depth: 3, nameless: true };
-const LISTED_PLATFORM = { depth: 2 };
+const ID_IN_QUERY = /[?&;](?:c?id|resid|phone)=[^&]+/i;
+const SUBDOMAIN_LISTS = ['subdomain-host', 'dynamic-dns', 'platform', 'file-host'];
+const LISTED_FILE_HOST = { kind: TENANCY.file, depth: 3 };
+const LISTED_PLATFORM = { kind: TENANCY.named, depth: 2 };
 
-const isSubdomainHost = (domain) =>
-  SUBDOMAIN_HOSTS.has(domain) ||
-  isListedAs('subdomain-host', domain) ||
-  isListedAs('dynamic-dns', domain) ||
-  isListedAs('platform', domain) ||
-  isListedAs('file-host', domain);
+function isSubdomainHost(address) {
+  const isListed = (kind) => isListedAs(kind, address.domain);
+  if (SUBDOMAIN_HOSTS.has(address.domain)) return true;
+  // The lists name dropbox.com as a whole, but blog.dropbox.com is no tenant.
+  return SUBDOMAIN_LISTS.some(isListed) && brandRegistering(address) === null;
+}
 
 function pathRuleFor(host) {
   const rule = PATH_HOSTS.get(host);
@@ -23,19 +25,21 @@ function pathRuleFor(host) {
   return isListedAs('platform', host) ? LISTED_PLATFORM : null;
 }
 
-function pathTenant({ path, query }, host, { depth, only, nameless = false }) {
+function pathTenant({ path, query }, host, { kind, depth, only }) {
   const id = ID_IN_QUERY.exec(query)?.[0] ?? '';
   if (only ? !only.test(path) : HOSTS_OWN_PAGE.test(path) && id === '') return null;
   const place = path.split('/', depth + 1).join('/');
-  return { id: host + place.replace(/\/$/, '') + id, place, isNameless: nameless };
+  return { id: host + place.replace(/\/$/, '') + id, place, kind, label: '' };
 }
+
+const subdomainTenant = (id, label) => ({ id, place: '', kind: TENANCY.named, label });
 
 /**
  * Whose corner of a shared host the address is in, or null for a site's own page:
- * `{ id, place, isNameless }`, where `place` is the part of the path that the tenant holds.
+ * `{ id, place, kind, label }`. The tenant chose `place` in the path, or `label` in the host.
  */
 export function tenantOf(address) {
-  const { domain, subdomain } = address;
+  const { domain, name, subdomain } = address;
   const host = address.host.startsWith('www.') ? address.host.slice(4) : address.host;
   const rule = pathRuleFor(host);
   const byPath = rule === null ? null : pathTenant(address, host, rule);
@@ -45,7 +49,9 @@ export function tenantOf(address) {
   if (address.isPrivateSuffix && address.host === address.suffix) {
     return pathTenant(address, host, LISTED_PLATFORM);
   }
-  if (address.isPrivateSuffix) return { id: domain, place: '', isNameless: false };
-  if (rule !== null || HOSTS_OWN_SUBDOMAIN.test(subdomain) || !isSubdomainHost(domain)) return null;
-  return { id: host, place: '', isNameless: false };
+  if (address.isPrivateSuffix)
+    return subdomainTenant(domain, subdomain ? `${subdomain}.${name}` : name);
+  if (rule !== null || HOSTS_OWN_SUBDOMAIN.test(subdomain) || !isSubdomainHost(address))
+    return null;
+  return subdomainTenant(host, subdomain);
 }

@@ -3,8 +3,10 @@
 
 import { parseAddress } from '../address/parse-address.js';
 import { percentDecode } from '../address/percent-decode.js';
+import { ranksWithin } from './popularity.js';
 
-const GOOGLE_SUFFIXES = new Set('com co.in co.uk com.au ca de fr es it ae com.sg co.jp'.split(' '));
+// Google has a domain in nearly every country. Popularity tells those from a stranger's google.xyz.
+const GOOGLE_RANK = 100_000;
 
 /** A service that reads the other copy of a repeated parameter would go somewhere unjudged. */
 function parameter({ query }, ...names) {
@@ -22,17 +24,16 @@ const forwarder =
   (address) =>
     hosts.test(address.host) && paths.test(address.path) ? parameter(address, ...names) : null;
 
-function ampPage({ path }, prefix) {
+function ampPage({ path, query }, prefix) {
   const [, secure, rest] = prefix.exec(path) ?? [];
-  return rest ? `${secure ? 'https' : 'http'}://${percentDecode(rest)}` : null;
+  return rest ? `${secure ? 'https' : 'http'}://${percentDecode(rest)}${query}` : null;
 }
 
 function google(address) {
   if (/^translate\./.test(address.host)) return parameter(address, 'u');
   if (!/^(?:www|maps|images)?$/.test(address.subdomain)) return null;
   if (address.path === '/url') return parameter(address, 'q', 'url');
-  const page = ampPage(address, /^\/amp\/(s\/)?(.+)/);
-  return page && page + address.query;
+  return ampPage(address, /^\/amp\/(s\/)?(.+)/);
 }
 
 /** In sbi--kyc-example.translate.goog, "-" stands for a dot and "--" for a hyphen. */
@@ -57,7 +58,6 @@ function proofpoint(address) {
 
 const safeLinks = forwarder(/\.safelinks\.protection\./, /^\/(?:$|ap\/)/, 'url');
 const READER_BY_DOMAIN = new Map([
-  ...[...GOOGLE_SUFFIXES].map((suffix) => [`google.${suffix}`, google]),
   ['outlook.com', safeLinks],
   ['office365.us', safeLinks],
   ['ampproject.org', (address) => ampPage(address, /^\/[cv]\/(s\/)?(.+)/)],
@@ -75,10 +75,14 @@ const READER_BY_DOMAIN = new Map([
   ],
 ]);
 
+function readerFor({ name, domain, suffix, isPrivateSuffix }) {
+  if (suffix === 'translate.goog') return name.includes('-') ? translatedPage : undefined;
+  if (name === 'google' && !isPrivateSuffix && ranksWithin(domain, GOOGLE_RANK)) return google;
+  return READER_BY_DOMAIN.get(domain);
+}
+
 /** The address inside one layer of a known wrapper, or null. */
 export function unwrap(address) {
-  const isTranslated = address.suffix === 'translate.goog' && address.name.includes('-');
-  const read = isTranslated ? translatedPage : READER_BY_DOMAIN.get(address.domain);
-  const inner = read?.(address);
+  const inner = readerFor(address)?.(address);
   return inner ? parseAddress(inner) : null;
 }

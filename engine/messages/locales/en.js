@@ -7,7 +7,7 @@ export const reasons = {
     '%{site} has an ending that only banks and finance firms can get. You can open it.',
   'government-site': '%{site} has an ending that only government bodies can get. You can open it.',
   'well-known-site':
-    '%{site} is a widely used website, not an imitation of one. You can open it, but never share your OTP or PIN.',
+    '%{site} is a widely used website. You can open it, but never share your OTP or PIN.',
   'nothing-suspicious':
     'We found no sign of a scam in this link to %{site}. You can open it, but never share your OTP or PIN.',
 
@@ -20,6 +20,8 @@ export const reasons = {
     'Anyone can put up a page, form or file on this service (%{site}), so we cannot tell who made this one. Do not pay or enter passwords, OTPs or card details unless you know who did.',
   'brand-mention':
     'This link to %{site} uses a name like %{brand}, but it is not an address that we know to be theirs. To be safe, use their app or go to %{realAddress} yourself.',
+  'lure-words':
+    'The name %{site} has words that scams often use, such as KYC, prizes or free offers. We could not confirm who runs it. Do not pay or enter any details there.',
   'ip-address':
     'This link goes to a bare number (%{site}) instead of a website name. Real banks and shops do not do that. Do not enter any details there.',
   'private-address':
@@ -61,7 +63,7 @@ export const reasons = {
   'official-sender':
     '%{site} really belongs to %{brand}. Even so, never share your OTP, PIN or password by email.',
   'known-sender':
-    '%{site} is a known name, not an imitation of one. Even so, never share your OTP, PIN or password by email.',
+    '%{site} is a known name. Even so, never share your OTP, PIN or password by email.',
   'unfamiliar-sender':
     'We do not know %{site}, and found no brand that it imitates. If the email asks for money or details, first call the sender on a number you already have.',
   'free-mail':
@@ -93,6 +95,7 @@ export const signals = {
   'scam-pattern': 'Resembles known scams',
   'lookalike-domain': 'Lookalike domain',
   'borrowed-brand-name': 'Uses a brand’s name',
+  'lure-words': 'Words common in scams',
   'fake-official-ending': 'Fake government or bank ending',
   'disguised-letters': 'Disguised letters',
   'text-before-host': 'Real site hidden after @',

@@ -6,5 +6,10 @@ const SENDER_REASONS = { lookalike: 'lookalike-sender', 'borrowed-name': 'borrow
 export function senderImpersonation(subject) {
   const finding = impersonation(subject);
   if (finding === null) return null;
-  return { ...finding, unknown: 'brand-mention-sender', risky: SENDER_REASONS[finding.risky] };
+  return {
+    ...finding,
+    points: 0,
+    unknown: 'brand-mention-sender',
+    risky: SENDER_REASONS[finding.risky],
+  };
 }

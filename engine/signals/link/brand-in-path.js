@@ -4,8 +4,6 @@ import { findKeywords } from '../../brands/find-keywords.js';
 import { brandValues } from '../findings.js';
 import { asksForCredentials } from './credential-path.js';
 
-const LONGEST_SEARCH = 200;
-
 function textToSearch(address, { tenant }) {
   if (tenant?.place) return percentDecode(tenant.place);
   return address.isIp || asksForCredentials(address) ? address.path : '';
@@ -13,7 +11,7 @@ function textToSearch(address, { tenant }) {
 
 /** A brand beside bait in the path of someone else's site: /sbi/login, /view/paytm-reward. */
 export function brandInPath({ address, site }) {
-  const text = textToSearch(address, site).slice(0, LONGEST_SEARCH).toLowerCase();
+  const text = textToSearch(address, site).toLowerCase();
   const match = findKeywords(text).find(
     ({ keyword, standsAlone }) => standsAlone && !keyword.isEveryday,
   );

@@ -18,20 +18,24 @@ function isBareName({ keyword, before, after }, address, site) {
 /** A brand's name, or a near copy of it, in a host that is not the brand's. */
 export function impersonation({ address, site, stem }) {
   const found = address.isIp ? null : imitationIn(stem);
-  if (found === null || (site.isVisited && !site.isTenant)) return null;
-  const values = brandValues(found.brand);
-  if (found.use === USE.lookalike) {
-    return { signal: 'lookalike-domain', floor: 92, risky: 'lookalike', values };
-  }
-  const isBorrowed =
-    found.use === USE.borrowed ||
+  if (found === null) return null;
+  const { brand, use, match } = found;
+  // A visited site may be the brand's partner or a namesake, yet scams get visits too.
+  if (site.isVisited && use === USE.mention) return null;
+
+  const isLookalike = use === USE.lookalike || found.isTypo === true;
+  const isBlatant =
+    use > USE.mention ||
     asksForCredentials(address) ||
-    (found.match !== undefined && isBareName(found.match, address, site));
+    (match !== undefined && isBareName(match, address, site));
+  const isRisky = isBlatant && !site.isVisited;
   return {
-    signal: found.match ? 'borrowed-brand-name' : 'lookalike-domain',
-    floor: isBorrowed && !site.isVisited ? 88 : 45,
+    signal: isLookalike ? 'lookalike-domain' : 'borrowed-brand-name',
+    floor: isRisky ? 88 : 45,
+    // The model has seen few scams on Indian brands, so its score needs the help.
+    points: isRisky || brand.isWorldwide ? 0 : 12,
     unknown: 'brand-mention',
-    risky: found.match ? 'borrowed-name' : 'lookalike',
-    values,
+    risky: isLookalike ? 'lookalike' : 'borrowed-name',
+    values: brandValues(brand),
   };
 }

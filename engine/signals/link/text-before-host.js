@@ -1,5 +1,6 @@
 import { percentDecode } from '../../address/percent-decode.js';
 import { asLatin } from '../../address/scripts.js';
+import { brandSpeltIn } from '../../brands/brand-table.js';
 import { findKeywords } from '../../brands/find-keywords.js';
 import { brandValues } from '../findings.js';
 
@@ -10,7 +11,7 @@ export function textBeforeHost({ address, site }) {
   if (address.userInfo === '') return null;
   const signal = 'text-before-host';
   const text = asLatin(percentDecode(address.userInfo).toLowerCase());
-  const brand = findKeywords(text)[0]?.keyword.brand;
+  const brand = brandSpeltIn(text.split(/[^a-z0-9-]/)) ?? findKeywords(text)[0]?.keyword.brand;
   if (brand !== undefined && brand !== site.brand) {
     return { signal, floor: 94, risky: 'brand-before-host', values: brandValues(brand) };
   }

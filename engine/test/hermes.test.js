@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { runOnHermes } from './support/hermes.js';
+import { awkwardText } from './support/properties.js';
+import { sampleAddresses } from './support/sample-addresses.js';
+import { wholeCheck } from './support/whole-check.js';
+import { BRAND_SCAMS, HONEST_LINKS, OTHER_SCAMS } from './support/addresses.js';
+
+const UNICODE_HOSTS =
+  `pаytm.com ＰＡＹＴＭ.com ПОЧТА.РФ straße.de İcici.com ΟΔΟΣ.gr ѕbі-kyc.in g००gle.com
+  क्\u200dष.भारत ﬂipkart.com ⓢⓑⓘ.in 例え.jp مثال.com ಕನ್ನಡ。ಭಾರತ i❤.ws`.split(/\s+/);
+
+test('Hermes and Node agree on every check', async () => {
+  const inputs = [
+    ...[HONEST_LINKS, OTHER_SCAMS, BRAND_SCAMS.map(([link]) => link), sampleAddresses(150)].flat(),
+    ...UNICODE_HOSTS.flatMap((host) => [host, `care@${host}`, `देखें https://${host}/पता। जल्दी`]),
+    'upi://pay?pa=tea@okbank&pn=%E0%B2%95&am=12.5',
+    'sbi.kyc@gmail.com',
+    ...fc.sample(awkwardText, { seed: 7, numRuns: 150 }),
+  ];
+  const { reports } = await runOnHermes(`
+    import { wholeCheck } from './engine/test/support/whole-check.js';
+    print(JSON.stringify(${JSON.stringify(inputs)}.map(wholeCheck)));
+  `);
+  assert.deepEqual(reports[0], JSON.parse(JSON.stringify(inputs.map(wholeCheck))));
+});

@@ -1,0 +1,198 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { BRANDS } from '../brands/brand-table.js';
+import { readInput } from '../input/read-input.js';
+import { createLinkJudge, judgeLink } from '../judge-link.js';
+import { verdictFor } from '../verdict.js';
+import { BRAND_SCAMS, HONEST_LINKS, OTHER_SCAMS } from './support/addresses.js';
+import { awkwardText, holdsFor } from './support/properties.js';
+import { worded } from './support/worded.js';
+
+function checkWith(judge, link) {
+  const judgement = worded(judge(readInput(link, 'link').target));
+  return { ...judgement, verdict: verdictFor(judgement.phishingScore) };
+}
+
+// A model that says the same of everything leaves only the rules to test.
+const withModelScore = (score) => (link) =>
+  checkWith(
+    createLinkJudge(() => score),
+    link,
+  );
+const [trusting, alarmed] = [withModelScore(0), withModelScore(100)];
+const shipped = (link) => checkWith(judgeLink, link);
+
+function assertNames(link, brandName) {
+  const { verdict, reasonValues } = trusting(link);
+  assert.deepEqual([verdict, reasonValues.brand], ['risky', brandName], link);
+}
+
+test('no honest link is Risky', () => {
+  assert.deepEqual(
+    HONEST_LINKS.filter((link) => shipped(link).verdict === 'risky'),
+    [],
+  );
+});
+
+test('no scam is Safe, whatever the model says', () => {
+  assert.deepEqual(
+    OTHER_SCAMS.filter((link) => trusting(link).verdict === 'safe'),
+    [],
+  );
+});
+
+test('an imitation is Risky and names its brand', () => {
+  for (const [link, brandName] of BRAND_SCAMS) assertNames(link, brandName);
+  assert.equal(trusting('hdfcbnak.com').reasonValues.realAddress, 'hdfc.bank.in');
+});
+
+test('every keyword of every brand is caught with bait, in a subdomain, in user-info and in disguise', () => {
+  const CYRILLIC = {
+    a: 'а',
+    c: 'с',
+    e: 'е',
+    i: 'і',
+    o: 'о',
+    p: 'р',
+    s: 'ѕ',
+    h: 'һ',
+    k: 'к',
+    l: 'ӏ',
+    t: 'т',
+  };
+  for (const { name, keywords } of BRANDS) {
+    for (const { text } of keywords) {
+      assertNames(`${text}-kyc-update.net`, name);
+      assertNames(`secure${text}.net`, name);
+      assertNames(`${text}.com.kalpit.net`, name);
+      assertNames(`https://${text}@kalpit.net`, name);
+      assertNames(`${text.replace(/[aceiopshklt]/, (letter) => CYRILLIC[letter])}.net`, name);
+    }
+  }
+});
+
+test('every brand’s real address is caught in front of another site’s', () => {
+  for (const { name, domains } of BRANDS) {
+    assertNames(`${domains[0]}.kalpit.net`, name);
+    assertNames(`https://${domains[0]}@kalpit.net`, name);
+  }
+});
+
+test('every long keyword is caught with a letter doubled or two swapped', () => {
+  for (const { name, keywords } of BRANDS) {
+    for (const { text } of keywords.filter((keyword) => keyword.text.length >= 6)) {
+      assertNames(`${text[0]}${text}.net`, name);
+      if (text[1] !== text[2])
+        assertNames(`${text[0]}${text[2]}${text[1]}${text.slice(3)}.net`, name);
+    }
+  }
+});
+
+test('a brand’s own domains are Safe, whatever the model says of the path', () => {
+  for (const { domains } of BRANDS) {
+    for (const domain of domains) assert.equal(alarmed(`${domain}/login`).verdict, 'safe', domain);
+  }
+});
+
+test('innocent neighbours of a brand trip no rule', () => {
+  for (const link of 'kodak.in axios.in sbl.in taxis-login.in finance-login.in apple-orchard.in login.upsi.edu.my mycloud.in ಕನ್ನಡ.ಭಾರತ'.split(
+    ' ',
+  )) {
+    assert.deepEqual(trusting(link).signals, [], link);
+  }
+});
+
+test('each signal shows, with its own reason and verdict', () => {
+  for (const [link, signal, verdict, reasonKey] of [
+    ['kalpit.bank.in', 'closed-registry', 'safe', 'registered-bank'],
+    ['kalpit.gov.in', 'closed-registry', 'safe', 'government-site'],
+    ['wikipedia.org', 'well-known-site', 'safe', 'well-known-site'],
+    ['http://kalpit.in', 'no-tls', 'safe', 'nothing-suspicious'],
+    ['kalpit.in/account/login', 'credential-path', 'safe', 'nothing-suspicious'],
+    ['a.b.c.kalpit.in', 'many-subdomains', 'safe', 'nothing-suspicious'],
+    ['203.0.113.5', 'ip-address-host', 'unknown', 'ip-address'],
+    ['tinyurl.com/a1', 'shortened-link', 'unknown', 'hidden-destination'],
+    ['forms.gle/a1', 'shared-host', 'unknown', 'shared-host'],
+    ['paytm-fans.in', 'borrowed-brand-name', 'unknown', 'brand-mention'],
+    ['kalpit-kyc.in', 'lure-words', 'unknown', 'lure-words'],
+    ['kalpit.in/game.apk', 'app-download', 'unknown', 'app-download'],
+    ['kalpit.in/setup.exe', 'program-download', 'unknown', 'program-download'],
+    ['https://guest@kalpit.in', 'text-before-host', 'unknown', 'text-before-host'],
+    ['kalpit.in/photo.jpg%20%20.apk', 'disguised-file', 'risky', 'disguised-file'],
+    ['kаlpit.in', 'disguised-letters', 'risky', 'disguised-letters'],
+    ['seva-gov-in.net', 'fake-official-ending', 'risky', 'fake-official-ending'],
+  ]) {
+    const judged = trusting(link);
+    assert.deepEqual(
+      [judged.signals, judged.verdict, judged.reasonKey],
+      [[signal], verdict, reasonKey],
+      link,
+    );
+  }
+});
+
+test('no TLS adds a little, on any site', () => {
+  for (const host of ['kalpit.in', 'paytm.com']) {
+    assert.equal(shipped(`http://${host}`).phishingScore - shipped(host).phishingScore, 3);
+  }
+});
+
+test('the model alone cannot condemn an address whose letters say nothing', () => {
+  for (const link of [
+    'bit.ly/a1',
+    'paytm.onelink.me/a1',
+    'http://wa.me/910000000000',
+    '10.0.0.1/login',
+    'http://[::1]/',
+  ]) {
+    assert.equal(alarmed(link).verdict, 'unknown', link);
+  }
+  assert.deepEqual(alarmed('kalpit.in').signals, ['scam-pattern']);
+});
+
+test('a good name passes neither to a tenant nor to a redirect’s destination', () => {
+  for (const link of [
+    'sites.google.com/view/kalpit',
+    'www.irctc.co.in/go?next=https%253A%252F%252Fkalpit.in%252F',
+    'www.irctc.co.in/go?next=//kalpit.in/',
+    'www.irctc.co.in/go?a=https://paytm.com/&b=https://paytm.com/&c=https://paytm.com/&d=https://paytm.com/&e=https://kalpit.in/',
+    'www.google.com/url?q=https://wikipedia.org/&url=https://kalpit.in/',
+  ]) {
+    assert.equal(alarmed(link).verdict, 'risky', link);
+  }
+  assert.equal(
+    withModelScore(50)('paytm.com/go?u=https://kalpit.in/').reasonKey,
+    'forwards-elsewhere',
+  );
+});
+
+test('wrappers are judged by the address inside them, however many', () => {
+  const wrap = (link) => `https://www.google.com/url?q=${encodeURIComponent(link)}`;
+  const { finalUrl, signals } = trusting(wrap(wrap(wrap('https://paypa1.com/a#secret'))));
+  assert.deepEqual(
+    [finalUrl, signals],
+    ['https://paypa1.com/a', ['lookalike-domain', 'wrapped-link']],
+  );
+});
+
+test('any link gets a whole score from 0 to 100 that never falls as the model’s rises', () => {
+  const openings = fc.constantFrom(
+    'https://',
+    'https://sbi',
+    'https://paytm.com/?u=',
+    'http://bit.ly/',
+  );
+  holdsFor(openings, awkwardText, (opening, text) => {
+    const { target } = readInput(opening + text, 'link');
+    if (target === undefined) return;
+    const scores = [trusting, shipped, alarmed].map((check) => check(target).phishingScore);
+    assert.ok(scores.every(Number.isInteger));
+    assert.deepEqual(
+      [0, ...scores, 100],
+      [0, ...scores, 100].sort((a, b) => a - b),
+    );
+  });
+});
