@@ -2,7 +2,7 @@ import { displayHost } from '../address/display-host.js';
 import { parseAddress } from '../address/parse-address.js';
 import { judgeLink } from '../judge-link.js';
 import { siteOf } from '../sites/site-of.js';
-import { RISKY_FROM, verdictFor } from '../verdict.js';
+import { RISKY_FROM, UNKNOWN_FROM, verdictFor } from '../verdict.js';
 import { findingsAt, newDomain } from './page-findings.js';
 import { endingDoubt, riskyHops, unfamiliarRedirect } from './route-findings.js';
 
@@ -11,7 +11,6 @@ const CORROBORATED = 75;
 const ROUTE_SIGNALS = new Set(['shortened-link', 'wrapped-link']);
 const REASSURING_SIGNALS = new Set(['official-site', 'closed-registry', 'well-known-site']);
 const NO_ANSWER = new Set(['unreachable', 'not-public']);
-const VAGUE_REASONS = new Set(['nothing-suspicious', 'unclear']);
 
 function toStop(hop) {
   const judgement = judgeLink(hop.href);
@@ -48,7 +47,8 @@ function reasonOf({ judgement, site, name }, findings, verdict, ending) {
   if (isClear) return { reasonKey: 'page-clear', reasonValues: { site: name } };
   const deciding = findings.find(({ score }) => verdictFor(score) === verdict);
   // "It uses a bank's name" tells more than "it did not answer".
-  const isOutdone = NO_ANSWER.has(deciding?.reasonKey) && !VAGUE_REASONS.has(judgement.reasonKey);
+  const hasOwnDoubt = judgement.phishingScore >= UNKNOWN_FROM && judgement.reasonKey !== 'unclear';
+  const isOutdone = hasOwnDoubt && NO_ANSWER.has(deciding?.reasonKey);
   return deciding && !isOutdone ? deciding : judgement;
 }
 

@@ -17,6 +17,7 @@ export function endingDoubt(ending, stops) {
   const { address, site, name } = stops.at(-1);
   const doubt = (reasonKey, signal) => finding(reasonKey, UNDECIDED, { site: name }, { signal });
   if (ALWAYS_DOUBTFUL.has(ending)) return doubt(ALWAYS_DOUBTFUL.get(ending));
+  if (ending === 'unreadable-redirect') return doubt('unreachable', 'page-not-seen');
   if (ending !== 'arrived' && !site.isFamiliar) {
     return doubt(ending, OWN_SIGNAL.has(ending) ? ending : 'page-not-seen');
   }

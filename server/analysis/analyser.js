@@ -17,17 +17,19 @@ export function createAnalyser({ db, offline = false, domainAge = false, network
     : import('./look-ups.js').then(({ createLookUps }) => createLookUps({ domainAge, network }));
 
   async function withListing(hop) {
+    if (!blocklist || (await blocklist.isEmpty())) return hop;
     return { ...hop, listing: await blocklist.listingOf(wrapperLayers(parseAddress(hop.href))) };
   }
 
   async function analyseLink(target) {
-    const hasBlocklist = blocklist && !(await blocklist.isEmpty());
-    if (offline && !hasBlocklist) return judgeLink(target);
-    const journey = offline
-      ? { hops: [{ href: target }], ending: 'not-followed' }
-      : await (await lookUps).follow(target);
-    const hops = hasBlocklist ? await Promise.all(journey.hops.map(withListing)) : journey.hops;
-    return judgeJourney({ ...journey, hops });
+    if (offline) {
+      const hop = await withListing({ href: target });
+      return hop.listing
+        ? judgeJourney({ hops: [hop], ending: 'not-followed' })
+        : judgeLink(target);
+    }
+    const journey = await (await lookUps).follow(target);
+    return judgeJourney({ ...journey, hops: await Promise.all(journey.hops.map(withListing)) });
   }
 
   async function analyseEmail(target) {

@@ -5,12 +5,14 @@ import { isShortener } from '../../engine/sites/shorteners.js';
 import { looksSingleUse } from '../../engine/sites/single-use.js';
 import { createCookies } from './cookies.js';
 import { readReply } from './page/read-reply.js';
+import { resolveAddress } from './page/resolve-address.js';
 import { wrapperLayers } from './wrapper-layers.js';
 
 const MAX_REDIRECTS = 5;
 // A cookie bounce comes back once. Coming back again is a loop, however the cookies change.
 const MAX_VISITS = 2;
-const MAX_LOCATION_LENGTH = 8192;
+const LATE_READ_BYTES = 16 * 1024;
+const APP_SCHEME = /^(?!https?:)[a-z][a-z0-9+.-]*:/i;
 const INTENT_FALLBACK = /^intent:.*;S\.browser_fallback_url=([^;]+)/i;
 // Scam pages show themselves only to phones, and something harmless to whatever says it is a robot.
 const BROWSER_HEADERS = {
@@ -22,14 +24,17 @@ const BROWSER_HEADERS = {
 
 /** `{ next }`, or the `ending` of a link that leads off the web. */
 function destinationOf(location, address) {
-  if (location.length > MAX_LOCATION_LENGTH) return { ending: 'unreachable' };
   const fallback = INTENT_FALLBACK.exec(location)?.[1];
-  const next = fallback
-    ? parseAddress(percentDecode(fallback))
-    : parseAddress(location, address.href);
+  const next = resolveAddress(fallback ? percentDecode(fallback) : location, address);
   if (next) return { next };
   if (readUpi(location)) return { ending: 'opens-payment' };
-  return { ending: /^(https?:|\/\/)/i.test(location) ? 'unreachable' : 'opens-app' };
+  return { ending: APP_SCHEME.test(location) ? 'opens-app' : 'unreadable-redirect' };
+}
+
+/** Many large pages can end together at the deadline; reading them all would delay every answer. */
+function cutIfLate(reply, deadline) {
+  if (!reply.body || performance.now() < deadline) return reply;
+  return { ...reply, body: reply.body.subarray(0, LATE_READ_BYTES), failure: 'unreachable' };
 }
 
 /**
@@ -54,7 +59,7 @@ export async function followLink(target, { client, deadline, onHop }) {
     visits.push({ href: address.href, cookieVersion: cookies.version });
     const cookie = cookies.headerFor(address);
     const headers = cookie ? { ...BROWSER_HEADERS, cookie } : BROWSER_HEADERS;
-    const reply = await client.get(address, { headers, deadline });
+    const reply = cutIfLate(await client.get(address, { headers, deadline }), deadline);
     if (!reply.status) return { ending: reply.failure };
 
     cookies.keep(address, reply.headers['set-cookie']);

@@ -15,6 +15,7 @@ function secretAskedBy({ type = '', name, id, autocomplete, placeholder }) {
   if (UNTYPED_INPUTS.test(type)) return null;
   const description = [name, id, autocomplete, placeholder]
     .join(' / ')
+    .slice(0, MAX_LABEL_LENGTH)
     .replace(/[-_]|(?<=[a-z])(?=[A-Z])/g, ' ')
     .toLowerCase();
   if (CARD_FIELD.test(description)) return 'card';
@@ -43,7 +44,7 @@ export function readPage(html) {
       openTextTag = tag;
       texts[tag] = '';
     } else if (tag === 'form') {
-      form = { action: attributes.action ?? '' };
+      form = { action: attributes.action?.trim() ?? '' };
     } else if (tag === 'input') {
       noteSecret(secretAskedBy(attributes));
     } else if (tag === 'meta' && attributes['http-equiv']?.toLowerCase() === 'refresh') {
@@ -57,7 +58,8 @@ export function readPage(html) {
 
   function noteSecret(asksFor) {
     if (!asksFor) return;
-    const action = form?.action ?? '';
+    // The start of an address is enough to say whose it is.
+    const action = form?.action.slice(0, MAX_LABEL_LENGTH) ?? '';
     const isNoted = page.forms.some((seen) => seen.asksFor === asksFor && seen.action === action);
     if (!isNoted) keep(page.forms, { asksFor, action });
   }

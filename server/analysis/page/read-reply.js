@@ -1,8 +1,8 @@
 import { decodeBuffer } from 'encoding-sniffer';
-import { parseAddress } from '../../../engine/address/parse-address.js';
 import { downloadKind } from './download-kind.js';
 import { readPage } from './read-page.js';
 import { readRefresh } from './read-refresh.js';
+import { resolveAddress } from './resolve-address.js';
 
 const MAX_SAME_HOST_REFRESH_SECONDS = 10;
 
@@ -19,7 +19,7 @@ function refreshTarget({ content, isInNoscript }, address, resolve) {
   const refresh = readRefresh(content);
   if (!refresh) return undefined;
   const target = resolve(refresh.target);
-  if (parseAddress(target)?.host !== address.host) return target;
+  if (resolveAddress(target)?.host !== address.host) return target;
   const isPrompt = refresh.seconds <= MAX_SAME_HOST_REFRESH_SECONDS;
   return isPrompt && !isInNoscript && target !== address.href ? target : undefined;
 }
@@ -32,8 +32,8 @@ export function readReply(reply, address) {
   if (reply.location !== undefined) return { location: reply.location };
 
   const page = pageIn(reply);
-  const base = (page?.base && parseAddress(page.base, address.href)) || address;
-  const resolve = (written) => parseAddress(written, base.href)?.href ?? written;
+  const base = (page?.base && resolveAddress(page.base, address)) || address;
+  const resolve = (written) => resolveAddress(written, base)?.href ?? written;
 
   const refreshes = [{ content: reply.headers.refresh ?? '' }, ...(page?.refreshes ?? [])];
   const location = [
@@ -43,7 +43,7 @@ export function readReply(reply, address) {
 
   const forms = page?.forms.map(({ asksFor, action }) => ({
     asksFor,
-    action: action.trim() === '' ? address.href : resolve(action),
+    action: action === '' ? address.href : resolve(action),
   }));
   return {
     location,

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { reasonText } from '../../../engine/messages/messages.js';
 import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
+import { startServer } from '../support/server.js';
 import { html, redirect, useInternet } from './support/loopback-internet.js';
 
 const used = useInternet();
@@ -119,12 +120,26 @@ test('a redirect off the web says where it leads', async () => {
   const endings = {
     'upi://pay?pa=stall@examplebank&am=500': 'opens-payment',
     'whatsapp://send?text=hi': 'opens-app',
-    'http://[broken': 'unreachable',
   };
   for (const [location, expected] of Object.entries(endings)) {
     used.internet.sites[SITE] = redirect(location);
     const { verdict, reasonKey } = await used.check(SITE);
     assert.deepEqual([verdict, reasonKey], ['unknown', expected]);
+  }
+});
+
+test('a redirect that cannot be read is Unknown, even from a familiar site', async () => {
+  const refresh = (to) => html(`<meta http-equiv=refresh content="0;url=${to}">`);
+  const replies = [
+    redirect('http://[broken'),
+    redirect(`https://${'a.'.repeat(200)}example/`),
+    redirect(`/${'a'.repeat(9000)}`),
+    refresh(`https://${'\u00ad'.repeat(600)}other.example/`),
+  ];
+  for (const reply of replies) {
+    used.internet.sites[FAMILIAR] = reply;
+    const { verdict, reasonKey, finalUrl } = await used.check(FAMILIAR);
+    assert.deepEqual([verdict, reasonKey, finalUrl], ['unknown', 'unreachable', FAMILIAR]);
   }
 });
 
@@ -143,4 +158,12 @@ test('an app behind an address that looks like a page is Risky, however large', 
   used.internet.sites[SITE] = { status: 200, headers, body: Buffer.alloc(3_000_000) };
   const { verdict, reasonKey } = await used.check(SITE);
   assert.deepEqual([verdict, reasonKey], ['risky', 'sends-app']);
+});
+
+test('the API answers with the followed link, in the language asked for', async (t) => {
+  chain(SHORT, SITE);
+  const phone = await (await startServer(t, { analyser: used.analyser() })).signIn();
+  const { body } = await phone.check(SHORT, { language: 'ta' });
+  assert.deepEqual([body.verdict, body.finalUrl], ['safe', SITE]);
+  assert.equal(body.reason, reasonText('page-clear', { site: QUIET_HOST }, 'ta'));
 });

@@ -24,6 +24,9 @@ export const SLOW_SITES = {
   stalls: () => {},
   'drips its headers': dripping('HTTP/1.1 200 OK\r\nx-drip: '),
   'drips its body': dripping('HTTP/1.1 200 OK\r\ncontent-type: text/html\r\n\r\n'),
+  'sends a large page and never ends it': (_request, response) => {
+    response.writeHead(200, PAGE).write('<input>'.repeat(280_000));
+  },
   'switches protocol': (request) => {
     request.socket.write('HTTP/1.1 101 Switching\r\nconnection: upgrade\r\nupgrade: x\r\n\r\n');
   },
