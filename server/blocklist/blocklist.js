@@ -2,12 +2,33 @@ import { parseAddress } from '../../engine/address/parse-address.js';
 import { brandOwning } from '../../engine/brands/brands.js';
 import { isShortener } from '../../engine/sites/shorteners.js';
 import { siteOf } from '../../engine/sites/site-of.js';
+import { prepared } from '../database/prepared.js';
 import { hostFingerprint, neighbourFingerprint, pageFingerprint } from './fingerprints.js';
 
 /** How long a server trusts having found the list empty, which spares each check a query. */
 export const EMPTY_TRUSTED_MS = 100;
 const MAX_QUERY_PARAMETERS = 12;
 const MAX_SUBDOMAIN_LEVELS = 6;
+const SLOTS = Array.from({ length: 12 }, (_, index) => index);
+
+const entries = (db) => db.selectFrom('blocklistEntries').select('fingerprint');
+const selectAmong = prepared((db, slot) =>
+  entries(db).where(
+    'fingerprint',
+    'in',
+    SLOTS.map((index) => slot[index]),
+  ),
+);
+
+/** One fixed query serves every address: most need it once, and spare slots repeat a value. */
+async function storedAmong(db, fingerprints) {
+  const stored = new Set();
+  for (let start = 0; start < fingerprints.length; start += SLOTS.length) {
+    const values = SLOTS.map((index) => fingerprints[start + index] ?? fingerprints[start]);
+    for (const row of await selectAmong(db, values)) stored.add(row.fingerprint);
+  }
+  return stored;
+}
 
 /** The query and its beginnings, so that adding "&utm_source=sms" escapes no entry. */
 function queriesOf({ query }) {
@@ -51,7 +72,6 @@ function candidatesFor(address) {
 }
 
 export function createBlocklist(db) {
-  const entries = () => db.selectFrom('blocklistEntries').select('fingerprint');
   let hasEntries = false;
   let foundEmptyAt = -Infinity;
 
@@ -59,7 +79,7 @@ export function createBlocklist(db) {
     async isEmpty() {
       const now = performance.now();
       if (!hasEntries && now - foundEmptyAt >= EMPTY_TRUSTED_MS) {
-        hasEntries = (await entries().limit(1).executeTakeFirst()) !== undefined;
+        hasEntries = (await entries(db).limit(1).executeTakeFirst()) !== undefined;
         foundEmptyAt = now;
       }
       return !hasEntries;
@@ -68,11 +88,12 @@ export function createBlocklist(db) {
     /** 'listed', 'neighbour' (another page of the same small site is listed) or undefined. */
     async listingOf(addresses) {
       const candidates = addresses.flatMap(candidatesFor);
-      const wanted = candidates.map(({ fingerprint }) => fingerprint);
-      const rows = await entries().where('fingerprint', 'in', wanted).execute();
-      const found = new Set(rows.map(({ fingerprint }) => fingerprint));
+      const stored = await storedAmong(
+        db,
+        candidates.map(({ fingerprint }) => fingerprint),
+      );
       const listings = candidates
-        .filter(({ fingerprint, applies }) => found.has(fingerprint) && applies())
+        .filter(({ fingerprint, applies }) => stored.has(fingerprint) && applies())
         .map(({ listing }) => listing);
       return listings.includes('listed') ? 'listed' : listings[0];
     },

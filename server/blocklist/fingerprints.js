@@ -4,7 +4,7 @@ import { percentDecode } from '../../engine/address/percent-decode.js';
 // These are stored, so a change to how they are made needs a migration.
 // 52 bits fit a JavaScript number; in a million entries, one look-up in 4 billion matches by chance.
 const fingerprint = (kind, text) =>
-  Number.parseInt(hash('sha256', `${kind} ${text}`).slice(0, 13), 16);
+  Number.parseInt(hash('sha256', `${kind} ${text.normalize()}`).slice(0, 13), 16);
 
 const withoutWww = (host) => host.replace(/^www\.(?=.*\.)/, '');
 

@@ -11,6 +11,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 // In order of preference: a table with a url column may also name each address's host.
 const COLUMN_NAMES = ['url', 'link', 'domain', 'hostname', 'host', 'address'];
 const COMMENT = /^(?:[#!;]|\/\/\s|$)/;
+const HOST_AND_NOTE = /^"?([\w-]+(?:\.[\w-]+)+)"?([,;])[^.]*$/;
 const OWN_NAMES = /^(?:localhost(?:\.localdomain)?|local|broadcasthost|ip6-\w+|0\.0\.0\.0)$/i;
 
 // A stream that fails hands its error to the last one, which the caller is reading.
@@ -56,13 +57,22 @@ function tableStartingAt(line, lineNumber) {
   return null;
 }
 
+/** A table with no header that has a note beside each address. An address may hold a comma too. */
+function notedListStartingAt(line) {
+  const [, host, delimiter] = HOST_AND_NOTE.exec(line) ?? [];
+  return host && !isIP(host) ? { delimiter, column: 0, isLastColumn: true, firstLine: 1 } : null;
+}
+
 async function findTable(filePath) {
   let lineNumber = 0;
+  let firstRow;
   for await (const line of linesOf(filePath)) {
     const table = tableStartingAt(line, ++lineNumber);
-    if (table || lineNumber === LAYOUT_LINES) return table;
+    if (table) return table;
+    if (!COMMENT.test(line)) firstRow ??= line;
+    if (lineNumber === LAYOUT_LINES) break;
   }
-  return null;
+  return notedListStartingAt(firstRow ?? '');
 }
 
 async function* tableCells(filePath, { delimiter, column, isLastColumn, firstLine }) {
@@ -92,7 +102,7 @@ function textsOn(line) {
     .split(/\s#/, 1);
   if (COMMENT.test(text) || COLUMN_NAMES.includes(text.toLowerCase())) return [];
   const [first, ...names] = text.split(/[\s,;]+/).filter(Boolean);
-  if (!isIP(first ?? '') || names.length === 0) return first ? [text.trim()] : [];
+  if (!isIP(first ?? '') || names.length === 0) return first ? [text.split('\t')[0].trim()] : [];
   return names.map((name) => name.split('#')[0]).filter((name) => !OWN_NAMES.test(name));
 }
 

@@ -49,11 +49,14 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
     await list([
       'http://bakery.example/kit/a b/',
       'cafe.example/go?id=7',
+      'cafe.example/the\u0301',
       'https://front.example/',
     ]);
     await assertListings({
       'https://www.bakery.example//%6bit/a%20b?from=sms': 'on-blocklist',
       'https://cafe.example/go?id=7&utm_source=sms': 'on-blocklist',
+      'https://cafe.example/th%C3%A9': 'on-blocklist',
+      'https://cafe.example/go?id=7&a&b&c&d&e&f&g&h&i&j&k&l&m': 'on-blocklist',
       'https://cafe.example/go?id=70': 'near-blocklist',
       'https://bakery.example/menu': 'near-blocklist',
       'https://front.example/any/page': 'on-blocklist',

@@ -27,6 +27,11 @@ const URLHAUS_ROWS = URLS.map(
 const FORMATS = {
   'a plain list': [`# Bad sites\n${URLS[0]}\n\n  ${URLS[1]}  # seen in May\n`, URLS],
   'a list from a spreadsheet': [`URL,,\n"${URLS[0]}",,\n,,\n${URLS[1]},,\n`, URLS],
+  'a list with notes and no header': [
+    `one.example,seen in May\n"${URLS[0]}",fake bank\n${URLS[1]},\n`,
+    [HOSTS[0], ...URLS],
+  ],
+  'a list with notes after tabs': [URLS.map((url) => `${url}\tfake bank`).join('\n'), URLS],
   'a hosts file': [
     `# address, hostname\n127.0.0.1 localhost\n::1 ip6-localhost\n0.0.0.0 0.0.0.0\n` +
       `0.0.0.0 one.example two.example # two\n127.0.0.1\tthree.example#note\n`,
