@@ -19,6 +19,7 @@ test('on iOS a failed link is the one retried, and Back returns to the page bene
   const visit = openVisit({ platform: 'ios' });
   const fail = () => visit.fire('onError', { url: GARDEN, code: -1009 });
   visit.ask(LIBRARY);
+  visit.fire('onLoadProgress', { url: GARDEN, loading: false, progress: 1 });
   fail();
   expect(visit.shown).toMatchObject({ banner: null, failure: { site: 'library.example' } });
   visit.send('reloaded');
@@ -83,4 +84,12 @@ test.each([
   happen(visit);
   visit.send('closed');
   expect(visit.shown).toMatchObject({ view: null, prompt: null, ending: 'receipt' });
+});
+
+test('deciding against a call leaves an ordinary visit ordinary', () => {
+  const visit = openVisit();
+  visit.ask('tel:1930');
+  visit.send('declined');
+  visit.send('closed');
+  expect(visit.shown.ending).toBe('quiet');
 });

@@ -128,6 +128,14 @@ test('Android covers a load that it did not ask about, until it commits or ends'
   expect(visit.shown.url).toBe(GARDEN);
 });
 
+test('Android does not cover a screened page whose first progress comes after its commit', () => {
+  const visit = openVisit();
+  visit.ask(LIBRARY);
+  visit.fire('onLoadStart', { url: LIBRARY, loading: true });
+  visit.fire('onLoadProgress', { progress: 0.4 });
+  expect(visit.shown).toMatchObject({ url: LIBRARY, isLoading: true });
+});
+
 describe('iOS', () => {
   test('never shows an address that a page only pretends to go to', () => {
     const visit = openVisit({ platform: 'ios' });

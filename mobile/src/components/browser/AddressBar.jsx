@@ -54,7 +54,7 @@ export function AddressBar({ browser }) {
         )}
       </View>
       {isLoading ? (
-        <IconButton icon="square" label={t('browser.stop')} onPress={browser.stop} />
+        <IconButton icon="stop-circle" label={t('browser.stop')} onPress={browser.stop} />
       ) : (
         <IconButton icon="rotate-cw" label={t('browser.reload')} onPress={browser.reload} />
       )}

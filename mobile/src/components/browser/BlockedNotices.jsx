@@ -37,7 +37,7 @@ export function BlockedNotices({ notices, onDismiss, onReview }) {
     >
       <View style={tw('flex-row items-center gap-2.5')}>
         <Icon name="slash" size={18} color="danger-ink" />
-        <View style={tw('flex-1')}>
+        <View style={tw('flex-1 gap-1')}>
           <AppText variant="overline" color="danger-ink">
             {t('browser.blocked.label')}
           </AppText>

@@ -29,11 +29,11 @@ export function BrowserFrame({ browser }) {
       >
         <View>
           <AddressBar browser={browser} />
-          {!browser.failure && (
-            <VerdictBanner banner={browser.banner} onExplain={() => browser.openSheet('reason')} />
-          )}
           {browser.isLoading && <ProgressBar progress={browser.progress} />}
         </View>
+        {!browser.failure && (
+          <VerdictBanner banner={browser.banner} onExplain={() => browser.openSheet('reason')} />
+        )}
         <PageArea browser={browser} />
         {notices.length > 0 && (
           <BlockedNotices
@@ -43,7 +43,7 @@ export function BrowserFrame({ browser }) {
           />
         )}
         {isShowing && view.isLookOnly && <LookOnlyBar onUnlock={browser.askToUnlock} />}
-        {Platform.OS === 'web' && (
+        {Platform.OS === 'web' && isShowing && (
           <AppText variant="caption" color="muted" style={tw('border-t border-line px-4 py-1.5')}>
             {t('browser.web.limits')}
           </AppText>

@@ -37,8 +37,9 @@ const WORDINGS = {
     tone: isRisky || field === 'upiPin' ? 'danger' : 'neutral',
     title: t(`browser.field.title.${field}`),
     body: paragraphs(
-      t(`browser.field.${isRisky ? 'risky' : 'unfamiliar'}`, { site }),
+      isRisky && t('browser.field.risky', { site }),
       field === 'upiPin' && t('browser.field.upiPin'),
+      !isRisky && field !== 'upiPin' && t('browser.field.unfamiliar', { site }),
     ),
     cancelLabel: t('browser.field.leave'),
     confirmLabel: t('browser.field.stay'),

@@ -13,7 +13,11 @@ const EITHER_PLATFORM = {
 
 // Only onLoadStart names a committed address: onLoad also fires for loads that never commit.
 const ANDROID = {
-  onLoadStart: (event) => [history(event), { type: 'committed', url: event.url }],
+  onLoadStart: (event) => [
+    history(event),
+    { type: 'committed', url: event.url },
+    ...(event.loading ? [{ type: 'progressed', isLoading: true }] : []),
+  ],
   onLoadProgress: ({ progress }) => [
     { type: 'progressed', progress, isLoading: progress < 1, mayBeUnasked: true },
   ],
@@ -37,13 +41,10 @@ function iosReport(event, committedUrl) {
 }
 
 const IOS = {
-  onLoadStart: ({ url }) => [
-    { type: 'approached', url },
-    { type: 'progressed', progress: 0, isLoading: true },
-  ],
+  onLoadStart: ({ url }) => [{ type: 'approached', url }],
   onLoad: (event) => iosReport(event, event.mainDocumentURL),
   onLoadProgress: (event) => iosReport(event),
-  onError: (error) => [{ type: 'failed', kind: failureKind(error) }],
+  onError: (error) => [{ type: 'failed', kind: failureKind(error) }, ...iosReport(error)],
   onFileDownload: ({ downloadUrl }) => [{ type: 'downloadRefused', file: downloadUrl }],
   onContentProcessDidTerminate: () => [{ type: 'crashed' }],
 };

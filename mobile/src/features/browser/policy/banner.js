@@ -2,7 +2,7 @@ import { impostorAt, lastCheckAskedAt, mildCheckOf, riskyCheckOf } from './stand
 
 function unfinishedNote(check) {
   if (!check || check.verdict || !check.obstacle) return null;
-  return { key: check.status === 'failed' ? 'checkFailed' : 'checkWaiting' };
+  return { key: check.obstacle === 'offline' ? 'checkWaiting' : 'checkFailed' };
 }
 
 function elsewhereNote(state, page, asked) {

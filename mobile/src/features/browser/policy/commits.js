@@ -20,10 +20,13 @@ export function committed(state, { url }) {
   if (needsWarning(state, place)) {
     return { ...killView(state), failure: null, prompt: warningFor(state, place) };
   }
+  // iOS names the old page again when a load fails, and the error page needs the new one.
+  const isSamePage = place.url === state.page?.url;
   return {
-    page: place.url === state.page?.url ? state.page : place,
+    page: isSamePage ? state.page : place,
     landingSiteId: state.landingSiteId ?? place.siteId,
-    heading: null,
+    heading: isSamePage ? state.heading : null,
+    wasAsked: false,
     isOwnLoad: false,
     isCovered: false,
     command: state.view.isLookOnly ? undefined : 'runPageScript',
@@ -38,10 +41,11 @@ export function approached(state, { url }) {
 }
 
 /** On Android, a load that began without our being asked shows only as progress starting over. */
-export function progressed(state, { progress = state.progress, isLoading, mayBeUnasked }) {
+export function progressed(state, { isLoading, mayBeUnasked, ...event }) {
+  const progress = event.progress ?? (state.isLoading ? state.progress : 0);
   if (!mayBeUnasked) return { progress, isLoading };
-  if (!isLoading) return { progress, isLoading, isCovered: false, heading: null };
-  const isUnasked = !state.heading && (!state.isLoading || progress < state.progress);
+  if (!isLoading) return { progress, isLoading, isCovered: false, wasAsked: false };
+  const isUnasked = !state.wasAsked && (!state.isLoading || progress < state.progress);
   return { progress, isLoading, isCovered: state.isCovered || isUnasked };
 }
 

@@ -6,7 +6,7 @@ const MOST_CRASHES = 3;
 /** `url` is Android's. iOS reports the old page's address, so the one last let through is used. */
 export function failed(state, { kind, url }) {
   const place = (url && screen(url)) || state.heading || state.page || state.start;
-  return { failure: { kind, place }, isLoading: false, isCovered: false };
+  return { failure: { kind, place }, isLoading: false };
 }
 
 /** Android reports a bad certificate on a followed link as it does one on a picture. */

@@ -50,7 +50,9 @@ export function accepted(state) {
 }
 
 function turnedDown(state, prompt) {
-  const { blocked } = block(state, subjectOf(prompt));
+  // Deciding against a call or an email is no reason to be shown a receipt.
+  const subject = subjectOf(prompt);
+  const { blocked } = subject === 'risky' || subject === 'upi' ? block(state, subject) : state;
   const { page, view } = state;
   const mustReload = page && !view.isLive;
   return {

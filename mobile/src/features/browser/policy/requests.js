@@ -55,7 +55,7 @@ function pageRequested(state, place, cause) {
   if (mayOpenApp && changesHost && !isOwnLoad) {
     return openPlace(state, place, state.view.isLookOnly);
   }
-  return { isAllowed: true, heading: place, isOwnLoad };
+  return { isAllowed: true, heading: place, wasAsked: true, isOwnLoad };
 }
 
 /** `isTopFrame` and `cause` are iOS's. Android asks only about pages, and frames off the web. */

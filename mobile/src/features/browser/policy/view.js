@@ -1,6 +1,13 @@
 import { needsLookOnly } from './standing';
 
-const LOADING = { isLoading: true, progress: 0, failure: null, prompt: null, isOwnLoad: true };
+const LOADING = {
+  isLoading: true,
+  progress: 0,
+  failure: null,
+  prompt: null,
+  isOwnLoad: true,
+  wasAsked: true,
+};
 
 /** iOS fixes whether scripts run when the view is made, so each change of mode is a new view. */
 export function freshView(state, place, isLookOnly) {

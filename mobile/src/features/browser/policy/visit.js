@@ -16,6 +16,8 @@ export const NEW_VISIT = {
   landingSiteId: null,
   /** The last page of each earlier view. */
   earlier: [],
+  /** Whether the load under way was screened beforehand, and whether we began it. */
+  wasAsked: false,
   isOwnLoad: false,
   isCovered: true,
   isLoading: false,

@@ -1,0 +1,54 @@
+// The web build's secure browser. The phone's has its own suite, in e2e/secure-browser.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { button, check, part, see, startSignedIn } from '../support/actions.js';
+
+const PAGE = `<input aria-label="Name"> <a href="https://library.example/">Elsewhere</a>
+  <p>scripts are off</p><script>document.querySelector('p').textContent = origin</script>`;
+
+async function openFrame(t, score) {
+  const { page, backend } = await startSignedIn(t);
+  await page.route('https://*.example/', (route) =>
+    route.fulfill({ contentType: 'text/html', body: PAGE }),
+  );
+  backend.scanService.behave({ score });
+  await check(page, 'garden.example');
+  await button(page, 'Open in secure browser').click();
+  return { page, frame: page.frameLocator('iframe') };
+}
+
+test('the frame has an opaque origin, states its limits, and loses Safe when it moves on', async (t) => {
+  const { page, frame } = await openFrame(t, 5);
+  await part(page, 'browser-banner-safe').waitFor();
+  await frame.getByText('null', { exact: true }).waitFor();
+  await see(page, 'it cannot screen links');
+  await button(page, 'Reload').waitFor();
+
+  await frame.getByText('Elsewhere').click();
+  await part(page, 'browser-banner-unchecked').waitFor();
+  assert.equal(await part(page, 'browser-address').count(), 0);
+
+  await button(page, 'Reload').click();
+  await part(page, 'browser-banner-safe').waitFor();
+});
+
+test('a Risky page runs no script and takes no typing until it is unlocked', async (t) => {
+  const { page, frame } = await openFrame(t, 85);
+  await frame.getByText('scripts are off').waitFor();
+  const field = frame.locator('input');
+  const { x, y } = await field.boundingBox();
+  await page.mouse.click(x + 5, y + 5);
+  await page.keyboard.type('secret');
+  assert.equal(await field.inputValue(), '');
+
+  await button(page, 'Unlock').click();
+  await button(page, 'Unlock anyway').click();
+  await frame.getByText('null', { exact: true }).waitFor();
+});
+
+test('an id that is not a scan of ours opens nothing', async (t) => {
+  const { page } = await startSignedIn(t, { path: '/browser?scanId=https://garden.example/' });
+  await see(page, 'There is no link to open');
+  assert.equal(await page.locator('iframe').count(), 0);
+});
