@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readHandoff } from '@/features/browser/policy/handoff';
 import { handoffTitle } from '@/features/browser/prompt-text';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { locate } from '@/features/browser/policy/place';
 import { shownAddress } from '@/features/browser/policy/shown-address';
