@@ -12,7 +12,8 @@ import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 import { VerdictBadge } from './VerdictBadge';
 
-export function ScanRow({ scan, ...touchableProps }) {
+/** `trailing` takes the chevron's place. */
+export function ScanRow({ scan, trailing, ...touchableProps }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const state = stateOf(scan);
@@ -37,7 +38,7 @@ export function ScanRow({ scan, ...touchableProps }) {
           </AppText>
         </View>
       </View>
-      <Icon name="chevron-right" size={18} color="faint" />
+      {trailing ?? <Icon name="chevron-right" size={18} color="faint" />}
     </Touchable>
   );
 }
