@@ -3,6 +3,8 @@ import { create } from 'zustand';
 
 import { MIGRATIONS } from './migrations';
 
+const QUIET_MS = 500;
+
 let name = 'url-safety-checker.db';
 
 /** For the iOS share extension, before its first query. */
@@ -42,9 +44,55 @@ export async function readOne(sql, parameters = []) {
   return (await openDatabase()).getFirstAsync(sql, parameters);
 }
 
-/** Runs one statement, and gives the number of rows that it changed. */
-export async function write(sql, parameters = []) {
-  const { changes } = await (await openDatabase()).runAsync(sql, parameters);
+// There is one connection, so writes take turns: otherwise one could join another's transaction.
+let lastTurn = Promise.resolve();
+function inTurn(work) {
+  const turn = lastTurn.then(openDatabase).then(work);
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+function announce(changes) {
   if (changes > 0) useDatabaseRevision.setState((revision) => revision + 1);
   return changes;
+}
+
+/** Runs one statement, and gives the number of rows that it changed. */
+export function write(sql, parameters = []) {
+  return inTurn(async (database) => announce((await database.runAsync(sql, parameters)).changes));
+}
+
+/**
+ * Keeps all of `work(run)` or none of it, and gives the number of rows changed. `run` is like
+ * `write`, which `work` must not call: it would wait for this very transaction.
+ */
+export function writeTogether(work) {
+  return inTurn(async (database) => {
+    let total = 0;
+    async function run(sql, parameters = []) {
+      const { changes } = await database.runAsync(sql, parameters);
+      total += changes;
+      return changes;
+    }
+    await database.withTransactionAsync(() => work(run));
+    return announce(total);
+  });
+}
+
+/** Deleted rows are overwritten in the database, but linger in its log until this empties it. */
+export function scrubDeletedRows() {
+  return inTurn((database) => database.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+}
+
+/** Calls `work` once a burst of writes has ended, well after a verdict is drawn. Gives a way to stop. */
+export function afterWrites(work) {
+  let timer;
+  const unsubscribe = useDatabaseRevision.subscribe(() => {
+    clearTimeout(timer);
+    timer = setTimeout(work, QUIET_MS);
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }

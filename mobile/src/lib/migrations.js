@@ -1,6 +1,5 @@
 // The phone's database, one script a format version. A released script never changes: add another.
-// Times are milliseconds. Triggers make each multi-table change a single statement, because the
-// web build's SQLite has no exclusive transactions.
+// Times are milliseconds. Every row belongs to one user.
 export const MIGRATIONS = [
   `
   CREATE TABLE scans (
@@ -24,9 +23,14 @@ export const MIGRATIONS = [
     modelVersion TEXT,
     createdAt INTEGER NOT NULL,
     completedAt INTEGER,
-    syncedAt INTEGER
+    syncedAt INTEGER,
+    -- Whether the server's feed has listed this scan, up to the feed's bookmark.
+    wasInFeed INTEGER NOT NULL DEFAULT 0
   );
-  CREATE INDEX scansByTime ON scans (userId, createdAt, id);
+  -- These two hold every column that History and the Dashboard read, so neither opens a row.
+  CREATE INDEX scansByTime
+    ON scans (userId, createdAt, id, verdict, status, type, source, domain, normalizedTarget);
+  CREATE INDEX scansByVerdict ON scans (userId, verdict, createdAt, type, source, domain);
   CREATE INDEX pendingScans ON scans (userId, createdAt) WHERE status = 'pending';
 
   CREATE TABLE verdictCache (
@@ -48,6 +52,41 @@ export const MIGRATIONS = [
     userId TEXT NOT NULL
   );
 
+  -- Each is a "Clear all" that covers the server's feed up to that cursor.
+  CREATE TABLE unsentClears (
+    userId TEXT NOT NULL,
+    cursor TEXT NOT NULL,
+    PRIMARY KEY (userId, cursor)
+  );
+
+  -- An alert about a scan has that scan's id.
+  CREATE TABLE alerts (
+    userId TEXT NOT NULL,
+    id TEXT NOT NULL,
+    kind TEXT NOT NULL,
+    title TEXT NOT NULL,
+    body TEXT NOT NULL,
+    scanId TEXT,
+    articleUrl TEXT,
+    receivedAt INTEGER NOT NULL,
+    read INTEGER NOT NULL DEFAULT 0,
+    PRIMARY KEY (userId, id)
+  );
+
+  -- How far each kind of background work has got.
+  CREATE TABLE bookmarks (
+    userId TEXT NOT NULL,
+    name TEXT NOT NULL,
+    value TEXT NOT NULL,
+    PRIMARY KEY (userId, name)
+  );
+
+  CREATE TRIGGER keepDeletedScanOut BEFORE INSERT ON scans
+    WHEN EXISTS (SELECT 1 FROM unsentDeletions WHERE scanId = NEW.id)
+  BEGIN
+    SELECT RAISE(IGNORE);
+  END;
+
   CREATE TRIGGER deleteScanOnceQueued AFTER INSERT ON unsentDeletions BEGIN
     DELETE FROM scans WHERE id = NEW.scanId AND userId = NEW.userId;
   END;
@@ -55,6 +94,7 @@ export const MIGRATIONS = [
   CREATE TRIGGER deleteWithScan AFTER DELETE ON scans BEGIN
     DELETE FROM verdictCache
       WHERE userId = OLD.userId AND normalizedTarget = OLD.normalizedTarget;
+    DELETE FROM alerts WHERE userId = OLD.userId AND id = OLD.id;
   END;
   `,
 ];

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 
+import { runAlerts } from '@/features/alerts/run-alerts';
 import { runPendingQueue } from '@/features/checks/pending-queue';
+import { runAccountSync } from '@/features/session/account-sync';
 import { useUserId } from '@/features/session/session.store';
 
 /** Each starts work for one user, and gives the function that stops it. */
-const JOBS = [runPendingQueue];
+const JOBS = [runAlerts, runPendingQueue, runAccountSync];
 
 export function BackgroundWork() {
   const userId = useUserId();

@@ -26,3 +26,7 @@ export const currentLanguage = () => usePreferences.getState().language;
 export const useLanguage = () => usePreferences((preferences) => preferences.language);
 
 export const chooseLanguage = (language) => usePreferences.setState({ language });
+
+export const APPEARANCES = ['system', 'light', 'dark'];
+
+export const chooseAppearance = (appearance) => usePreferences.setState({ appearance });

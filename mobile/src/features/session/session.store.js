@@ -23,6 +23,15 @@ export async function beginSession({ token, user }) {
   useSession.setState({ token, user, wasRefused: false });
 }
 
+/** Shows the changes at once, and then stores them. */
+export async function updateUser(changes) {
+  const { user: before } = useSession.getState();
+  if (Object.entries(changes).every(([name, value]) => before[name] === value)) return;
+  const user = { ...before, ...changes };
+  useSession.setState({ user });
+  await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+}
+
 export async function endSession({ wasRefused = false } = {}) {
   useSession.setState({ token: null, user: null, wasRefused });
   await Promise.all([forgetToken(), AsyncStorage.removeItem(USER_KEY)]);

@@ -1,0 +1,23 @@
+import { useTranslate } from '@/i18n';
+
+import { SwitchRow } from './SettingRows';
+
+/** The switch for the user's setting `name`. `onTurnOn` is for anything more that it needs. */
+export function SettingSwitch({ settings, name, icon, onTurnOn }) {
+  const t = useTranslate();
+
+  function change(isOn) {
+    settings.change({ [name]: isOn });
+    if (isOn) onTurnOn?.();
+  }
+
+  return (
+    <SwitchRow
+      icon={icon}
+      title={t(`settings.${name}.title`)}
+      detail={t(`settings.${name}.detail`)}
+      isOn={settings.user[name]}
+      onChange={change}
+    />
+  );
+}
