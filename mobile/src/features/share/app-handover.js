@@ -1,3 +1,4 @@
+import { alertIfRisky } from '@/features/alerts/risky-alert';
 import {
   completePendingScan,
   insertPendingScan,
@@ -30,12 +31,13 @@ async function adoptScan(scan) {
   await insertPendingScan(row);
   if (scan.status === 'complete') await completePendingScan(id, scan);
   else if (scan.obstacle) await recordObstacle(id, scan);
+  await alertIfRisky(scan);
 }
 
-async function takeNotes(prefix, use) {
+async function takeNotes(prefix, handle) {
   for (const name of listNotes().filter((one) => one.startsWith(prefix))) {
     const note = readNote(name);
-    if (note) await use(note);
+    if (note) await handle(note);
     deleteNote(name);
   }
 }
