@@ -3,10 +3,12 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
-import { makeScratchDir, removeDir, runExpo } from './support/expo.js';
+import { APP_DIR, makeScratchDir, removeDir, runExpo } from './support/expo.js';
 
 const SERVER = 'https://backend.example';
-const env = { EXPO_PUBLIC_API_URL: SERVER };
+// Metro caches a file with the address already written in, so these bundles get their own cache.
+const CACHE = path.join(APP_DIR, '../.cache/native-bundles');
+const env = { EXPO_PUBLIC_API_URL: SERVER, TMPDIR: CACHE, TEMP: CACHE };
 const TEST_CODE = /(^|\/)(test|e2e)\/|stand-in|\.web\.jsx?$/;
 
 function readBundle(file) {
@@ -29,6 +31,7 @@ describe('the release bundles', () => {
 
   before(async () => {
     dir = await makeScratchDir();
+    fs.mkdirSync(CACHE, { recursive: true });
     // Hermes's compiler is not published for every machine, and bytecode could not be searched.
     const options = ['--no-bytecode', '--source-maps', '--output-dir', dir];
     await runExpo(['export', '--platform', 'android', '--platform', 'ios', ...options], { env });
