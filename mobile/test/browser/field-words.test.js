@@ -8,7 +8,15 @@ const LABELS = {
   card: ['cc number', 'cvv', 'कार्ड नंबर', 'அட்டை எண்', 'కార్డు నంబర్', 'ಕಾರ್ಡ್ ಸಂಖ್ಯೆ'],
   upiPin: ['upi pin', 'यूपीआई पिन', 'upi பின்', 'యూపీఐ పిన్', 'ಯುಪಿಐ ಪಿನ್'],
   aadhaar: ['aadhar no', 'आधार संख्या', 'ஆதார் எண்', 'ఆధార్ నంబర్', 'ಆಧಾರ್ ಸಂಖ್ಯೆ'],
-  pan: ['pan card number', 'पैन नंबर', 'பான் எண்', 'పాన్ నంబర్', 'ಪ್ಯಾನ್ ಸಂಖ್ಯೆ'],
+  pan: [
+    'pan card number',
+    'enter your pan',
+    ' | pan | ',
+    'पैन नंबर',
+    'பான் எண்',
+    'పాన్ నంబర్',
+    'ಪ್ಯಾನ್ ಸಂಖ್ಯೆ',
+  ],
 };
 
 test.each(Object.entries(LABELS))('%s is known in all five languages', (kind, labels) => {
@@ -20,6 +28,7 @@ test.each([
   '6 digit pin code',
   'पिन कोड',
   'company',
+  'frying pan size',
   'panchayat',
   'passenger name',
   'gift card number',

@@ -64,6 +64,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     ['intent://pay#Intent;scheme=upi;end', 'app'],
     ['urlsafetychecker://browser?scanId=1', 'app'],
     ['file:///etc/hosts', 'app'],
+    ['blob:https://garden.example/1234', 'nameless'],
     [GARDEN + 'a'.repeat(20_000), 'nameless'],
   ])('refusal %# is explained', (url, what) => {
     const visit = openVisit({ platform });

@@ -5,7 +5,7 @@ import { translate } from '@/i18n';
 import { showErrorToast } from '@/lib/toast';
 
 import { wipeBrowsingData } from './browsing-data';
-import { BLUR_SCRIPT, PAGE_SCRIPT } from './page-script';
+import { HOLD_SCRIPT, PAGE_SCRIPT, RELEASE_SCRIPT } from './page-script';
 
 // The native view goes a moment after React drops it, and could write until then.
 const VIEW_TEARDOWN_MS = 100;
@@ -23,7 +23,8 @@ const COMMANDS = {
   reload: (view) => view.reload(),
   stopLoading: (view) => view.stopLoading(),
   runPageScript: (view) => view.injectJavaScript(PAGE_SCRIPT),
-  blur: (view) => view.injectJavaScript(BLUR_SCRIPT),
+  hold: (view) => view.injectJavaScript(HOLD_SCRIPT),
+  release: (view) => view.injectJavaScript(RELEASE_SCRIPT),
 };
 
 export function openAppLink(url) {
@@ -47,13 +48,16 @@ export function createVisit() {
   function dispatch(event) {
     if (!policy) return false;
     const { state: next, isAllowed, command, appLink } = policy.decide(state, event);
+    const wasAsking = Boolean(store.getState().prompt);
     if (next !== state) {
-      const hadPrompt = Boolean(store.getState().prompt);
-      const shown = policy.present(next);
       state = next;
-      store.setState(shown, true);
-      if (shown.prompt && !hadPrompt && !shown.view?.isLookOnly) run('blur');
+      store.setState(policy.present(next), true);
     }
+
+    // A page that has just arrived, or come back from history, is told too.
+    const { prompt, view } = store.getState();
+    const mustTellPage = Boolean(prompt) !== wasAsking || command === 'runPageScript';
+    if (mustTellPage && view && !view.isLookOnly) run(prompt ? 'hold' : 'release');
     if (command) run(command);
     if (appLink) openAppLink(appLink);
     return isAllowed;

@@ -18,7 +18,8 @@ const ANDROID = {
     { type: 'committed', url: event.url },
     ...(event.loading ? [{ type: 'progressed', isLoading: true }] : []),
   ],
-  onLoadProgress: ({ progress }) => [
+  onLoadProgress: ({ progress, ...event }) => [
+    history(event),
     { type: 'progressed', progress, isLoading: progress < 1, mayBeUnasked: true },
   ],
   onError: (error) => [{ type: 'failed', kind: failureKind(error), url: error.url }],

@@ -52,7 +52,7 @@ export function startVisit({ platform = 'android', url = GARDEN, verdict = 'safe
     arrive(address, more) {
       if (platform === 'ios') fire('onLoad', { url: address, loading: false, ...more });
       else fire('onLoadStart', { url: address, ...more });
-      if (platform === 'android') fire('onLoadProgress', { progress: 1 });
+      if (platform === 'android') fire('onLoadProgress', { progress: 1, ...more });
     },
     post(message, frameUrl = state.page.origin) {
       fire('onMessage', { data: JSON.stringify(message), url: frameUrl });

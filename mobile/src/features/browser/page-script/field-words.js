@@ -11,7 +11,7 @@ export const FIELD_WORDS = [
   ['aadhaar', /\baa?dhaa?r|आधार(?! पर|ित)|ஆதார்|ఆధార్|ಆಧಾರ್/],
   [
     'pan',
-    /\bpan\b(?! india)|\bpan(?:card|no|num)|permanent account|पैन(?!ल)|(?:^| )(?:பான்|పాన్|ಪ್ಯಾನ್|ಪಾನ್)(?: |$)/,
+    /\bpan ?(?:card|no\b|num|id\b|detail)|(?:^|\| |your |enter |txt |user )pan ?(?:$|[|(/]|or\b|here)|permanent account|पैन(?!ल)|(?:^| )(?:பான்|పాన్|ಪ್ಯಾನ್|ಪಾನ್)(?: |$)/,
   ],
   [
     'card',

@@ -24,5 +24,7 @@ reportAfresh();
 })();
 true;`;
 
-/** Takes the keyboard away from the page while a warning is up. */
-export const BLUR_SCRIPT = 'document.activeElement?.blur(); true;';
+/** Takes the keyboard away while a question is up. An inert page cannot take it back. */
+export const HOLD_SCRIPT =
+  'document.activeElement?.blur(); document.documentElement.inert = true; true;';
+export const RELEASE_SCRIPT = 'document.documentElement.inert = false; true;';

@@ -60,7 +60,9 @@ function pageRequested(state, place, cause) {
 
 /** `isTopFrame` and `cause` are iOS's. Android asks only about pages, and frames off the web. */
 export function requested(state, { url, isTopFrame, cause }) {
-  if (INLINE_DOCUMENT.test(url) && !isTopFrame) return { isAllowed: true };
+  // Android does not say which it is, and of these only a blob can replace the whole page.
+  const isFrame = isTopFrame === undefined ? !/^blob:/i.test(url) : !isTopFrame;
+  if (INLINE_DOCUMENT.test(url) && isFrame) return { isAllowed: true };
 
   const place = screen(url);
   if (place && isTopFrame === false) return frameRequested(state, place);
