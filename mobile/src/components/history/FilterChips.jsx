@@ -34,7 +34,7 @@ function FilterChip({ filter: { name, values, texts }, selected, onSelect }) {
         aria-label={`${title}, ${chosen}`}
         onPress={() => setIsOpen(true)}
         style={tw(
-          'grow flex-row items-center justify-center gap-1 rounded-full border pl-3.5 pr-2.5',
+          'max-w-full flex-row items-center gap-1 rounded-full border pl-4 pr-3',
           selected ? 'border-brand bg-brand' : 'border-line-strong bg-card',
         )}
       >

@@ -10,7 +10,7 @@ export function SettingsGroup({ title, children }) {
   const { tw } = useTheme();
   return (
     <View style={tw('gap-2')}>
-      <View style={tw('self-start rounded-full bg-chip px-3 py-1')}>
+      <View style={tw('self-start rounded-full border border-line bg-card px-3 py-1')}>
         <SectionTitle>{title}</SectionTitle>
       </View>
       <Card style={tw('gap-0 p-0')}>

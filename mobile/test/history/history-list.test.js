@@ -1,0 +1,75 @@
+import { listHistory, PAGE_SIZE } from '@/features/history/history.repository';
+import { useSession } from '@/features/session/session.store';
+import { write, writeTogether } from '@/lib/database';
+
+import { resetPhone } from '../support/app';
+import { storeScan, targetsHere } from './support/scans';
+
+beforeEach(async () => {
+  await resetPhone();
+  useSession.setState({ user: { id: 'me' } });
+});
+
+const found = async (view) =>
+  (await listHistory('me', view)).scans.map((scan) => scan.normalizedTarget);
+
+test('gives only the pages asked for, newest first', async () => {
+  for (let n = 0; n <= 2 * PAGE_SIZE; n += 1) await storeScan({ createdAt: n });
+  const first = await listHistory('me');
+  expect(first.hasMore).toBe(true);
+  expect(first.scans.map((scan) => scan.createdAt)).toEqual(
+    Array.from({ length: PAGE_SIZE }, (_, n) => 2 * PAGE_SIZE - n),
+  );
+  const all = await listHistory('me', { pages: 3 });
+  expect([all.scans.length, all.hasMore]).toEqual([2 * PAGE_SIZE + 1, false]);
+});
+
+test("filters and search narrow together, and never reach another user's scans", async () => {
+  const wanted = { target: 'a@bank.example', type: 'email', verdict: 'risky', source: 'share' };
+  await storeScan(wanted);
+  for (const difference of [
+    { verdict: 'safe' },
+    { type: 'url' },
+    { source: 'qr' },
+    { target: 'a@shop.example' },
+    { userId: 'someone-else' },
+  ]) {
+    await storeScan({ ...wanted, ...difference });
+  }
+  const filters = { verdict: 'risky', type: 'email', source: 'share' };
+  expect(await found({ filters, search: 'bank' })).toEqual(['a@bank.example']);
+});
+
+describe('search', () => {
+  const SALE = 'https://shop.example/50%25_off';
+  const UNICODE = 'https://xn--bcher-kva.example/';
+  const SHORT = 'https://short.example/x';
+
+  test.each([
+    ['  SHOP ', [SALE]],
+    ['%', [SALE]],
+    ['_', [SALE]],
+    ['\\', []],
+    ["'; DROP TABLE scans; --", []],
+    ['bücher.example', [UNICODE]],
+    ['HTTP://Short.example/x#top', [SHORT]],
+    ['destination', [SHORT]],
+  ])('%j finds %j', async (search, targets) => {
+    await storeScan({ target: SALE });
+    await storeScan({ target: UNICODE });
+    await storeScan({ target: SHORT, domain: 'destination.example' });
+    expect(await found({ search })).toEqual(targets);
+  });
+});
+
+test('a transaction that fails keeps nothing, and takes no other write with it', async () => {
+  await storeScan({ target: 'https://before.example/' });
+  const failing = writeTogether(async (run) => {
+    await run('DELETE FROM scans');
+    throw new Error('The disk is full');
+  });
+  const other = write(`UPDATE scans SET normalizedTarget = 'https://after.example/'`);
+  await expect(failing).rejects.toThrow('The disk is full');
+  await other;
+  expect(await targetsHere()).toEqual(['https://after.example/']);
+});

@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { changeSettings, syncSettings } from '@/features/preferences/account-settings';
+import { currentLanguage } from '@/features/preferences/preferences.store';
+import { signOut } from '@/features/session/leave-account';
+import { beginSession, useSession } from '@/features/session/session.store';
+
+import { withSignedInPhone } from '../support/app';
+import { goOffline, goOnline } from '../support/network';
+
+const world = withSignedInPhone();
+
+const here = () => useSession.getState().user;
+const onServer = async (token = world.token) =>
+  (await world.backend.call(token, 'GET', '/me')).body;
+const change = (changes) => changeSettings(here().id, changes);
+const sync = () => syncSettings(here().id);
+
+test('an offline change is stored at once, and merges with those of another phone', async () => {
+  goOffline();
+  await change({ autoOpenSafe: false });
+  await expect(sync()).rejects.toMatchObject({ kind: 'unreachable' });
+  expect(JSON.parse(await AsyncStorage.getItem('user')).autoOpenSafe).toBe(false);
+
+  await world.backend.call(world.token, 'PUT', '/me', { language: 'kn', retentionDays: 90 });
+  goOnline();
+  await sync();
+  const agreed = { autoOpenSafe: false, language: 'kn', retentionDays: 90 };
+  expect(here()).toMatchObject(agreed);
+  expect(await onServer()).toMatchObject(agreed);
+  expect(currentLanguage()).toBe('kn');
+});
+
+test("a change is sent once, so it does not undo another phone's later one", async () => {
+  await change({ retentionDays: 30 });
+  await sync();
+  await world.backend.call(world.token, 'PUT', '/me', { retentionDays: null });
+  await sync();
+  expect(here().retentionDays).toBeNull();
+});
+
+test('a change made while the last one is on its way is kept', async () => {
+  await change({ notifyUpdates: false });
+  const sending = sync();
+  await change({ notifyUpdates: true });
+  await sending;
+  expect([here().notifyUpdates, (await onServer()).notifyUpdates]).toEqual([true, false]);
+  await sync();
+  expect((await onServer()).notifyUpdates).toBe(true);
+});
+
+test("an unsent change waits for its own user, and never reaches the next one's account", async () => {
+  goOffline();
+  await change({ notifySuspicious: false });
+  await signOut();
+  goOnline();
+
+  await beginSession(await world.backend.signIn('next@example.com'));
+  await sync();
+  expect(here().notifySuspicious).toBe(true);
+  await signOut();
+
+  const again = await world.backend.signIn(world.user.email);
+  await beginSession(again);
+  await sync();
+  expect((await onServer(again.token)).notifySuspicious).toBe(false);
+});
