@@ -6,6 +6,8 @@ const SLOWEST_SURVEY_MS = 2400;
 const MOST_FIELDS = 60;
 const FRAME_SELECTOR = 'iframe, frame, object, embed';
 const LOGO_SELECTOR = 'header img, [alt*="logo" i], [src*="logo" i], [class*="logo" i]';
+// Touching an element from script is the survey's main cost, and these never have a shadow root.
+const POSSIBLE_HOSTS = ':not(a, li, ul, img, td, tr, b, i, br, label, option, path)';
 const SHADOW_HOST = /-|^(?:div|span|p|section|article|aside|main|header|footer|nav)$/;
 
 // iOS runs this script in every frame. On Android the library's patch does, and declares the name.
@@ -99,9 +101,9 @@ function followFocus(mayBeRelabelled) {
 
 function innerContents(content) {
   const found = Array.from(content.querySelectorAll(FRAME_SELECTOR), contentOf);
-  const walker = document.createTreeWalker(content, NodeFilter.SHOW_ELEMENT);
-  for (let element = walker.nextNode(); element; element = walker.nextNode()) {
-    const root = shadowOf(element);
+  const hosts = content.querySelectorAll(POSSIBLE_HOSTS);
+  for (let index = 0, count = hosts.length; index < count; index += 1) {
+    const root = shadowOf(hosts[index]);
     if (root) found.push(guard(root));
   }
   return found.filter(Boolean);

@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { APP_DIR } from './support/expo.js';
+import { isNativeSource, syntaxFaults } from './support/syntax.js';
+
+const read = (file) => fs.readFileSync(path.join(APP_DIR, file), 'utf8');
+
+const { version } = JSON.parse(read('node_modules/react-native-webview/package.json'));
+const sections = read(`patches/react-native-webview+${version}.patch`).split('\n+++ b/').slice(1);
+
+for (const section of sections) {
+  const [file, ...lines] = section.split('\n');
+
+  test(`the installed ${path.basename(file)} carries the patch`, () => {
+    const source = read(file);
+    const added = lines.filter((line) => line.startsWith('+')).map((line) => line.slice(1));
+    assert.deepEqual(
+      added.filter((line) => !source.includes(line)),
+      [],
+    );
+  });
+
+  if (isNativeSource(file)) {
+    test(`the patched ${path.basename(file)} parses`, async () => {
+      assert.deepEqual(await syntaxFaults(file, read(file)), []);
+    });
+  }
+}
