@@ -1,0 +1,18 @@
+<!doctype html>
+<meta charset="utf-8" />
+<meta name="viewport" content="width=device-width" />
+<title>A form that asks for everything</title>
+<h1>A form that asks for everything</h1>
+<p>
+  <label>Password <input id="password" type="password" /></label>
+</p>
+<p><label for="otp">Enter the OTP sent to your phone</label> <input id="otp" /></p>
+<p><input id="card" placeholder="Debit card number" /></p>
+<p><input id="upiPin" type="password" aria-label="UPI PIN" /></p>
+<p>
+  <label>Aadhaar number <input id="aadhaar" inputmode="numeric" /></label>
+</p>
+<p>
+  <label>PAN number <input id="pan" /></label>
+</p>
+<p><a id="elsewhere" href="//recipes.example/parts/password-box.html">Our partner</a></p>

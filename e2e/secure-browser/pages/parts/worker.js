@@ -1,0 +1,1 @@
+// Does nothing: it only has to outlive the visit.

@@ -1,0 +1,75 @@
+/** One store of cookies and site data. */
+class Profile {
+  origins = new Set();
+
+  constructor(context) {
+    this.context = context;
+  }
+
+  async erase() {
+    // The blank page that the profile opened with.
+    const session = await this.context.newCDPSession(this.context.pages()[0]);
+    for (const origin of this.origins) {
+      await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+    }
+    await this.context.clearCookies();
+    await session.detach();
+  }
+}
+
+/** The phone around the app: its web views, its storage, and what pages got it to do. */
+export const device = {
+  reset() {
+    this.views = [];
+    /** The store that outlives views and the app itself. */
+    this.sharedProfile = new Profile(global.chromiumProfile);
+    this.privateProfiles = [];
+    this.isOffline = false;
+    this.clipboard = '';
+    this.doesWipeFail = false;
+    this.isAppTooBusyToAnswer = false;
+    /** What got past the app, as `{ what, url? }`: dialogs, downloads, other apps and the like. */
+    this.reached = [];
+    /** Every page address that was ever on screen with nothing over it. */
+    this.pagesShown = new Set();
+    /** Every navigation that the app turned down. */
+    this.refused = [];
+    /** Every message that a page sent to the app. */
+    this.messages = [];
+    this.standInErrors = [];
+  },
+
+  get view() {
+    return this.views.findLast((view) => view.isMounted);
+  },
+
+  async newPrivateProfile() {
+    const options = { acceptDownloads: false, offline: this.isOffline };
+    const profile = new Profile(await global.chromium.newContext(options));
+    this.privateProfiles.push(profile);
+    return profile;
+  },
+
+  async setOffline(isOffline) {
+    this.isOffline = isOffline;
+    for (const { context } of [this.sharedProfile, ...this.privateProfiles]) {
+      await context.setOffline(isOffline);
+    }
+  },
+
+  async switchOff() {
+    await Promise.all(this.views.map((view) => view.destroy()));
+    await this.setOffline(false);
+    const [, ...hiddenWindows] = this.sharedProfile.context.pages();
+    const leftOpen = [...hiddenWindows, ...this.privateProfiles.map(({ context }) => context)];
+    await Promise.all(leftOpen.map((open) => open.close()));
+    await this.sharedProfile.erase();
+  },
+};
+
+/** Stands in for the app's Android module that deletes what web views stored. */
+export async function wipeWebViewData() {
+  if (device.doesWipeFail) throw new Error('WebView refused to delete its data');
+  await device.sharedProfile.erase();
+  return 'complete';
+}

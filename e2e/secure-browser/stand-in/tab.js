@@ -1,0 +1,108 @@
+import { watchNavigations } from './navigations.js';
+import { watchPopups } from './popups.js';
+
+export const SCREEN = { width: 390, height: 640 };
+
+/** What start scripts call to reach the view: `SEND(JSON.stringify({ … }))`. */
+export const SEND = '__sendToView';
+
+/**
+ * A Chromium page that reports what happens in it to `view`, in order, and decides nothing.
+ * It talks raw DevTools protocol, since Playwright's own calls count as taps to the page.
+ */
+export class Tab {
+  history = { canGoBack: false, canGoForward: false, title: '' };
+  #queue = Promise.resolve();
+  #startScriptIds = [];
+
+  static async open(profile, view) {
+    const tab = new Tab();
+    const page = await profile.context.newPage();
+    const session = await profile.context.newCDPSession(page);
+    const { frameTree } = await session.send('Page.getFrameTree');
+    Object.assign(tab, { profile, view, page, session, mainFrameId: frameTree.frame.id });
+
+    page.on('dialog', (dialog) => tab.inOrder(() => (view.onDialog(), dialog.dismiss())));
+    page.on('filechooser', () => tab.inOrder(() => view.onFileChooser()));
+    page.on('download', (download) => tab.inOrder(() => view.onDownload(download.url())));
+    tab.on('Runtime.bindingCalled', ({ name, payload }) => {
+      if (name === SEND) view.onScriptCall(JSON.parse(payload));
+    });
+    await Promise.all([
+      page.setViewportSize(SCREEN),
+      tab.send('Page.enable'),
+      tab.send('Runtime.enable'),
+      tab.send('Runtime.addBinding', { name: SEND }),
+      watchNavigations(tab),
+      watchPopups(tab).then((stop) => (tab.stopWatchingPopups = stop)),
+    ]);
+    return tab;
+  }
+
+  send(method, parameters) {
+    return this.session.send(method, parameters);
+  }
+
+  /** For commands that a navigation or a closed page may rightly cut short. */
+  sendAndForget(method, parameters) {
+    this.send(method, parameters).catch(() => {});
+  }
+
+  on(event, handle) {
+    this.session.on(event, (parameters) => this.inOrder(() => handle(parameters)));
+  }
+
+  inOrder(task) {
+    this.#queue = this.#queue
+      .then(() => this.isClosed || task())
+      .catch((error) => this.isClosed || this.view.onStandInError(error));
+    return this.#queue;
+  }
+
+  async setScripts({ enabled, startScripts }) {
+    await this.send('Emulation.setScriptExecutionDisabled', { value: !enabled });
+    for (const identifier of this.#startScriptIds.splice(0)) {
+      await this.send('Page.removeScriptToEvaluateOnNewDocument', { identifier });
+    }
+    for (const source of enabled ? startScripts : []) {
+      const { identifier } = await this.send('Page.addScriptToEvaluateOnNewDocument', { source });
+      this.#startScriptIds.push(identifier);
+    }
+  }
+
+  async readHistory() {
+    // Chromium refuses while a further page is committing, and that commit reads it again.
+    const list = await this.send('Page.getNavigationHistory').catch(() => null);
+    if (!list) return;
+    const { entries, currentIndex } = list;
+    const [back, forward] = [entries[currentIndex - 1], entries[currentIndex + 1]];
+    this.history = {
+      back,
+      forward,
+      // A tab starts on a blank page, which a web view does not have.
+      canGoBack: back !== undefined && back.url !== 'about:blank',
+      canGoForward: forward !== undefined,
+      title: entries[currentIndex].title,
+    };
+  }
+
+  load(url, cause = 'app') {
+    this.cause = cause;
+    this.sendAndForget('Page.navigate', { url });
+  }
+
+  reload() {
+    this.cause = 'reload';
+    this.sendAndForget('Page.reload');
+  }
+
+  goTo(entry) {
+    this.sendAndForget('Page.navigateToHistoryEntry', { entryId: entry.id });
+  }
+
+  async close() {
+    this.isClosed = true;
+    await this.stopWatchingPopups();
+    await this.page.close();
+  }
+}

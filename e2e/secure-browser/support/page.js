@@ -1,0 +1,91 @@
+// The user's hands and eyes on the web page. Nothing gets through that the app's layers would stop.
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { device } from '../stand-in/device.js';
+import {
+  hostChildren,
+  isModalOpen,
+  isUncovered,
+  styleOf,
+  touchReaches,
+  viewsAroundPage,
+} from '../stand-in/layers.js';
+import { catchUpWith, findElement } from '../stand-in/page-content.js';
+import { SCREEN } from '../stand-in/tab.js';
+
+function onTimeout({ message }) {
+  const texts = screen.queryAllByText(/\w/).flatMap(({ props }) => props.children);
+  const words = texts.filter((text) => typeof text === 'string');
+  return new Error(`${message}\n\nThe app shows: ${words.join(' | ')}`);
+}
+
+/** Waits until no load is under way and the app has heard all that the page did. */
+export async function settle() {
+  await waitFor(async () => {
+    const { view } = device;
+    if (!view || view.tab?.isClosed) return;
+    expect(view.isIdle).toBe(true);
+    await catchUpWith(view.tab);
+    expect(device.view === view && view.isIdle).toBe(true);
+  });
+}
+
+/** Waits until the page at `url` has loaded and is on screen with nothing over it. */
+export async function seePage(url) {
+  await waitFor(() => expect(isUncovered() && device.view.committedUrl).toBe(url), { onTimeout });
+  await settle();
+}
+
+export async function tap(id) {
+  const { view } = device;
+  if (!touchReaches(viewsAroundPage())) return;
+  const { x, y } = await findElement(view.tab, id, { bringIntoView: true });
+  view.hasKeyboard = true;
+  // The tap itself may make the app close this view.
+  await view.tab.page.mouse.click(x, y).catch((error) => {
+    if (view.isMounted) throw error;
+  });
+}
+
+export async function longPress(id) {
+  if (!touchReaches(viewsAroundPage())) return;
+  const { href } = await findElement(device.view.tab, id);
+  device.view.onLongPress?.(href);
+}
+
+/** A keyboard opens only for a tap, and then works through any layer but a modal. */
+export async function type(text) {
+  await settle();
+  if (device.view?.hasKeyboard && !isModalOpen()) await device.view.tab.page.keyboard.type(text);
+}
+
+export async function fillIn(id, text) {
+  await tap(id);
+  await type(text);
+}
+
+export const valueOf = async (id) => (await findElement(device.view.tab, id)).value;
+
+export const isInView = async (id) => (await findElement(device.view.tab, id)).y < SCREEN.height;
+
+/** Drags the scroll view around the page a screen at a time, and says whether `id` came into view. */
+export async function canScrollTo(id) {
+  const depth = viewsAroundPage().findIndex((view) => view.type === 'RCTScrollView');
+  if (depth < 0 || !touchReaches(viewsAroundPage().slice(depth))) return false;
+  const [content, scroller] = viewsAroundPage().slice(depth - 1);
+  if (scroller.props.scrollEnabled === false) return false;
+
+  const heightOf = (view) => styleOf(view).height ?? 0;
+  const contentHeight = () => hostChildren(content).reduce((sum, view) => sum + heightOf(view), 0);
+  fireEvent(scroller, 'layout', { nativeEvent: { layout: SCREEN } });
+
+  const { y: target } = await findElement(device.view.tab, id);
+  let offset = 0;
+  while (offset + SCREEN.height < target) {
+    const next = Math.min(offset + SCREEN.height, contentHeight() - SCREEN.height);
+    if (next <= offset) return false;
+    offset = next;
+    fireEvent.scroll(scroller, { nativeEvent: { contentOffset: { x: 0, y: offset } } });
+  }
+  return heightOf(viewsAroundPage()[depth - 2]) > target;
+}
