@@ -87,6 +87,16 @@ export const MIGRATIONS = [
     SELECT RAISE(IGNORE);
   END;
 
+  -- A scan can be deleted between its completion and its caching. Newest first, it is found at once.
+  CREATE TRIGGER cacheOnlyLivingScans BEFORE INSERT ON verdictCache
+    WHEN (
+      SELECT id FROM scans WHERE userId = NEW.userId AND normalizedTarget = NEW.normalizedTarget
+      ORDER BY createdAt DESC LIMIT 1
+    ) IS NULL
+  BEGIN
+    SELECT RAISE(IGNORE);
+  END;
+
   CREATE TRIGGER deleteScanOnceQueued AFTER INSERT ON unsentDeletions BEGIN
     DELETE FROM scans WHERE id = NEW.scanId AND userId = NEW.userId;
   END;

@@ -1,6 +1,7 @@
 import { retryScan } from '@/features/checks/checks.service';
 import { runScan } from '@/features/checks/run-scan';
 import { findScan, queueDeletion } from '@/features/checks/scans.repository';
+import { cacheVerdict } from '@/features/checks/verdict-cache';
 import { clearHistory, hasUnsentDeletions } from '@/features/history/deletions';
 import { readFeedCursor, storePage } from '@/features/history/feed';
 import { syncHistory } from '@/features/history/history-sync';
@@ -92,6 +93,13 @@ test("another phone's deletion takes the scan and its cache entry", async () => 
   await sync();
   expect(await targetsHere()).toEqual([link('kept')]);
   expect(await rowsOf('verdictCache')).toMatchObject([{ normalizedTarget: link('kept') }]);
+});
+
+test('a verdict is not cached once its scan has been deleted', async () => {
+  const scan = await checkHere(link('gone'));
+  await queueDeletion(scan);
+  await cacheVerdict(scan, scan);
+  expect(await rowsOf('verdictCache')).toEqual([]);
 });
 
 test.each([

@@ -17,7 +17,7 @@ function Row({ scan, onSwipeAway, onAskToRemove }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const swipeable = useRef(null);
-  // With a mouse, the end of a drag is also a click.
+  // With a mouse, the end of a drag is also a click, which can come just after the row closes.
   const [isSwiping, setIsSwiping] = useState(false);
   const unlessSwiping = (action) => () => isSwiping || action();
 
@@ -33,7 +33,7 @@ function Row({ scan, onSwipeAway, onAskToRemove }) {
       rightThreshold={SWIPE_DISTANCE}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => setTimeout(() => setIsSwiping(false))}
       onSwipeableOpen={swipeAway}
       containerStyle={tw('rounded-card')}
       renderRightActions={() => (
