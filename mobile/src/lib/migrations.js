@@ -31,7 +31,7 @@ export const MIGRATIONS = [
   CREATE INDEX scansByTime
     ON scans (userId, createdAt, id, verdict, status, type, source, domain, normalizedTarget);
   CREATE INDEX scansByVerdict ON scans (userId, verdict, createdAt, type, source, domain);
-  CREATE INDEX pendingScans ON scans (userId, createdAt) WHERE status = 'pending';
+  CREATE INDEX pendingScans ON scans (userId, status, createdAt, id) WHERE status = 'pending';
 
   CREATE TABLE verdictCache (
     userId TEXT NOT NULL,

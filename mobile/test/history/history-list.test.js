@@ -1,8 +1,10 @@
+import { listPendingScanIds } from '@/features/checks/scans.repository';
 import { listHistory, PAGE_SIZE } from '@/features/history/history.repository';
 import { useSession } from '@/features/session/session.store';
-import { write, writeTogether } from '@/lib/database';
+import { readAll, write, writeTogether } from '@/lib/database';
 
 import { resetPhone } from '../support/app';
+import { connectionTo } from '../support/sqlite';
 import { storeScan, targetsHere } from './support/scans';
 
 beforeEach(async () => {
@@ -60,6 +62,15 @@ describe('search', () => {
     await storeScan({ target: SHORT, domain: 'destination.example' });
     expect(await found({ search })).toEqual(targets);
   });
+});
+
+test("the pending queue's frequent look does not walk through the whole history", async () => {
+  const prepare = jest.spyOn(connectionTo(), 'prepare');
+  await listPendingScanIds('me');
+  const [[query]] = prepare.mock.calls;
+  prepare.mockRestore();
+  const [step] = await readAll(`EXPLAIN QUERY PLAN ${query}`, ['me']);
+  expect(step.detail).toContain('pendingScans');
 });
 
 test('a transaction that fails keeps nothing, and takes no other write with it', async () => {
