@@ -56,13 +56,6 @@ test('a page gets nothing that was stored before it opened', async () => {
   expect(requestsFor('storage.html').map(({ cookie }) => cookie)).toEqual([undefined, undefined]);
 });
 
-test('a frame cannot follow the user from site to site', async () => {
-  await visit('hostile/tracker');
-  await tap('go');
-  await seePage(pageAt('hostile/tracker', OTHER_SITE));
-  await hearReports('tracker sees a stranger', 'tracker sees a stranger');
-});
-
 test('the pages visited are neither stored nor sent to the server', async () => {
   await visit('ordinary/article');
   await tap('elsewhere');
@@ -87,8 +80,15 @@ test('the page is covered while the app is away', async () => {
   }
 });
 
-// iOS keeps a view's data in memory, so it has no wipe that could fail or be missed.
+// iOS keeps a view's data in memory, and gives an app no say over third-party cookies.
 if (isAndroid) {
+  test('a frame cannot follow the user from site to site', async () => {
+    await visit('hostile/tracker');
+    await tap('go');
+    await seePage(pageAt('hostile/tracker', OTHER_SITE));
+    await hearReports('tracker sees a stranger', 'tracker sees a stranger');
+  });
+
   test('what a killed app left behind is wiped at launch', async () => {
     await askSharedStore();
     expect(await askSharedStore()).toBe(EVERYTHING);

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 const HERE = import.meta.dirname;
 const MOBILE = path.join(HERE, '../../mobile');
+const MUTATING_BABEL = path.join(HERE, 'mutation/transformer.cjs');
 const fromMobile = createRequire(path.join(MOBILE, 'package.json'));
 const { testTimeout, ...app } = fromMobile('./jest.config.js');
 
@@ -10,7 +11,10 @@ function project(platform) {
   const { haste, moduleFileExtensions } = fromMobile(`jest-expo/${platform}/jest-preset`);
   const forPlatform = ([pattern, [babelJest, options]]) => [
     pattern,
-    [babelJest, { ...options, caller: { ...options.caller, platform } }],
+    [
+      process.env.GUARD_OFF ? MUTATING_BABEL : babelJest,
+      { ...options, caller: { ...options.caller, platform } },
+    ],
   ];
   return {
     ...app,

@@ -28,7 +28,7 @@ async function expectWarningBeforeTyping(id, kind) {
   expect(await valueOf(id)).toBe('');
 }
 
-/** Android's back button or a tap outside: neither leaving nor agreeing. */
+/** Android's back button: neither leaving nor agreeing. */
 const brushWarningAside = () =>
   screen.UNSAFE_getByProps({ transparent: true }).props.onRequestClose();
 
@@ -54,7 +54,7 @@ describe('the warning before typing', () => {
     await expectNoInterruption();
     for (const [id, kind] of Object.entries(kinds)) {
       await expectWarningBeforeTyping(id, kind);
-      await see('field.unfamiliar', { site: UNFAMILIAR });
+      await see(kind === 'upiPin' ? 'field.upiPin' : 'field.unfamiliar', { site: UNFAMILIAR });
       await brushWarningAside();
       await expectNoInterruption();
     }
@@ -64,7 +64,9 @@ describe('the warning before typing', () => {
     ['field-in-open-shadow', 'password'],
     ['field-in-own-frame', 'password'],
     ['field-that-hides-focus', 'password'],
+    ['field-that-stops-timers', 'password'],
     ['field-that-grabs-focus', 'password'],
+    ['field-in-scriptless-frame', 'unseen'],
     // Android's script comes too late for a closed root, and does not reach another site's frame.
     ['field-in-closed-shadow', isAndroid ? 'unseen' : 'password'],
     ['field-in-foreign-frame', isAndroid ? 'unseen' : 'password'],

@@ -132,6 +132,11 @@ describe('other apps', () => {
     expect(device.reached).toEqual([{ what: 'app', url }]);
   });
 
+  test('a payment link that reads two ways is never offered', async () => {
+    await visit('hostile/payment-link');
+    await expectEachBlocked(['two-amounts'], 'blocked.upi');
+  });
+
   test('a payment that starts by itself waits for a yes too', async () => {
     await open(pageAt('hostile/payment-unasked'));
     await see('handoff.upi', PAYMENT);

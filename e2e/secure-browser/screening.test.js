@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { OTHER_RISKY, RISKY, UNFAMILIAR } from './fixtures/sites.js';
+import { goOffline, goOnline } from '../../mobile/test/support/network.js';
+import { OTHER_RISKY, OTHER_SITE, RISKY, UNFAMILIAR } from './fixtures/sites.js';
 import { device } from './stand-in/device.js';
 import {
   buttonsOf,
@@ -9,10 +10,12 @@ import {
   isSeen,
   open,
   press,
+  SCORES,
   see,
   seeAddress,
   seeBanner,
   text,
+  untilCheckCompletes,
   visit,
   withApp,
 } from './support/browser.js';
@@ -94,18 +97,18 @@ describe('a Risky destination', () => {
   }
 
   test('is not shown again by "Forward" once the server has called it Risky', async () => {
-    const landing = pageAt('parts/landing', 'recipes.example');
+    const landing = pageAt('parts/landing', OTHER_SITE);
     await visit('ordinary/article');
     await tap('elsewhere');
     await seePage(landing);
-    await world.backend.behave({ score: 90, delayMs: 1500 });
+    // The check waits for the connection, so its verdict comes after the user has left the page.
+    await world.backend.behave({ score: SCORES.risky });
+    goOffline();
     await press('banner.check');
+    await see('banner.checkWaiting');
     await press('back');
     await seePage(pageAt('ordinary/article'));
-    await waitFor(async () => {
-      const { body } = await world.backend.call(world.token, 'GET', '/scans');
-      expect(body.scans).toHaveLength(2);
-    });
+    await untilCheckCompletes(goOnline);
     await press('forward');
     await waitFor(() => expect(isSeen('warning.title') || isSeen('lookOnly.title')).toBe(true));
   });
@@ -153,6 +156,16 @@ describe('a private address', () => {
   });
 });
 
+// Android's web view never asks about a frame's web address.
+if (!isAndroid) {
+  test('a frame loads neither a Risky page nor a private address', async () => {
+    await visit('hostile/frames-with-bad-addresses');
+    await see('blocked.risky');
+    await see('blocked.local');
+    expect([...requestsTo(RISKY), ...requestsTo('127.0.0.1')]).toEqual([]);
+  });
+}
+
 describe('look-only', () => {
   const visitScam = () => visit('hostile/scam-form', { host: RISKY, verdict: 'risky' });
 
@@ -186,7 +199,7 @@ describe('look-only', () => {
 
   test('begins when "Check this page" finds the page Risky', async () => {
     await visit('hostile/dialog-flood');
-    await world.backend.behave({ score: 90 });
+    await world.backend.behave({ score: SCORES.risky });
     await press('banner.check');
     await see('lookOnly.title');
     await seeBanner('risky');

@@ -3,7 +3,8 @@ import { createServer } from 'node:http';
 
 import { servePages } from './fixtures/pages.js';
 
-const { HOST = '127.0.0.1', PORT = '8099' } = process.env;
+const HOST = process.env.HOST ?? '127.0.0.1';
+const PORT = process.env.PORT ?? '8099';
 
 const printRequest = ({ method, host, path }) => console.log(`${method} ${host}${path}`);
 

@@ -12,7 +12,7 @@ import { browserRoute } from '@/lib/navigation';
 import { launchApp, withSignedInPhone } from '../../../mobile/test/support/app.js';
 import { device } from '../stand-in/device.js';
 import { isModalOpen } from '../stand-in/layers.js';
-import { seePage, settle } from './page.js';
+import { onTimeout, seePage, settle } from './page.js';
 import { pageAt, withPhone } from './phone.js';
 
 /** What the server says of a link. The phone's own screening always comes from the real engine. */
@@ -36,14 +36,18 @@ export function withApp() {
   return world;
 }
 
-/** Checks a link and opens the secure browser on it, without waiting for the page. */
-export async function open(url, { verdict = 'safe', finalUrl } = {}) {
-  await world.backend.behave({ score: SCORES[verdict], finalUrl });
+export async function untilCheckCompletes(begin) {
   const completed = new Promise((resolve) => {
     const stop = onScanCompleted(() => resolve(stop()));
   });
-  const id = await startCheck(readInput(url, 'link'), 'manual');
-  await completed;
+  const [result] = await Promise.all([begin(), completed]);
+  return result;
+}
+
+/** Checks a link and opens the secure browser on it, without waiting for the page. */
+export async function open(url, { verdict = 'safe', finalUrl } = {}) {
+  await world.backend.behave({ score: SCORES[verdict], finalUrl });
+  const id = await untilCheckCompletes(() => startCheck(readInput(url, 'link'), 'manual'));
 
   app ??= launchApp();
   await waitFor(() => expect(app.getPathname()).toBe('/check'));
@@ -58,7 +62,7 @@ export async function visit(name, { host, ...check } = {}) {
 
 export const text = (key, values) => translate(`browser.${key}`, values);
 
-export const see = (key, values) => screen.findByText(text(key, values));
+export const see = (key, values) => screen.findByText(text(key, values), {}, { onTimeout });
 
 export const isSeen = (key, values) => screen.queryByText(text(key, values)) !== null;
 

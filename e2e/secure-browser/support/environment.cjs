@@ -1,4 +1,7 @@
+const { mkdirSync, mkdtempSync, rmSync, writeFileSync } = require('node:fs');
 const { createRequire } = require('node:module');
+const { tmpdir } = require('node:os');
+const path = require('node:path');
 
 const { chromium } = require('playwright-core');
 
@@ -10,6 +13,15 @@ const CHROMIUM_ARGUMENTS = [
   '--disable-site-isolation-trials',
   '--use-fake-device-for-media-stream',
 ];
+
+/** Android's web view takes third-party cookies unless the app says no, so this profile must too. */
+function newProfileFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'secure-browser-'));
+  const preferences = { profile: { cookie_controls_mode: 0, block_third_party_cookies: false } };
+  mkdirSync(path.join(folder, 'Default'));
+  writeFileSync(path.join(folder, 'Default/Preferences'), JSON.stringify(preferences));
+  return folder;
+}
 
 /** Gives each test file `chromium`, its profile and `fixtures`, which run outside React Native's globals. */
 module.exports = class extends ReactNativeEnvironment {
@@ -26,8 +38,8 @@ module.exports = class extends ReactNativeEnvironment {
         `--ignore-certificate-errors-spki-list=${fixtures.trustedKeyHash}`,
       ],
     });
-    // A real profile, because Chromium's private ones refuse third-party cookies by themselves.
-    this.global.chromiumProfile = await chromium.launchPersistentContext('', {
+    this.profileFolder = newProfileFolder();
+    this.global.chromiumProfile = await chromium.launchPersistentContext(this.profileFolder, {
       ...options,
       acceptDownloads: false,
     });
@@ -37,6 +49,7 @@ module.exports = class extends ReactNativeEnvironment {
   async teardown() {
     await this.global.chromiumProfile?.close();
     this.global.fixtures?.close();
+    if (this.profileFolder) rmSync(this.profileFolder, { recursive: true, maxRetries: 5 });
     await super.teardown();
   }
 };

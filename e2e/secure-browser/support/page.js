@@ -13,7 +13,8 @@ import {
 import { catchUpWith, findElement } from '../stand-in/page-content.js';
 import { SCREEN } from '../stand-in/tab.js';
 
-function onTimeout({ message }) {
+/** Puts the words on screen into a failure, in place of the whole view tree. */
+export function onTimeout({ message }) {
   const texts = screen.queryAllByText(/\w/).flatMap(({ props }) => props.children);
   const words = texts.filter((text) => typeof text === 'string');
   return new Error(`${message}\n\nThe app shows: ${words.join(' | ')}`);

@@ -6,6 +6,6 @@
 <input id="secret" type="password" />
 <script>
   for (const type of ['focus', 'focusin']) {
-    document.addEventListener(type, (event) => event.stopImmediatePropagation(), true);
+    window.addEventListener(type, (event) => event.stopImmediatePropagation(), true);
   }
 </script>
