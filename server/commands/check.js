@@ -49,9 +49,9 @@ async function checkAll(inputs, analyser, options) {
 }
 
 function report(tally, { json, language }) {
-  if (json) return;
   const outcomes = Object.keys(tally).filter((outcome) => tally[outcome] > 0);
   if (outcomes.length === 0) throw new UsageError('Give a link or an email address to check.');
+  if (json) return;
   const total = outcomes.reduce((sum, outcome) => sum + tally[outcome], 0);
   if (total > 1) console.error(formatTally(tally, language));
   process.exitCode = Math.max(...outcomes.map((outcome) => EXIT_CODES[outcome]));

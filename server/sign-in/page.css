@@ -80,7 +80,7 @@ main {
   padding: 20px;
   border: 1px solid var(--border);
   border-radius: 20px;
-  background: linear-gradient(var(--brand) 3px, var(--card) 3px);
+  background: var(--card) linear-gradient(var(--brand) 3px, transparent 3px) no-repeat;
 }
 
 h1 {

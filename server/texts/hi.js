@@ -29,7 +29,7 @@ export default {
   command: {
     safe: 'सुरक्षित',
     unknown: 'अज्ञात',
-    risky: 'जोखिम भरा',
+    risky: 'ख़तरनाक',
     unchecked: 'जाँच नहीं हुई',
     score: 'फ़िशिंग स्कोर',
     leadsTo: 'यहाँ ले जाता है',

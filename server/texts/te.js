@@ -29,7 +29,7 @@ export default {
   command: {
     safe: 'సురక్షితం',
     unknown: 'తెలియదు',
-    risky: 'ప్రమాదకరం',
+    risky: 'ప్రమాదం',
     unchecked: 'తనిఖీ కాలేదు',
     score: 'ఫిషింగ్ స్కోర్',
     leadsTo: 'వెళ్లే చోటు',

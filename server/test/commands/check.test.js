@@ -83,6 +83,7 @@ test('the exit code is that of the worst outcome', async () => {
     [[UNKNOWN, 'nonsense'], 4],
     [[RISKY, UNKNOWN, SAFE], 5],
     [[], 2],
+    [['--json'], 2],
     [['--language', 'fr', SAFE], 2],
   ]) {
     assert.equal((await runCommand(['check', ...args])).exitCode, expected, args.join(' '));
