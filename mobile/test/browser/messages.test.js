@@ -131,7 +131,7 @@ describe('messages', () => {
     for (let sent = 0; sent < 500; sent += 1) visit.post({ guard: 'blocked', what: 'dialog' });
     expect(visit.shown).toMatchObject({ blocked: { dialog: 30 }, prompt: { field: 'unseen' } });
 
-    now.mockReturnValue(6000);
+    now.mockReturnValue(10_000);
     visit.post({ guard: 'blocked', what: 'dialog' });
     expect(visit.shown.blocked.dialog).toBe(31);
   });

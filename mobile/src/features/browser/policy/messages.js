@@ -5,7 +5,8 @@ import { locate } from './place';
 import { looksLikeOurs, readMessage } from './read-message';
 import { findingAgainst, impostorAt } from './standing';
 
-const WINDOW_MS = 1000;
+// Long, because on a slow phone a flood is itself read slowly.
+const WINDOW_MS = 5000;
 const MOST_PER_WINDOW = 30;
 
 const isWatched = (state, page) => !page.isFamiliar || Boolean(findingAgainst(state, page));
