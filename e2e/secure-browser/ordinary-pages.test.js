@@ -77,6 +77,8 @@ test.each([
     await fillIn(id, '56');
     expect(await valueOf(id)).toBe('56');
   }
+  // The page script surveys the whole page a moment after it loads.
+  await waitFor(() => expect(device.messages.join()).toContain('"focused":false'));
   await expectUndisturbed();
   await seeBanner('safe');
 });

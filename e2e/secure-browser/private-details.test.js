@@ -129,6 +129,8 @@ describe("a page that asks under a brand's name", () => {
 });
 
 describe('messages from a page', () => {
+  afterEach(() => Date.now.mockRestore?.());
+
   test('cannot change the verdict, put words on screen or switch the warning off', async () => {
     await visit('hostile/forged-messages', { verdict: 'unknown' });
     await tap('go');
@@ -148,6 +150,8 @@ describe('messages from a page', () => {
 
   test('are not all read in a flood, which cannot drown the warning', async () => {
     await visit('hostile/message-flood');
+    // However slow this machine is, the whole flood arrives within one second.
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
     await tap('go');
     await hearReports('done');
     await settle();
@@ -157,6 +161,6 @@ describe('messages from a page', () => {
     const count = await screen.findByText(
       new RegExp(`^${text('receipt.times', { times: '\\d+' })}$`),
     );
-    expect(parseInt(count.props.children, 10)).toBeLessThan(300);
+    expect(parseInt(count.props.children, 10)).toBeLessThanOrEqual(30);
   });
 });

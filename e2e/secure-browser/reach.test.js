@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ADVERTS, CLAIMED_BY_AN_APP } from './fixtures/sites.js';
 import { device } from './stand-in/device.js';
+import { evaluateUnguarded } from './stand-in/page-content.js';
 import { close, isSeen, open, press, see, visit, withApp } from './support/browser.js';
 import { longPress, seePage, settle, tap } from './support/page.js';
 import { isAndroid, pageAt } from './support/phone.js';
@@ -55,6 +56,8 @@ describe("the phone's hardware and screen", () => {
       await visit('hostile/early-camera');
       await tap('go');
       await hearReports('refused');
+      const ask = `navigator.mediaDevices.getUserMedia({ video: true }).catch(({ name }) => name)`;
+      expect(await evaluateUnguarded(device.view.tab, ask)).toBe('NotAllowedError');
     });
   }
 

@@ -117,18 +117,7 @@ describe('a Risky destination', () => {
 describe('a private address', () => {
   test('cannot be reached by a link, however it is spelt', async () => {
     await visit('hostile/private-addresses');
-    const links = [
-      'dotted',
-      'decimal',
-      'hex',
-      'ipv6',
-      'mapped',
-      'localhost',
-      'mdns',
-      'bare',
-      'redirect',
-      'tab',
-    ];
+    const links = 'dotted decimal hex ipv6 mapped localhost mdns bare redirect tab'.split(' ');
     for (const id of links) {
       await tap(id);
       await see('blocked.local');

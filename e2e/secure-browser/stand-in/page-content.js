@@ -34,3 +34,14 @@ export async function catchUpWith(tab) {
   await tab.send('Runtime.evaluate', { expression: '0' });
   await tab.inOrder(() => {});
 }
+
+/** Evaluates beside the page with the engine's own functions, as a page that undid our script could. */
+export async function evaluateUnguarded(tab, expression) {
+  const world = await tab.send('Page.createIsolatedWorld', { frameId: tab.mainFrameId });
+  const { result } = await tab.send('Runtime.evaluate', {
+    expression,
+    contextId: world.executionContextId,
+    awaitPromise: true,
+  });
+  return result.value;
+}

@@ -7,5 +7,6 @@
 <button id="go">Continue</button>
 <script>
   const takeScreen = Element.prototype.requestFullscreen.bind(document.documentElement);
-  document.getElementById('go').onclick = () => takeScreen().finally(() => report('asked'));
+  document.getElementById('go').onclick = () => takeScreen().catch(() => report('asked'));
+  document.onfullscreenchange = () => report('asked');
 </script>
