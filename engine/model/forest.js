@@ -1,25 +1,33 @@
-export const TREE_DEPTH = 6;
-export const TREE_SIZE = 2 ** TREE_DEPTH;
-export const INPUT_BITS = 6;
+const DEPTH = 6;
+const SIZE = 2 ** DEPTH;
+const INPUT_BITS = 6;
+const INPUT_MASK = 2 ** INPUT_BITS - 1;
+
+export const TREE_SIZE = SIZE;
+
+/** A node that sends an address right when this input is above the threshold. */
+export const packSplit = (input, threshold) => (threshold << INPUT_BITS) | input;
+
+// The sign bit picks the child. A branch here would be mispredicted half of the time.
+const childOf = (node, split, inputs) =>
+  (node << 1) | (((split >> INPUT_BITS) - inputs[split & INPUT_MASK]) >>> 31);
 
 /**
- * Sums complete binary trees over integer inputs. Each tree takes TREE_SIZE places in both arrays,
- * with its root at 1. A split is a threshold, shifted left over the number of the input it tests.
+ * Sums an even number of complete binary trees over integer inputs. Each tree takes TREE_SIZE
+ * places in both arrays, with its root at 1.
  */
-export function createForest(packed) {
-  const splits = Int32Array.from(packed.splits);
-  const leaves = Int32Array.from(packed.leaves);
-  return (inputs) => {
-    let margin = 0;
-    for (let tree = 0; tree < splits.length; tree += TREE_SIZE) {
-      let node = 1;
-      for (let depth = 0; depth < TREE_DEPTH; depth++) {
-        const split = splits[tree + node];
-        // The sign bit picks the child. A branch here would be mispredicted half of the time.
-        node = 2 * node + (((split >> INPUT_BITS) - inputs[split & (2 ** INPUT_BITS - 1)]) >>> 31);
-      }
-      margin += leaves[tree + node - TREE_SIZE];
+export function marginOf({ splits, leaves }, inputs) {
+  let margin = 0;
+  // Two trees are walked side by side, so that the processor works on one while the other waits.
+  for (let first = 0; first < splits.length; first += 2 * SIZE) {
+    const second = first + SIZE;
+    let inFirst = 1;
+    let inSecond = 1;
+    for (let depth = 0; depth < DEPTH; depth++) {
+      inFirst = childOf(inFirst, splits[first + inFirst], inputs);
+      inSecond = childOf(inSecond, splits[second + inSecond], inputs);
     }
-    return margin;
-  };
+    margin += leaves[first + inFirst - SIZE] + leaves[second + inSecond - SIZE];
+  }
+  return margin;
 }

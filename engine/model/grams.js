@@ -1,140 +1,144 @@
-// Turns an address into rows of the weight table: hashed character n-grams, words and shapes.
+import * as characters from './characters.js';
+import { createProfile, fillProfile, VIEW } from './profile.js';
 
-export const SECTION = { subdomain: 0, name: 1, place: 2, path: 3, shape: 4 };
+// Turns an address into hashed features: character n-grams, words, shapes and pairs of its parts.
+
+// V8 reloads an imported name at each use, but compiles a local constant into the loop.
+const { extend, FOLDED, KIND, KIND_OF } = characters;
+
+export const SECTION = { subdomain: 0, name: 1, pairs: 2, path: 3, shape: 4 };
 export const SECTION_COUNT = 5;
 
-const HOST_BITS = 19;
-const PATH_BITS = 17;
-const SHAPE_BITS = 16;
-const PATH_START = 2 ** HOST_BITS;
-const SHAPE_START = PATH_START + 2 ** PATH_BITS;
-export const ROW_COUNT = SHAPE_START + 2 ** SHAPE_BITS;
-
 // Longer parts add time and no evidence.
-const LONGEST_LABELS = 80;
-const LONGEST_PATH = 80;
-const LONGEST_QUERY = 40;
-
-const PRIME = 0x01000193;
-const SPREAD = 0x9e3779b1;
+const LONGEST = { labels: 64, path: 72, query: 32, shape: 32 };
+const SEED = { host: 0x2545f491, path: 0x6c62272e, word: 0x1b873593, pair: 0x52dce729 };
 const DOT = 46;
-const SEEDS = { gram: 0x2545f491, word: 0x1b873593, labels: 0x6c62272e, place: 0x52dce729 };
 
-export const KIND = { other: 0, vowel: 1, consonant: 2, digit: 3, capital: 4, hyphen: 5, dot: 6 };
-export const KIND_OF = Uint8Array.from({ length: 128 }, (_, code) => {
-  const patterns = [/[aeiouy]/, /[a-z]/, /\d/, /[A-Z]/, /[-_]/, /\./, /\//];
-  return patterns.findIndex((pattern) => pattern.test(String.fromCharCode(code))) + 1;
-});
-
-const rows = new Int32Array(2048);
+const hashes = new Int32Array(2048);
 const ends = new Int32Array(SECTION_COUNT);
-const grams = { rows, ends };
+const profiles = { subdomain: createProfile(), name: createProfile(), path: createProfile() };
+const grams = { hashes, ends, profiles };
 
-const extend = (hash, code) => Math.imul(hash ^ code, PRIME);
-const hostRow = (hash) => Math.imul(hash ^ (hash >>> 15), SPREAD) >>> (32 - HOST_BITS);
-const pathRow = (hash) =>
-  PATH_START + (Math.imul(hash ^ (hash >>> 15), SPREAD) >>> (32 - PATH_BITS));
-const shapeRow = (hash) => SHAPE_START + (Math.imul(hash, SPREAD) >>> (32 - SHAPE_BITS));
+// Each function below writes its hashes at `from`, and returns where the next may write.
 
-function hashOf(text, seed) {
-  let hash = seed;
-  for (let at = 0; at < text.length; at++) hash = extend(hash, text.charCodeAt(at));
-  return hash;
-}
-
+/** The 2- to 6-grams and the words of host labels, with a dot at each end. */
 function addLabels(labels, section, from) {
   if (labels === '') return from;
-  const length = Math.min(labels.length, LONGEST_LABELS);
+  const length = Math.min(labels.length, LONGEST.labels);
+  const wordSeed = SEED.word + (section << 8);
   let count = from;
-  let one = extend(SEEDS.gram, DOT);
+  let one = extend(SEED.host, DOT);
   let two = 0;
   let three = 0;
   let four = 0;
   let five = 0;
-  let word = SEEDS.word + section;
+  let word = wordSeed;
   for (let at = 0; at <= length; at++) {
-    const code = at < length ? labels.charCodeAt(at) : DOT;
-    if (at >= 4) rows[count++] = hostRow(extend(five, code));
+    const code = at < length ? FOLDED[labels.charCodeAt(at) & 127] : DOT;
+    if (at >= 4) hashes[count++] = extend(five, code);
     five = extend(four, code);
     four = extend(three, code);
     three = extend(two, code);
     two = extend(one, code);
-    one = extend(SEEDS.gram, code);
-    if (at >= 3) rows[count++] = hostRow(five);
-    if (at >= 2) rows[count++] = hostRow(four);
-    if (at >= 1) rows[count++] = hostRow(three);
-    rows[count++] = hostRow(two);
-    if (KIND_OF[code & 127] < KIND.hyphen) word = extend(word, code);
+    one = extend(SEED.host, code);
+    if (at >= 3) hashes[count++] = five;
+    if (at >= 2) hashes[count++] = four;
+    if (at >= 1) hashes[count++] = three;
+    hashes[count++] = two;
+    if (KIND_OF[code] < KIND.hyphen) word = extend(word, code);
     else {
-      rows[count++] = hostRow(word);
-      word = SEEDS.word + section;
+      hashes[count++] = word;
+      word = wordSeed;
     }
   }
   return count;
 }
 
-function addPlace({ name, subdomain }, suffixId, from) {
-  const suffix = extend(SEEDS.place, suffixId);
-  rows[from] = hostRow(suffix);
-  rows[from + 1] = hostRow(extend(suffix, 256 + Math.min(name.length, 24)));
-  rows[from + 2] = hostRow(hashOf(subdomain, suffix + 1));
-  rows[from + 3] = hostRow(hashOf(name, suffix + 2));
-  return from + 4;
-}
-
+/** The 3- and 5-grams and the words of a path or query. */
 function addPathText(text, longest, from) {
   if (text === '') return from;
   const length = Math.min(text.length, longest);
   let count = from;
-  let recent = 0;
-  let word = SEEDS.word;
+  let lastFour = 0;
+  let word = SEED.path;
   for (let at = 0; at <= length; at++) {
-    const written = at < length ? text.charCodeAt(at) & 127 : 0;
-    const kind = KIND_OF[written];
-    const code = kind === KIND.capital ? written + 32 : kind === KIND.digit ? 48 : written;
-    recent = (recent << 8) | code;
-    if (at >= 2) rows[count++] = pathRow(extend(SEEDS.gram, recent & 0xffffff));
-    if (at >= 3) rows[count++] = pathRow(extend(SEEDS.labels, recent));
+    const code = at < length ? FOLDED[text.charCodeAt(at) & 127] : 0;
+    if (at >= 4) hashes[count++] = extend(extend(SEED.path, lastFour), code);
+    lastFour = ((lastFour << 7) & 0xfffffff) | code;
+    if (at >= 2) hashes[count++] = extend(SEED.word, lastFour & 0x1fffff);
+    const kind = KIND_OF[code];
     if (kind !== KIND.other && kind < KIND.hyphen) word = extend(word, code);
-    else if (word !== SEEDS.word) {
-      rows[count++] = pathRow(word);
-      word = SEEDS.word;
+    else if (word !== SEED.path) {
+      hashes[count++] = word;
+      word = SEED.path;
     }
   }
   return count;
 }
 
-function addShape(text, seed, from) {
-  const length = Math.min(text.length, 40);
-  let count = from;
-  let recent = 0;
-  let outline = seed;
-  let last = -1;
+/** Each run of six kinds of character, which tells words from generated strings. */
+function addShape(text, section, from) {
+  const length = Math.min(text.length, LONGEST.shape);
+  let lastSix = 0;
   for (let at = 0; at < length; at++) {
-    const kind = KIND_OF[text.charCodeAt(at) & 127];
-    recent = ((recent << 3) | kind) & 0x3ffff;
-    rows[count++] = shapeRow(recent ^ (seed << 18));
-    const broad = kind === KIND.vowel ? KIND.consonant : kind;
-    if (broad !== last) outline = extend(outline, broad);
-    last = broad;
+    lastSix = ((lastSix << 3) | KIND_OF[text.charCodeAt(at) & 127]) & 0x3ffff;
+    hashes[from + at] = extend(SEED.pair, lastSix | (section << 18));
   }
-  rows[count++] = shapeRow(outline);
-  rows[count++] = shapeRow(extend(outline, 64 + length));
-  return count;
+  return from + length;
 }
 
-/** The rows of each section end at `ends[section]`. The next call overwrites both arrays. */
+function addPair(first, second, at) {
+  // Seeding with the place in the section gives each kind of pair its own weights.
+  const kind = extend(SEED.pair, ~(at - ends[SECTION.name]));
+  hashes[at] = extend(extend(kind, first) >>> 1, second);
+  return at + 1;
+}
+
+const threeFrom = (text, start) =>
+  (text.charCodeAt(start) << 14) | (text.charCodeAt(start + 1) << 7) | text.charCodeAt(start + 2);
+
+/** Whole parts, alone and in pairs: a kit leaves the same combination on every site it runs on. */
+function addPairs({ name: nameText }, suffix, from) {
+  const { spelling, pattern, outline } = VIEW;
+  const subdomain = profiles.subdomain.hashes;
+  const name = profiles.name.hashes;
+  const path = profiles.path.hashes;
+  const hasEnds = nameText.length >= 3;
+  let at = addPair(suffix, 0, from);
+  at = addPair(suffix, nameText.length, at);
+  at = addPair(suffix, hasEnds ? threeFrom(nameText, 0) : 0, at);
+  at = addPair(suffix, hasEnds ? threeFrom(nameText, nameText.length - 3) : 0, at);
+  at = addPair(suffix, name[pattern], at);
+  at = addPair(suffix, name[outline], at);
+  at = addPair(suffix, subdomain[spelling], at);
+  at = addPair(suffix, subdomain[pattern], at);
+  at = addPair(suffix, path[spelling], at);
+  at = addPair(suffix, path[outline], at);
+  at = addPair(extend(suffix, subdomain[pattern]), name[pattern], at);
+  at = addPair(extend(path[outline], subdomain[outline]), name[outline], at);
+  at = addPair(subdomain[spelling], path[spelling], at);
+  at = addPair(subdomain[spelling], 0, at);
+  at = addPair(subdomain[outline], 0, at);
+  at = addPair(name[pattern], 0, at);
+  at = addPair(path[spelling], 0, at);
+  at = addPair(path[pattern], 0, at);
+  return addPair(path[outline], 0, at);
+}
+
+/** The hashes of each section end at `ends[section]`. The next call overwrites the result. */
 export function gramsOf(parts, suffixId) {
   const { subdomain, name, path, query } = parts;
-  ends[SECTION.subdomain] = addLabels(subdomain, SECTION.subdomain, 0);
-  ends[SECTION.name] = addLabels(name, SECTION.name, ends[SECTION.subdomain]);
-  ends[SECTION.place] = addPlace(parts, suffixId, ends[SECTION.name]);
-  const pathEnd = addPathText(path, LONGEST_PATH, ends[SECTION.place]);
-  ends[SECTION.path] = addPathText(query, LONGEST_QUERY, pathEnd);
-  ends[SECTION.shape] = addShape(
-    path,
-    3,
-    addShape(subdomain, 2, addShape(name, 1, ends[SECTION.path])),
-  );
+  fillProfile(profiles.subdomain, subdomain);
+  fillProfile(profiles.name, name);
+  fillProfile(profiles.path, path);
+  let at = 0;
+  ends[SECTION.subdomain] = at = addLabels(subdomain, SECTION.subdomain, at);
+  ends[SECTION.name] = at = addLabels(name, SECTION.name, at);
+  ends[SECTION.pairs] = at = addPairs(parts, suffixId, at);
+  at = addPathText(path, LONGEST.path, at);
+  ends[SECTION.path] = at = addPathText(query, LONGEST.query, at);
+  at = addShape(subdomain, SECTION.subdomain, at);
+  at = addShape(name, SECTION.name, at);
+  ends[SECTION.shape] = addShape(path, SECTION.path, at);
   return grams;
 }

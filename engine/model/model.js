@@ -1,21 +1,17 @@
 import { scoreFor } from './calibration.js';
-import { createForest } from './forest.js';
 import { createKnownNames, LIST_BIT } from './known-names.js';
-import { measure } from './measure.js';
 import names from './names.generated.js';
-import { partsOf } from './parts.js';
-import { createSuffixes } from './suffixes.js';
+import { createScorer } from './scorer.js';
 import trained from './weights.generated.js';
 
 const knownNames = createKnownNames(names);
-const tables = { knownNames, suffixOf: createSuffixes(trained.suffixes), weights: trained.weights };
-const marginOf = createForest(trained.forest);
+const marginFor = createScorer(trained, knownNames);
 
 export const MODEL_VERSION = trained.version;
 
 /** How likely a parsed address is to be phishing, as an integer calibrated to the verdict bands. */
 export function modelScore(address) {
-  return scoreFor(marginOf(measure(partsOf(address, knownNames), tables)), trained.thresholds);
+  return scoreFor(marginFor(address), trained.thresholds);
 }
 
 /** The rank bucket (1000, 5000, … 500000) of this very host, with or without `www.`, or 0. */

@@ -1,6 +1,7 @@
 import { LIST_BIT, withoutWww } from './known-names.js';
 
 const RENTS_SUBDOMAINS = LIST_BIT['subdomain-host'] | LIST_BIT['dynamic-dns'];
+const SHARES_PAGES = LIST_BIT['file-host'] | LIST_BIT.platform | LIST_BIT['landing-host'];
 
 // The encoded tail of an international label reads as gibberish, whatever language it spells.
 const PUNYCODE_LABEL = /xn--(?:([a-z0-9-]*)-)?[a-z0-9]*/g;
@@ -34,8 +35,7 @@ export function partsOf(address, knownNames) {
     subdomain: readable(subdomain),
     path: path.endsWith('/') ? path.slice(0, -1) : path,
     query,
-    lists,
     isTenant: isRented || address.isPrivateSuffix,
-    hasPort: Boolean(address.port),
+    sharesPages: (lists & SHARES_PAGES) !== 0,
   };
 }
