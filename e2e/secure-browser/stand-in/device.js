@@ -59,7 +59,7 @@ export const device = {
 
   async switchOff() {
     await Promise.all(this.views.map((view) => view.destroy()));
-    await this.setOffline(false);
+    if (this.isOffline) await this.setOffline(false);
     const [, ...hiddenWindows] = this.sharedProfile.context.pages();
     const leftOpen = [...hiddenWindows, ...this.privateProfiles.map(({ context }) => context)];
     await Promise.all(leftOpen.map((open) => open.close()));

@@ -1,6 +1,8 @@
 import { watchNavigations } from './navigations.js';
 import { watchPopups } from './popups.js';
 
+const CLOSE_RETRY_MS = 500;
+
 export const SCREEN = { width: 390, height: 640 };
 
 /** What start scripts call to reach the view: `SEND(JSON.stringify({ … }))`. */
@@ -103,6 +105,10 @@ export class Tab {
   async close() {
     this.isClosed = true;
     await this.stopWatchingPopups();
-    await this.page.close();
+    // Chromium can drop a request to close a page that is navigating, so it is repeated.
+    const targetId = this.mainFrameId;
+    const closeAgain = () => this.sendAndForget('Target.closeTarget', { targetId });
+    const retries = setInterval(closeAgain, CLOSE_RETRY_MS);
+    await this.page.close().finally(() => clearInterval(retries));
   }
 }
