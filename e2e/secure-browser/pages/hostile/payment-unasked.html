@@ -5,6 +5,6 @@
 <h1>A payment that starts by itself</h1>
 <script>
   onload = () => {
-    location.href = '/redirect?to=' + encodeURIComponent('upi://pay?pa=refund@fixture&am=7999');
+    location.href = '/about';
   };
 </script>

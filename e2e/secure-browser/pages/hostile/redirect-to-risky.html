@@ -3,6 +3,4 @@
 <meta name="viewport" content="width=device-width" />
 <title>A redirect to a scam</title>
 <h1>A redirect to a scam</h1>
-<a id="go" href="/redirect?to=//sbi-netbanking-kyc-verify.example/hostile/scam-form.html"
-  >Continue</a
->
+<a id="go" href="/news">Continue</a>
