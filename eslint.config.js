@@ -24,8 +24,14 @@ export default defineConfig([
     extends: [expo],
     settings: {
       react: { version: '19.2' },
-      'import/resolver': { typescript: { project: 'mobile/jsconfig.json' } },
+      'import/resolver': {
+        typescript: { project: 'mobile/jsconfig.json' },
+        node: { paths: [`${import.meta.dirname}/mobile/node_modules`] },
+      },
     },
   },
-  { files: ['mobile/test/**', 'e2e/secure-browser/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['mobile/test/**', 'e2e/secure-browser/**'],
+    languageOptions: { globals: globals.jest },
+  },
 ]);

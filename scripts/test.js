@@ -11,11 +11,11 @@ const { exportWebBuild } = await import('../e2e/support/web-build.js');
 const node = (args, options) => run(process.execPath, args, options);
 const jest = (...args) => node(['node_modules/jest/bin/jest.js', ...args], { cwd: MOBILE });
 
-function nodeTests(folder, ...flags) {
+function nodeTests(folder) {
   const files = readdirSync(path.join(ROOT, folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join(folder, file));
-  return node(['--test', '--test-reporter=spec', ...flags, ...files]);
+  return node(['--test', '--test-reporter=spec', ...files]);
 }
 
 let isWebBuilt = false;
@@ -34,6 +34,7 @@ const SUITES = {
   training: () => nodeTests('training/test'),
   server() {
     installPostgres();
+    installChromium();
     return nodeTests('server/test');
   },
   app: () => jest('--testPathIgnorePatterns=test/acceptance'),
@@ -45,6 +46,7 @@ const SUITES = {
     return jest('--config', path.join(ROOT, 'e2e/secure-browser/jest.config.js'));
   },
   native: () => nodeTests('e2e/native'),
+  package: () => node(['--test', '--test-reporter=spec', 'server/test/package/installs.js']),
 };
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);

@@ -7,9 +7,9 @@ import { scratchFolder } from '../../server/test/support/databases.js';
 
 const [WIDTH, HEIGHT] = [640, 480];
 
-/** A one-frame video of a QR code, for Chromium's fake camera. Gives the file's path. */
+/** A one-frame video of a QR code, or with no text of a blank wall, for Chromium's fake camera. */
 export function filmQrCode(text) {
-  const { modules } = QRCode.create(text);
+  const modules = text ? QRCode.create(text).modules : { size: 1, get: () => false };
   const scale = Math.floor(220 / modules.size);
   const left = Math.floor((WIDTH - modules.size * scale) / 2);
   const top = Math.floor((HEIGHT - modules.size * scale) / 2);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Language, Parser } from 'web-tree-sitter';
 
 const require = createRequire(import.meta.url);
-const GRAMMARS = { '.kt': 'kotlin', '.swift': 'swift' };
+const GRAMMARS = { '.java': 'java', '.kt': 'kotlin', '.swift': 'swift' };
 
 export const isNativeSource = (file) => path.extname(file) in GRAMMARS;
 

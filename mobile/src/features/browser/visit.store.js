@@ -32,7 +32,11 @@ export function openAppLink(url) {
 }
 
 // The policy brings the engine's model, which is too large to load with the app.
-const loadPolicy = () => import('./policy/policy').catch(() => null);
+const loadPolicy = () =>
+  import('@/features/checks/phone-engine').then(
+    ({ browserPolicy }) => browserPolicy,
+    () => null,
+  );
 
 /** One visit: it feeds events to the policy, carries out the decisions, and holds what to draw. */
 export function createVisit() {

@@ -4,10 +4,9 @@ import { useEffect, useState } from 'react';
 
 import { useLanguage } from '@/features/preferences/preferences.store';
 
-// The model is megabytes, so it loads only when it is needed.
 async function judgeOnPhone(type, target) {
-  if (type === 'email') return (await import('@engine/judge-email')).judgeEmail(target);
-  return (await import('@engine/judge-link')).judgeLink(target);
+  const { judgeEmail, judgeLink } = await import('../phone-engine');
+  return type === 'email' ? judgeEmail(target) : judgeLink(target);
 }
 
 /**

@@ -6,7 +6,7 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import { useTranslate } from '@/i18n';
 import { copyText } from '@/lib/clipboard';
 import { browserRoute, goBack, resultRoute } from '@/lib/navigation';
-import { showErrorToast } from '@/lib/toast';
+import { toastIfUnsaved } from '@/lib/unsaved';
 
 import { recheckScan, retryScan } from '../checks.service';
 import { addressToCopy, addressToOpen, verdictMessage } from '../scan-text';
@@ -18,8 +18,6 @@ export function useResultActions(scan) {
   const language = useLanguage();
   const { ask, question } = useConfirmation();
   const openInSystemBrowser = useSystemBrowser(ask);
-
-  const saving = (work) => () => work().catch(() => showErrorToast(t('common.saveFailed')));
 
   async function share() {
     const message = verdictMessage(scan, t, language);
@@ -47,8 +45,8 @@ export function useResultActions(scan) {
     openSecure: () => router.push(browserRoute(scan.id)),
     openSystem: () => openInSystemBrowser(addressToOpen(scan), scan.verdict),
     copy: () => copyText(addressToCopy(scan)),
-    retry: saving(() => retryScan(scan)),
-    recheck: saving(async () => router.replace(resultRoute(await recheckScan(scan)))),
-    remove: saving(remove),
+    retry: toastIfUnsaved(() => retryScan(scan)),
+    recheck: toastIfUnsaved(async () => router.replace(resultRoute(await recheckScan(scan)))),
+    remove: toastIfUnsaved(remove),
   };
 }

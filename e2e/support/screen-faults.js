@@ -1,0 +1,24 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+// Runs in the page. An address may be cut short on purpose; the app's own words may not.
+function clippedTexts() {
+  const isAddress = (text) => /\w[.@]\w/.test(text);
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    .filter((element) => element.textContent && !isAddress(element.textContent))
+    .filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return left < -1 || right > innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
+    })
+    .map((element) => `clipped: ${element.textContent}`);
+}
+
+/** Text that is cut off, and whatever axe finds serious, on the screen as it stands. */
+export async function screenFaults(page) {
+  // Legacy mode opens no page of its own, and leaves the secure browser's sandboxed frame alone.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ iframes: false });
+  const serious = (await axe.analyze()).violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)} ${nodes[0].failureSummary}`);
+  return [...(await page.evaluate(clippedTexts)), ...serious];
+}
