@@ -14,7 +14,7 @@ const babel = [
 ];
 
 // Libraries that ship only ES modules.
-const ES_MODULES = 'linkify-it|uc\\.micro|make-plural|i18n-js';
+const ES_MODULES = 'make-plural|i18n-js';
 
 module.exports = {
   preset: 'jest-expo',

@@ -1,5 +1,5 @@
 /** One JSON line on standard error. Callers pass no address, email or token. */
-export function log(event, details) {
+function log(event, details) {
   console.error(JSON.stringify({ time: new Date().toISOString(), event, ...details }));
 }
 

@@ -14,8 +14,8 @@ export function findChromium() {
 }
 
 /** `hostRules` are Chromium's resolver rules. Any host that they leave out does not resolve. */
-export function chromiumOptions({ hostRules, args = [] }) {
-  return {
+export function launchChromium({ hostRules, args = [] }) {
+  return chromium.launch({
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
@@ -24,7 +24,5 @@ export function chromiumOptions({ hostRules, args = [] }) {
       `--host-resolver-rules=${[...hostRules, 'MAP * ~NOTFOUND'].join(',')}`,
       ...args,
     ],
-  };
+  });
 }
-
-export const launchChromium = (options) => chromium.launch(chromiumOptions(options));

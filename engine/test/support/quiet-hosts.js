@@ -4,7 +4,7 @@ import { judgeLink } from '../../judge-link.js';
 import { siteOf } from '../../sites/site-of.js';
 import { UNKNOWN_FROM } from '../../verdict.js';
 
-export const QUIET_PATHS = ['/', '/about', '/history', '/library', '/news'];
+const QUIET_PATHS = ['/', '/about', '/history', '/library', '/news'];
 
 const isQuiet = (host) =>
   !siteOf(parseAddress(`https://${host}/`)).isVisited &&

@@ -1,5 +1,5 @@
 /** From the ground up. Risky lies on the axis, where its height is easiest to read. */
-export const STACK_ORDER = ['risky', 'unknown', 'safe'];
+const STACK_ORDER = ['risky', 'unknown', 'safe'];
 
 /** Rounded up so that both it and its half are round, whole numbers. */
 function ceilingOver(peak) {
