@@ -14,8 +14,8 @@ export function findChromium() {
 }
 
 /** `hostRules` are Chromium's resolver rules. Any host that they leave out does not resolve. */
-export function launchChromium({ hostRules, args = [] }) {
-  return chromium.launch({
+export function chromiumOptions({ hostRules, args = [] }) {
+  return {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
@@ -24,5 +24,7 @@ export function launchChromium({ hostRules, args = [] }) {
       `--host-resolver-rules=${[...hostRules, 'MAP * ~NOTFOUND'].join(',')}`,
       ...args,
     ],
-  });
+  };
 }
+
+export const launchChromium = (options) => chromium.launch(chromiumOptions(options));
