@@ -29,7 +29,7 @@ test('acceptance 2: a typed link gets a verdict, a score and a reason, and joins
 
   await goBack(page);
   await tab(page, 'History').click();
-  await seeScanRows(page, 1);
+  await seeScanRows(part(page, 'history'), 1);
 });
 
 test('acceptance 3: a score of 85 is Risky in red, and the system browser warns first', async (t) => {
@@ -63,7 +63,7 @@ test('acceptance 4: a malformed email address shows an inline error and makes no
   assert.match(await page.getByRole('alert').innerText(), /one email address/);
   assert.equal(await page.getByRole('textbox').inputValue(), 'abc@@x');
   await tab(page, 'History').click();
-  await see(page, 'No checks yet');
+  await see(part(page, 'history'), 'No checks yet');
   assert.deepEqual(backend.scanService.requests, []);
 });
 

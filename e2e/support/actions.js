@@ -1,5 +1,6 @@
 // What a person does in the app. Screens stay mounted beneath one another, so only what is
-// visible counts.
+// visible counts. Tabs that are not in front still count: pass a tab's `part` as `page` to
+// leave them out.
 import { readFileSync } from 'node:fs';
 
 import { startBackend } from './backend.js';
