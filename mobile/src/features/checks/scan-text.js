@@ -22,3 +22,11 @@ export function verdictMessage(scan, t, language) {
     reason: disarm(reasonOf(scan, language)),
   });
 }
+
+/** What Result and History ask before they delete one scan. */
+export const deletionQuestion = (t) => ({
+  icon: 'trash-2',
+  title: t('result.removeTitle'),
+  body: t('result.removeBody'),
+  confirmLabel: t('result.remove'),
+});

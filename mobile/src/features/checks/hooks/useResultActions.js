@@ -9,7 +9,7 @@ import { browserRoute, goBack, resultRoute } from '@/lib/navigation';
 import { toastIfUnsaved } from '@/lib/unsaved';
 
 import { recheckScan, retryScan } from '../checks.service';
-import { addressToCopy, addressToOpen, verdictMessage } from '../scan-text';
+import { addressToCopy, addressToOpen, deletionQuestion, verdictMessage } from '../scan-text';
 import { queueDeletion } from '../scans.repository';
 import { useSystemBrowser } from './useSystemBrowser';
 
@@ -28,12 +28,7 @@ export function useResultActions(scan) {
   }
 
   async function remove() {
-    const isConfirmed = await ask({
-      icon: 'trash-2',
-      title: t('result.removeTitle'),
-      body: t('result.removeBody'),
-      confirmLabel: t('result.remove'),
-    });
+    const isConfirmed = await ask(deletionQuestion(t));
     if (!isConfirmed) return;
     await queueDeletion(scan);
     goBack();

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { deletionQuestion } from '@/features/checks/scan-text';
 import { queueDeletion } from '@/features/checks/scans.repository';
 import { useSyncOnFocus } from '@/features/session/hooks/useSyncOnFocus';
 import { useUserId } from '@/features/session/session.store';
@@ -37,12 +38,7 @@ export function useHistory() {
 
   const askToRemove = useCallback(
     async (scan) => {
-      const isConfirmed = await ask({
-        icon: 'trash-2',
-        title: translate('result.removeTitle'),
-        body: translate('result.removeBody'),
-        confirmLabel: translate('result.remove'),
-      });
+      const isConfirmed = await ask(deletionQuestion(translate));
       if (isConfirmed) await remove(scan);
     },
     [ask],
