@@ -1,13 +1,13 @@
 import { displayHost } from './address/display-host.js';
 import { parseAddress } from './address/parse-address.js';
 import { isListedAs, MODEL_VERSION, modelScore } from './model/model.js';
+import { whyFamiliar } from './signals/familiar-site.js';
 import { findingsOf, subjectFor, weigh } from './signals/findings.js';
 import {
   FAMILIAR_SENDER_SIGNALS,
   OPEN_PROVIDER_SIGNALS,
   SENDER_SIGNALS,
 } from './signals/registry.js';
-import { standingOf } from './signals/standing.js';
 import { mailProviderOf } from './sites/mail-provider.js';
 import { RISKY_FROM, UNKNOWN_FROM } from './verdict.js';
 
@@ -17,7 +17,7 @@ const KNOWN_SENDER_SCORE = 18;
 function domainScore({ address, site }) {
   const score = modelScore(address);
   const isKnown =
-    !site.isTenant && (site.isVisited || isListedAs('trusted-sender', address.domain));
+    !site.isTenant && (site.isEstablished || isListedAs('trusted-sender', address.domain));
   if (isKnown && score < UNKNOWN_FROM) return KNOWN_SENDER_SCORE;
   return UNKNOWN_FROM + Math.floor((score * (RISKY_FROM - 1 - UNKNOWN_FROM)) / 100);
 }
@@ -25,15 +25,15 @@ function domainScore({ address, site }) {
 function weighSender(subject) {
   const { site, provider } = subject;
   if (provider !== null) return weigh(findingsOf(OPEN_PROVIDER_SIGNALS, subject), UNKNOWN_FROM);
-  const standing = standingOf(site);
+  const familiar = whyFamiliar(site);
   const weighed = site.isFamiliar
-    ? weigh(findingsOf(FAMILIAR_SENDER_SIGNALS, subject), standing.score)
+    ? weigh(findingsOf(FAMILIAR_SENDER_SIGNALS, subject), familiar.score)
     : weigh(findingsOf(SENDER_SIGNALS, subject), domainScore(subject));
   if (weighed.verdict !== 'safe') {
     return { ...weighed, reasonKey: weighed.reasonKey ?? 'unfamiliar-sender' };
   }
   const reasonKey = site.brand ? 'official-sender' : 'known-sender';
-  return { ...weighed, signals: [standing.signal], reasonKey, values: standing.values };
+  return { ...weighed, signals: [familiar.signal], reasonKey, values: familiar.values };
 }
 
 /** Judges a normalised email address. `takesMail` is what DNS said, where it was asked. */

@@ -1,9 +1,9 @@
 import { displayHost } from './address/display-host.js';
 import { parseAddress } from './address/parse-address.js';
 import { MODEL_VERSION, modelScore } from './model/model.js';
+import { whyFamiliar } from './signals/familiar-site.js';
 import { findingsOf, subjectFor, weigh } from './signals/findings.js';
 import { FAMILIAR_LINK_SIGNALS, LINK_SIGNALS } from './signals/registry.js';
-import { standingOf } from './signals/standing.js';
 import { carriedAddresses } from './sites/carried-addresses.js';
 import { unwrap } from './sites/unwrap.js';
 import { UNKNOWN_FROM } from './verdict.js';
@@ -22,12 +22,12 @@ const judgementOf = (address, { phishingScore, signals, reasonKey, values }) => 
 });
 
 function judgeFamiliar(subject) {
-  const standing = standingOf(subject.site);
-  const weighed = weigh(findingsOf(FAMILIAR_LINK_SIGNALS, subject), standing.score);
+  const familiar = whyFamiliar(subject.site);
+  const weighed = weigh(findingsOf(FAMILIAR_LINK_SIGNALS, subject), familiar.score);
   if (weighed.verdict === 'safe') {
-    weighed.signals.unshift(standing.signal);
-    weighed.reasonKey = standing.reasonKey;
-    weighed.values = standing.values;
+    weighed.signals.unshift(familiar.signal);
+    weighed.reasonKey = familiar.reasonKey;
+    weighed.values = familiar.values;
   }
   return judgementOf(subject.address, weighed);
 }

@@ -3,14 +3,14 @@ const path = require('node:path');
 
 const APP_ID = 'org.urlsafetychecker.app';
 const DARK_GROUND = '#09090E';
-const LOCALES = path.join(__dirname, 'src/i18n/locales');
+const LOCALES = path.join(__dirname, '../locales');
 
 const iosDefaultBrowser = process.env.IOS_DEFAULT_BROWSER === '1';
 
 const cameraText = (language) =>
-  require(path.join(LOCALES, language, 'entry.json')).permissions.camera;
+  require(path.join(LOCALES, language, 'app/common.js')).default.permissions.camera;
 
-const languages = fs.readdirSync(LOCALES).filter((name) => /^[a-z]{2}$/.test(name));
+const languages = fs.readdirSync(LOCALES).filter((name) => /^[a-z]{2,3}$/.test(name));
 
 // Expo's template and the libraries ask for these; the app uses none of them.
 const UNUSED_PERMISSIONS = [

@@ -28,7 +28,8 @@ module.exports = {
   modulePaths: [fromHere('node_modules')],
   moduleNameMapper: {
     '^@/(.*)$': fromHere('src/$1'),
-    '^@engine/(.*)$': fromHere('../engine/$1'),
+    '^@engine$': fromHere('../engine/index.js'),
+    '^@engine/judge$': fromHere('../engine/judge.js'),
     // Jest has no XMLHttpRequest, so axios speaks through Node's HTTP.
     '^axios$': fromHere('node_modules/axios/dist/node/axios.cjs'),
   },

@@ -5,8 +5,8 @@ const { withShareExtension } = require('expo-share-extension/metro');
 const config = getDefaultConfig(__dirname);
 const fromHere = (folder) => path.resolve(__dirname, folder);
 
-// The engine and its libraries live outside the app. Babel's helpers for them come from the app.
-config.watchFolders = [fromHere('../engine'), fromHere('../node_modules')];
+// The engine, its libraries and the locales live outside the app. Babel's helpers for them come from the app.
+config.watchFolders = ['../engine', '../locales', '../node_modules'].map(fromHere);
 config.resolver.nodeModulesPaths = [fromHere('node_modules')];
 
 // The web build's SQLite and QR decoder.

@@ -29,8 +29,9 @@ function inChromium(folder) {
 const SUITES = {
   lint: () =>
     node(['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']) &&
-    node(['node_modules/prettier/bin/prettier.cjs', '--log-level=warn', '--check', '.']),
-  engine: () => nodeTests('engine/test'),
+    node(['node_modules/prettier/bin/prettier.cjs', '--log-level=warn', '--check', '.']) &&
+    node(['scripts/generate.js', '--check']),
+  engine: () => nodeTests('engine/test') && nodeTests('locales/test'),
   training: () => nodeTests('training/test'),
   server() {
     installPostgres();

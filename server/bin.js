@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { Command, CommanderError, Option } from 'commander';
-import { LANGUAGES } from '../engine/vocabulary.js';
+import { LANGUAGES } from '../engine/index.js';
 import { EXIT_CODES } from './commands/exit-codes.js';
 import { printable } from './commands/terminal.js';
 import { readSettings } from './settings.js';

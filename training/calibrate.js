@@ -1,5 +1,5 @@
 import { createLinkJudge } from '../engine/judge-link.js';
-import { scoreFor } from '../engine/model/calibration.js';
+import { scoreFor } from '../engine/model/scorer.js';
 import { verdictFor } from '../engine/verdict.js';
 
 // Shares of held-out benign rows, a little inside the required 85% and 0.5%.

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { LANGUAGES } from '../../engine/vocabulary.js';
+import { LANGUAGES } from '../../engine/index.js';
 import {
   button,
   check,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { after, before, describe, test } from 'node:test';
 
-import { LANGUAGES } from '../../engine/vocabulary.js';
+import { LANGUAGES } from '../../engine/index.js';
 import { APP_DIR, linkedModules, prebuild } from './support/expo.js';
 
 const plist = createRequire(`${APP_DIR}/`)('@expo/plist').default;

@@ -1,8 +1,6 @@
 // If a new model or rule moves one of these names, this says so before the other files puzzle you.
-import { parseAddress } from '@engine/address/parse-address';
-import { judgeLink } from '@engine/judge-link';
-import { siteOf } from '@engine/sites/site-of';
-import { verdictFor } from '@engine/verdict';
+import { parseAddress, verdictFor } from '@engine';
+import { judgeLink, siteOf } from '@engine/judge';
 
 import * as SITES from './fixtures/sites.js';
 

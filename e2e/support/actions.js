@@ -1,20 +1,16 @@
 // What a person does in the app. Screens stay mounted beneath one another, so only what is
 // visible counts. Tabs that are not in front still count: pass a tab's `part` as `page` to
 // leave them out.
-import { readFileSync } from 'node:fs';
-
+import { LANGUAGES } from '../../engine/index.js';
 import { startBackend } from './backend.js';
 import { openPhone } from './phone.js';
 
-export function textsIn(language) {
-  const read = (area) =>
-    JSON.parse(
-      readFileSync(
-        new URL(`../../mobile/src/i18n/locales/${language}/${area}.json`, import.meta.url),
-      ),
-    );
-  return Object.assign({}, ...['core', 'browser', 'entry', 'records'].map(read));
+const TEXTS = {};
+for (const language of LANGUAGES) {
+  TEXTS[language] = (await import(`../../locales/${language}/app/texts.js`)).default;
 }
+
+export const textsIn = (language) => TEXTS[language];
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });

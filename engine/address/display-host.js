@@ -1,5 +1,4 @@
-import { asLatin, imitatesLatin, mixesScripts } from './scripts.js';
-import { unicodeLabel } from './unicode-label.js';
+import { asLatin, imitatesLatin, mixesScripts, unicodeLabel } from './scripts.js';
 
 // Controls, spaces, direction marks and look-alikes of "/" or "." would let a name redraw itself.
 const MISLEADING = /[^!-~\u00df-\u1fff\u200c-\u200d\u3041-\ud7a3]|[\u0337\u0338\u061c\u06d4\u3164]/;

@@ -1,5 +1,7 @@
 // Which alphabets a name is written in, and which of its letters pass for Latin ones.
 
+import punycode from 'punycode/punycode.js';
+
 const LATIN_TWINS = {
   a: 'аɑαⱥ',
   b: 'ьъвƅɓƀβ',
@@ -59,3 +61,15 @@ export function imitatesLatin(label) {
 
 /** Chinese, Japanese and Korean names mix with Latin as a matter of course, so they don't count. */
 export const mixesScripts = (label) => LATIN.test(label) && OTHER_SCRIPTS.test(label);
+
+// The file is named in full because Node has a deprecated built-in of the same name.
+
+/** One label of a host in its own script. Broken punycode stays as it is. */
+export function unicodeLabel(label) {
+  if (!label.startsWith('xn--')) return label;
+  try {
+    return punycode.decode(label.slice(4));
+  } catch {
+    return label;
+  }
+}

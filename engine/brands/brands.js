@@ -1,5 +1,5 @@
 import { asLatin } from '../address/scripts.js';
-import { tenantOf } from '../sites/tenant-of.js';
+import { tenantOf } from '../facts/tenancy.js';
 import { baitSpelling } from './bait-words.js';
 import { brandRegistering } from './brand-table.js';
 import { findKeywords } from './find-keywords.js';

@@ -1,7 +1,6 @@
 // How a name that is not a brand's own makes use of that brand.
 
-import { asLatin } from '../address/scripts.js';
-import { unicodeLabel } from '../address/unicode-label.js';
+import { asLatin, unicodeLabel } from '../address/scripts.js';
 import { BAIT, baitIn } from './bait-words.js';
 import { brandSpeltIn } from './brand-table.js';
 import { findKeywords } from './find-keywords.js';

@@ -1,5 +1,4 @@
-import { parseAddress } from '../address/parse-address.js';
-import { percentDecode } from '../address/percent-decode.js';
+import { parseAddress, percentDecode } from '../address/parse-address.js';
 
 const LONGEST_ADDRESS = 254;
 const LONGEST_SENDER_LINE = 1000;

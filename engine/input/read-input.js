@@ -1,6 +1,5 @@
-import { refang } from './defang.js';
+import { refang, withoutInvisible } from './clean-text.js';
 import { findLink } from './find-link.js';
-import { withoutInvisible } from './invisible.js';
 import { readEmail } from './read-email.js';
 import { hasWebScheme, readLink } from './read-link.js';
 import { readPrivateCode, searchableText } from './structured-code.js';

@@ -1,6 +1,6 @@
 // QR codes that follow a format of their own instead of holding a link.
 
-import { readUpi } from './upi.js';
+import { readUpi } from '../facts/payment-link.js';
 
 const WIFI = /^WIFI:\w+:/i;
 const WIFI_NETWORK = /[:;]S:((?:\\.|[^\\;])*)/i;

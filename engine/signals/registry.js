@@ -1,23 +1,25 @@
-// Every signal. findings.js says what one is.
+// Every signal, by what it reads. findings.js says what one is.
 
-import { disguisedLetters } from './disguised-letters.js';
-import { brandInMailbox } from './email/brand-in-mailbox.js';
-import { disposableMail } from './email/disposable-mail.js';
-import { freeMail } from './email/free-mail.js';
-import { senderImpersonation } from './email/sender-impersonation.js';
-import { takesNoMail } from './email/takes-no-mail.js';
-import { fakeOfficialEnding } from './fake-official-ending.js';
-import { brandInPath } from './link/brand-in-path.js';
-import { credentialPath } from './link/credential-path.js';
-import { download } from './link/download.js';
-import { impersonation } from './link/impersonation.js';
-import { ipHost } from './link/ip-host.js';
-import { lureWords } from './link/lure-words.js';
-import { manySubdomains } from './link/many-subdomains.js';
-import { noTls } from './link/no-tls.js';
-import { sharedHost } from './link/shared-host.js';
-import { shortened } from './link/shortened.js';
-import { textBeforeHost } from './link/text-before-host.js';
+import { brandInPath, impersonation, textBeforeHost } from './address/brand.js';
+import { ipHost, noTls, sharedHost, shortened } from './address/host.js';
+import { disguisedLetters, fakeOfficialEnding, lureWords, manySubdomains } from './address/name.js';
+import { credentialPath, download } from './address/path.js';
+import { brandForm, formPostingElsewhere } from './page.js';
+import {
+  blocklisted,
+  newDomain,
+  riskyHop,
+  sentFile,
+  unfamiliarRedirect,
+  unseenEnd,
+} from './route.js';
+import {
+  brandInMailbox,
+  disposableMail,
+  freeMail,
+  senderImpersonation,
+  takesNoMail,
+} from './sender.js';
 
 export const FAMILIAR_LINK_SIGNALS = [textBeforeHost, noTls];
 
@@ -35,6 +37,15 @@ export const LINK_SIGNALS = [
   credentialPath,
   ...FAMILIAR_LINK_SIGNALS,
 ];
+
+/** One stop of a journey: `{ address, site, name, judgement, isFirst, isLast }` and its evidence. */
+export const STOP_SIGNALS = [blocklisted, sentFile, riskyHop];
+
+/** Likewise, for the stop's `page`. */
+export const PAGE_SIGNALS = [brandForm, formPostingElsewhere];
+
+/** The whole journey: `{ stops, ending, domainAgeDays }`. */
+export const ROUTE_SIGNALS = [newDomain, unseenEnd, unfamiliarRedirect];
 
 export const FAMILIAR_SENDER_SIGNALS = [takesNoMail];
 

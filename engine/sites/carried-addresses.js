@@ -1,5 +1,4 @@
-import { parseAddress } from '../address/parse-address.js';
-import { percentDecode } from '../address/percent-decode.js';
+import { parseAddress, percentDecode } from '../address/parse-address.js';
 
 const MAY_CARRY = /http|\/\/|%2f%2f|%252f/i;
 const CARRIED = /(?:https?:[/\\]{1,2}|=\/\/)([^&\s"<>]+)/gi;

@@ -1,6 +1,5 @@
 import { brandRegistering } from '../brands/brand-table.js';
-import { isListedAs } from '../model/model.js';
-import { ranksWithin } from './popularity.js';
+import { isListedAs, ranksWithin } from '../model/model.js';
 
 // Shorteners that the model's list lacks, many of them common in Indian text messages.
 const SHORTENERS = new Set(

@@ -1,4 +1,4 @@
-import { percentDecode } from '../address/percent-decode.js';
+import { percentDecode } from '../address/parse-address.js';
 
 const ACTION =
   /magic|reset|unsub|opt-?out|verif|confirm|activat|invit|approve|one-?time|passwordless|recover|(?:^|[^a-z])(?:otp|accept|decline|cancel|rsvp|oobcode)(?![a-z])/;

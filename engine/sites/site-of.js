@@ -1,9 +1,7 @@
 import { brandRegistering } from '../brands/brand-table.js';
-import { isListedAs } from '../model/model.js';
-import { closedRegistryOf } from './closed-registry.js';
-import { ranksWithin } from './popularity.js';
+import { tenantOf } from '../facts/tenancy.js';
+import { isListedAs, ranksWithin } from '../model/model.js';
 import { isShortener } from './shorteners.js';
-import { tenantOf } from './tenant-of.js';
 
 // A host vouches for itself from further down the ranking than a domain does for its subdomains.
 const FAMILIAR_HOST_RANK = 50_000;
@@ -17,7 +15,7 @@ const isListed = ({ domain }) => ranksWithin(domain, Infinity) || isListedAs('ba
 /**
  * What is known of the site that an address belongs to. `id` differs between sites and between
  * tenants of one host. A familiar site is a `brand`'s own, under a closed `registry`, or among the
- * most popular; a visited one is anywhere in the popularity list, or in the list of banks.
+ * most popular; an established one is anywhere in the popularity list, or in the list of banks.
  */
 export function siteOf(address) {
   const registry = closedRegistryOf(address);
@@ -29,10 +27,23 @@ export function siteOf(address) {
     id: tenant?.id ?? address.domain,
     isTenant: tenant !== null,
     isFamiliar: isOwn && (brand !== null || registry !== null || isPopular(address)),
-    isVisited: ranksWithin(address.host, Infinity) || (isOwn && isListed(address)),
+    isEstablished: ranksWithin(address.host, Infinity) || (isOwn && isListed(address)),
     isShortener: isShort,
     tenant,
     brand,
     registry,
   };
+}
+
+const KIND_BY_ENDING = new Map([
+  ...['bank.in', 'fin.in', 'bank', 'sbi'].map((ending) => [ending, 'bank']),
+  ...['gov.in', 'nic.in', 'mil.in', 'gov', 'mil', 'gov.uk', 'gov.au', 'gov.sg', 'gc.ca'].map(
+    (ending) => [ending, 'government'],
+  ),
+]);
+
+/** 'bank' or 'government' where the public cannot register names, else null. */
+function closedRegistryOf({ suffix, isPrivateSuffix }) {
+  const ending = isPrivateSuffix ? suffix.split('.').slice(-2).join('.') : suffix;
+  return KIND_BY_ENDING.get(ending) ?? null;
 }

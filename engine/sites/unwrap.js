@@ -1,9 +1,8 @@
 // Services that put their own address around a link. Each is read only on its own host:
 // anywhere else, a decoy parameter could pass a scam off as the site that it names.
 
-import { parseAddress } from '../address/parse-address.js';
-import { percentDecode } from '../address/percent-decode.js';
-import { ranksWithin } from './popularity.js';
+import { parseAddress, percentDecode } from '../address/parse-address.js';
+import { ranksWithin } from '../model/model.js';
 
 // Google has a domain in nearly every country. Popularity tells those from a stranger's google.xyz.
 const GOOGLE_RANK = 100_000;

@@ -1,4 +1,4 @@
-import { readInput } from '../../engine/input/read-input.js';
+import { readInput } from '../../engine/index.js';
 
 /** The one spelling under which an address has its account, or undefined if it is no address. */
 export function readAccountEmail(text) {

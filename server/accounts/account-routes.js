@@ -1,4 +1,4 @@
-import { LANGUAGES, RETENTION_CHOICES } from '../../engine/vocabulary.js';
+import { LANGUAGES, RETENTION_CHOICES } from '../../engine/index.js';
 import { notSignedIn } from '../http/refusal.js';
 import { objectOf, optionalLine } from '../http/schemas.js';
 import { closeSession } from './sessions.js';

@@ -1,7 +1,5 @@
-import { parseAddress } from '../../engine/address/parse-address.js';
-import { judgeJourney } from '../../engine/journey/judge-journey.js';
-import { judgeEmail } from '../../engine/judge-email.js';
-import { judgeLink } from '../../engine/judge-link.js';
+import { parseAddress } from '../../engine/index.js';
+import { judgeEmail, judgeJourney, judgeLink } from '../../engine/judge.js';
 import { createBlocklist } from '../blocklist/blocklist.js';
 import { wrapperLayers } from './wrapper-layers.js';
 

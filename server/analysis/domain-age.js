@@ -1,7 +1,6 @@
 import { LRUCache } from 'lru-cache';
-import { parseAddress } from '../../engine/address/parse-address.js';
-import { isShortener } from '../../engine/sites/shorteners.js';
-import { siteOf } from '../../engine/sites/site-of.js';
+import { parseAddress } from '../../engine/index.js';
+import { isShortener, siteOf } from '../../engine/judge.js';
 
 const BOOTSTRAP_URL = 'https://data.iana.org/rdap/dns.json';
 const HEADERS = {

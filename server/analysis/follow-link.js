@@ -1,8 +1,5 @@
-import { parseAddress } from '../../engine/address/parse-address.js';
-import { percentDecode } from '../../engine/address/percent-decode.js';
-import { readUpi } from '../../engine/input/upi.js';
-import { isShortener } from '../../engine/sites/shorteners.js';
-import { looksSingleUse } from '../../engine/sites/single-use.js';
+import { parseAddress, percentDecode, readUpi } from '../../engine/index.js';
+import { isShortener, looksSingleUse } from '../../engine/judge.js';
 import { createCookies } from './cookies.js';
 import { readReply } from './page/read-reply.js';
 import { resolveAddress } from './page/resolve-address.js';

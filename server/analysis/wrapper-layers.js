@@ -1,4 +1,4 @@
-import { unwrap } from '../../engine/sites/unwrap.js';
+import { unwrap } from '../../engine/judge.js';
 
 /** The address, then each one wrapped inside it. Every layer is shorter, so this always ends. */
 export function wrapperLayers(address) {

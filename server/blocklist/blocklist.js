@@ -1,7 +1,5 @@
-import { parseAddress } from '../../engine/address/parse-address.js';
-import { brandOwning } from '../../engine/brands/brands.js';
-import { isShortener } from '../../engine/sites/shorteners.js';
-import { siteOf } from '../../engine/sites/site-of.js';
+import { parseAddress } from '../../engine/index.js';
+import { brandOwning, isShortener, siteOf } from '../../engine/judge.js';
 import { prepared } from '../database/prepared.js';
 import { hostFingerprint, neighbourFingerprint, pageFingerprint } from './fingerprints.js';
 

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { percentDecode } from '../../engine/address/percent-decode.js';
+import { percentDecode } from '../../engine/index.js';
 
 // These are stored, so a change to how they are made needs a migration.
 // 52 bits fit a JavaScript number; in a million entries, one look-up in 4 billion matches by chance.

@@ -1,9 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { parseAddress } from '../../engine/address/parse-address.js';
-import { refang } from '../../engine/input/defang.js';
-import { withoutInvisible } from '../../engine/input/invisible.js';
-import { hasWebScheme, readLink } from '../../engine/input/read-link.js';
+import {
+  hasWebScheme,
+  parseAddress,
+  readLink,
+  refang,
+  withoutInvisible,
+} from '../../engine/index.js';
 import { EMPTY_TRUSTED_MS } from './blocklist.js';
 import { hostFingerprint, neighbourFingerprint, pageFingerprint } from './fingerprints.js';
 import { readList } from './read-list.js';

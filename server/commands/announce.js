@@ -1,4 +1,4 @@
-import { readInput } from '../../engine/input/read-input.js';
+import { readInput } from '../../engine/index.js';
 import { publishAnnouncement } from '../announcements/announcements.js';
 import { UsageError } from './exit-codes.js';
 import { withDatabase } from './with-database.js';

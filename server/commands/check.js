@@ -1,8 +1,6 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { readInput } from '../../engine/input/read-input.js';
-import { errorText, reasonText } from '../../engine/messages/messages.js';
-import { verdictFor } from '../../engine/verdict.js';
+import { errorText, readInput, reasonText, verdictFor } from '../../engine/index.js';
 import { createAnalyser } from '../analysis/analyser.js';
 import { hasDatabase } from '../database/location.js';
 import { EXIT_CODES, UsageError } from './exit-codes.js';

@@ -1,7 +1,5 @@
 import { styleText } from 'node:util';
-import { defang } from '../../engine/input/defang.js';
-import { signalName } from '../../engine/messages/messages.js';
-import { textsIn } from '../texts/texts.js';
+import { defang, serverTexts, signalName } from '../../engine/index.js';
 import { printable } from './terminal.js';
 
 const LONGEST_ECHO = 200;
@@ -21,7 +19,7 @@ function describeError({ input, message }) {
 }
 
 function describeVerdict({ verdict, target, finalUrl, reason, signals, phishingScore }, language) {
-  const words = textsIn(language).command;
+  const words = serverTexts(language).command;
   // Terminals make links clickable.
   const shown = verdict === 'risky' ? defang : String;
   const signalNames = signals.map((signal) => signalName(signal, language));
@@ -37,14 +35,14 @@ function describeVerdict({ verdict, target, finalUrl, reason, signals, phishingS
 export function formatForPeople(result, language) {
   const outcome = outcomeOf(result);
   const { mark, style } = LOOKS[outcome];
-  const badge = `${mark} ${textsIn(language).command[outcome]}`;
+  const badge = `${mark} ${serverTexts(language).command[outcome]}`;
   const lines = result.error ? describeError(result) : describeVerdict(result, language);
   const heading = process.stdout.hasColors?.() ? styleText(style, badge) : badge;
   return `${heading}  ${lines.map(printable).join('\n  ')}\n\n`;
 }
 
 export function formatTally(tally, language) {
-  const words = textsIn(language).command;
+  const words = serverTexts(language).command;
   return Object.entries(tally)
     .map(([outcome, count]) => `${words[outcome]}: ${count.toLocaleString('en-US')}`)
     .join(' · ');

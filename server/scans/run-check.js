@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { parseAddress } from '../../engine/address/parse-address.js';
-import { readInput } from '../../engine/input/read-input.js';
-import { errorText, reasonText } from '../../engine/messages/messages.js';
+import { errorText, parseAddress, readInput, reasonText } from '../../engine/index.js';
 import { notSignedIn, Refusal } from '../http/refusal.js';
 import { checksPerUser, spend } from '../limits/rate-limits.js';
 import { findScanRow, saveScanRow } from './history.js';
-import { isTombstone, toScan } from './scan-rows.js';
+import { isTombstone, toRow, toScan } from './scan-rows.js';
 
 const READINGS = {
   url: { entry: 'link', mismatch: 'invalid-link' },
@@ -38,27 +36,21 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
     const message = `The limit is ${settings.checksPerMinute} checks a minute. Try again in ${retryAfter} s.`;
     throw new Refusal(429, 'too-many-checks', message, { retryAfter });
   }
-  const { id = randomUUID(), type, source, target, language } = check;
+  const { id = randomUUID(), type, target, language } = check;
   const judgement = await analyser.analyse({ type, target });
-  const { phishingScore, reasonKey, reasonValues, signals, finalUrl, modelVersion } = judgement;
-  return saveScanRow(db, {
+  const { reasonKey, reasonValues, finalUrl } = judgement;
+  const row = toRow({
+    ...check,
+    ...judgement,
     userId,
     id,
-    type,
-    source,
-    target,
     domain: domainOf(check, finalUrl),
-    phishingScore,
     // A reason may quote a page, and PostgreSQL refuses text that holds a zero byte.
     reason: reasonText(reasonKey, reasonValues, language).replaceAll('\0', ''),
-    reasonKey,
-    reasonValues: JSON.stringify(reasonValues),
-    signals: JSON.stringify(signals),
-    finalUrl,
-    modelVersion,
     createdAt,
     completedAt: Date.now(),
   });
+  return saveScanRow(db, row);
 }
 
 /** Answers `POST /scans/check`. An id seen before gets its stored verdict, and costs no check. */

@@ -1,4 +1,4 @@
-import { LANGUAGES, SCAN_SOURCES, SCAN_TYPES } from '../../engine/vocabulary.js';
+import { LANGUAGES, SCAN_SOURCES, SCAN_TYPES } from '../../engine/index.js';
 import { objectOf, textMatching } from '../http/schemas.js';
 import { CURSOR_PATTERN } from './changes.js';
 import { clearScans, deleteScan } from './deletion.js';

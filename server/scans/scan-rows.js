@@ -1,39 +1,33 @@
-import { verdictFor } from '../../engine/verdict.js';
+import {
+  ANSWER_FIELDS,
+  fromColumns,
+  REQUEST_FIELDS,
+  toColumns,
+  verdictFor,
+} from '../../engine/index.js';
 import { isoTime } from '../time.js';
 
+const FIELDS = { ...REQUEST_FIELDS, ...ANSWER_FIELDS };
+
 /** What a scan holds besides its id, all of which a deletion erases. */
-export const CONTENT_COLUMNS = [
-  'type',
-  'source',
-  'target',
-  'domain',
-  'phishingScore',
-  'reason',
-  'reasonKey',
-  'reasonValues',
-  'signals',
-  'finalUrl',
-  'modelVersion',
-  'createdAt',
-  'completedAt',
-];
+export const CONTENT_COLUMNS = [...Object.keys(FIELDS), 'target', 'createdAt', 'completedAt'];
 
 export const isTombstone = (row) => row.target === null;
 
+export const toRow = ({ userId, id, target, createdAt, completedAt, ...scan }) => ({
+  userId,
+  id,
+  target,
+  ...toColumns(FIELDS, scan),
+  createdAt,
+  completedAt,
+});
+
 export const toScan = (row) => ({
   id: row.id,
-  type: row.type,
-  source: row.source,
   target: row.target,
-  domain: row.domain,
   verdict: verdictFor(row.phishingScore),
-  phishingScore: row.phishingScore,
-  reason: row.reason,
-  reasonKey: row.reasonKey,
-  reasonValues: JSON.parse(row.reasonValues),
-  signals: JSON.parse(row.signals),
-  finalUrl: row.finalUrl,
-  modelVersion: row.modelVersion,
+  ...fromColumns(FIELDS, row),
   createdAt: isoTime(row.createdAt),
   completedAt: isoTime(row.completedAt),
 });

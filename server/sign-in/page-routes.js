@@ -1,6 +1,6 @@
 import formbody from '@fastify/formbody';
 import helmet from '@fastify/helmet';
-import { LANGUAGES } from '../../engine/vocabulary.js';
+import { LANGUAGES } from '../../engine/index.js';
 import { readAccountEmail } from '../accounts/account-email.js';
 import { refusalFor } from '../http/errors.js';
 import { textMatching } from '../http/schemas.js';

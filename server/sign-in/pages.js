@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { textsIn } from '../texts/texts.js';
+import { fill, serverTexts } from '../../engine/index.js';
 import { CODE_MINUTES } from './attempts.js';
 import { html, trusted } from './html.js';
 
@@ -44,8 +44,10 @@ function waitText(seconds, language) {
 
 function problemNote({ language, problem, wait }) {
   if (!problem) return '';
-  const text = textsIn(language).signIn.problems[problem];
-  return html`<p id="problem" role="alert">${wait ? text(waitText(wait, language)) : text}</p>`;
+  const text = serverTexts(language).signIn.problems[problem];
+  return html`<p id="problem" role="alert">
+    ${wait ? fill(text, { when: waitText(wait, language) }) : text}
+  </p>`;
 }
 
 const FAULTS_OF_THE_FIELD = ['invalidEmail', 'incompleteCode', 'wrongCode'];
@@ -54,7 +56,7 @@ const problemAttributes = ({ problem }) =>
   html`aria-describedby="problem" aria-invalid="${String(FAULTS_OF_THE_FIELD.includes(problem))}"`;
 
 export function emailPage(view) {
-  const text = textsIn(view.language).signIn;
+  const text = serverTexts(view.language).signIn;
   return page(
     view.language,
     text.emailTitle,
@@ -80,11 +82,11 @@ export function emailPage(view) {
 }
 
 export function codePage(view) {
-  const text = textsIn(view.language).signIn;
+  const text = serverTexts(view.language).signIn;
   return page(
     view.language,
     text.codeTitle,
-    html`<p>${text.codeIntro(CODE_MINUTES)} <strong>${view.email}</strong></p>
+    html`<p>${fill(text.codeIntro, { minutes: CODE_MINUTES })} <strong>${view.email}</strong></p>
       <form method="post" action="verify${view.search}" novalidate>
         <input type="hidden" name="email" value="${view.email}" />
         <input type="hidden" name="attempt" value="${view.attempt}" />
@@ -107,7 +109,7 @@ export function codePage(view) {
 
 /** For a request that the app would not make. `cause` is for its developer, so it is English. */
 export function failurePage({ language, cause }) {
-  const text = textsIn(language).signIn;
+  const text = serverTexts(language).signIn;
   return page(
     language,
     text.failureTitle,

@@ -1,4 +1,4 @@
-import { textsIn } from '../texts/texts.js';
+import { fill, serverTexts } from '../../engine/index.js';
 import { CODE_MINUTES } from './attempts.js';
 
 // The person is waiting on the page, so a silent mail server is given up on quickly.
@@ -16,12 +16,12 @@ export async function createCodeSender({ smtpUrl, mailFrom }) {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return async ({ email, code, language }) => {
-    const { mail } = textsIn(language);
+    const { mail } = serverTexts(language);
     await transport.sendMail({
       from: mailFrom,
       to: { name: '', address: email },
       subject: mail.subject,
-      text: mail.body(code, CODE_MINUTES),
+      text: fill(mail.body, { code, minutes: CODE_MINUTES }),
     });
   };
 }

@@ -5,9 +5,8 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { parseAddress } from '../../engine/address/parse-address.js';
-import { scoreFor } from '../../engine/model/calibration.js';
 import { createKnownNames } from '../../engine/model/known-names.js';
-import { createScorer } from '../../engine/model/scorer.js';
+import { createScorer, scoreFor } from '../../engine/model/scorer.js';
 import { verdictFor } from '../../engine/verdict.js';
 import { inventDataFolder } from './support/invented-data.js';
 

@@ -1,5 +1,5 @@
 // The user's hands and eyes on the app's own screen.
-import { readInput } from '@engine/input/read-input';
+import { readInput } from '@engine';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, DeviceEventEmitter } from 'react-native';

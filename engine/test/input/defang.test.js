@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { defang } from '../../input/defang.js';
+import { defang } from '../../input/clean-text.js';
 import { readInput } from '../../input/read-input.js';
 import { holdsFor } from '../support/properties.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scoreFor } from '../../model/calibration.js';
+import { scoreFor } from '../../model/scorer.js';
 
 test('the thresholds fall on the edges of the bands, and scores stay from 0 to 100', () => {
   const thresholds = { unknownFrom: -301, riskyFrom: 977 };

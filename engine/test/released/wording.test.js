@@ -3,8 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { reasonText, signalName } from '../../messages/messages.js';
-import { LANGUAGES } from '../../vocabulary.js';
+import { LANGUAGES, reasonText, signalName } from '../../wording.js';
 
 const released = JSON.parse(readFileSync(new URL('0.1.0.json', import.meta.url)));
 

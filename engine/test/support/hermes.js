@@ -20,7 +20,11 @@ async function bundle(source) {
   const { outputFiles } = await build({
     stdin: { contents: source, resolveDir: ROOT },
     inject: [fileURLToPath(new URL('hermes-globals.js', import.meta.url))],
-    alias: { '@engine': './engine', '@': './mobile/src' },
+    alias: {
+      '@engine': './engine/index.js',
+      '@engine/judge': './engine/judge.js',
+      '@': './mobile/src',
+    },
     absWorkingDir: ROOT,
     bundle: true,
     format: 'iife',

@@ -7,7 +7,7 @@ import { UNKNOWN_FROM } from '../../verdict.js';
 const QUIET_PATHS = ['/', '/about', '/history', '/library', '/news'];
 
 const isQuiet = (host) =>
-  !siteOf(parseAddress(`https://${host}/`)).isVisited &&
+  !siteOf(parseAddress(`https://${host}/`)).isEstablished &&
   QUIET_PATHS.every((path) => judgeLink(`http://${host}${path}`).phishingScore < UNKNOWN_FROM);
 
 const hosts = ['hillside', 'riverbend', 'lakeview', 'maplewood', 'oldtown', 'westbrook']

@@ -1,7 +1,7 @@
 import { readInput } from '../../input/read-input.js';
 import { judgeEmail } from '../../judge-email.js';
 import { judgeLink } from '../../judge-link.js';
-import { reasonText } from '../../messages/messages.js';
+import { reasonText } from '../../wording.js';
 
 /** Everything that the engine says of one input, from the address alone. */
 export function wholeCheck(text) {

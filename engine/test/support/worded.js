@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 
-import * as english from '../../messages/locales/en.js';
+import { LANGUAGES, reasonText, templateOf } from '../../wording.js';
 
-/** Passes a judgement through, having checked that its reason and signals can be put into words. */
+/** Passes a judgement through, having checked that every language has words for all of it. */
 export function worded(judgement) {
   const { reasonKey, reasonValues, signals } = judgement;
-  for (const [, name] of english.reasons[reasonKey].matchAll(/%\{(\w+)\}/g)) {
-    assert.ok(reasonValues[name], `${reasonKey} lacks ${name}`);
+  for (const language of LANGUAGES) {
+    assert.ok(reasonText(reasonKey, reasonValues, language), `${reasonKey} cannot be worded`);
+    for (const code of signals) {
+      assert.ok(templateOf('signals', code, language), `${code} has no name`);
+    }
   }
-  for (const code of signals) assert.ok(english.signals[code], `${code} has no name`);
   return judgement;
 }

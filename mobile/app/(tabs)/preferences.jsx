@@ -5,7 +5,7 @@ import { DisplaySettings } from '@/components/preferences/DisplaySettings';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { PageTitle } from '@/components/shared/PageTitle';
 import { Screen } from '@/components/shared/Screen';
-import { useSettings } from '@/features/preferences/hooks/useSettings';
+import { useSettings } from '@/features/account/hooks/useSettings';
 import { useTranslate } from '@/i18n';
 
 export default function PreferencesScreen() {

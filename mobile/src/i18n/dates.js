@@ -1,16 +1,11 @@
 import { format } from 'date-fns/format';
 import { isToday } from 'date-fns/isToday';
-import { enIN } from 'date-fns/locale/en-IN';
-import { hi } from 'date-fns/locale/hi';
-import { kn } from 'date-fns/locale/kn';
-import { ta } from 'date-fns/locale/ta';
-import { te } from 'date-fns/locale/te';
 
-const LOCALES = { en: enIN, hi, ta, te, kn };
+import { APP_LOCALES } from './app-locales';
 
 /** `pattern` is a date-fns pattern. */
 export const formatDate = (time, pattern, language) =>
-  format(time, pattern, { locale: LOCALES[language] });
+  format(time, pattern, { locale: APP_LOCALES[language].dates });
 
 export const formatDateAndTime = (time, language) => formatDate(time, 'd MMM yyyy, p', language);
 

@@ -1,11 +1,13 @@
-import { LANGUAGES } from '@engine/vocabulary';
+import { LANGUAGES } from '@engine';
 import { I18n } from 'i18n-js';
 
 import { currentLanguage, useLanguage } from '@/features/preferences/preferences.store';
 
-import { TRANSLATIONS } from './translations';
+import { APP_LOCALES } from './app-locales';
 
-const i18n = new I18n(TRANSLATIONS);
+const i18n = new I18n(
+  Object.fromEntries(LANGUAGES.map((locale) => [locale, APP_LOCALES[locale].texts])),
+);
 
 const TRANSLATORS = Object.fromEntries(
   LANGUAGES.map((locale) => [locale, (key, values) => i18n.t(key, { ...values, locale })]),

@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
 
+import { runAccountSync } from '@/features/account/account-sync';
 import { runAlerts } from '@/features/alerts/run-alerts';
 import { runPendingQueue } from '@/features/checks/pending-queue';
-import { runAccountSync } from '@/features/session/account-sync';
 import { useUserId } from '@/features/session/session.store';
+import { serveShareExtension } from '@/features/share/app-handover';
 
 /** Each starts work for one user, and gives the function that stops it. */
 const JOBS = [runAlerts, runPendingQueue, runAccountSync];
 
 export function BackgroundWork() {
   const userId = useUserId();
+
+  useEffect(() => serveShareExtension(), []);
 
   useEffect(() => {
     if (!userId) return undefined;

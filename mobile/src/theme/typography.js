@@ -1,16 +1,4 @@
-const notoSans = (script) => ({
-  regular: `NotoSans${script}_400Regular`,
-  bold: `NotoSans${script}_700Bold`,
-  display: `NotoSans${script}_700Bold`,
-});
-
-const FACES = {
-  en: { regular: 'DMSans_400Regular', bold: 'DMSans_700Bold', display: 'Sora_700Bold' },
-  hi: notoSans('Devanagari'),
-  ta: notoSans('Tamil'),
-  te: notoSans('Telugu'),
-  kn: notoSans('Kannada'),
-};
+import { fontFamily as familyOf } from './fonts';
 
 // Indian scripts run wider than Latin, so their large sizes are smaller: a long word must fit a line.
 const VARIANTS = {
@@ -30,7 +18,7 @@ const VARIANTS = {
 
 export function textStyle(variant, language) {
   const { face, size, indicSize = size, latinOnly } = VARIANTS[variant];
-  const fontFamily = FACES[language][face];
+  const fontFamily = familyOf(language, face);
   if (language === 'en') {
     const leading = face === 'display' ? 1.25 : 1.42;
     return { fontFamily, fontSize: size, lineHeight: Math.round(size * leading), ...latinOnly };

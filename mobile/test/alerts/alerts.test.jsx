@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { signOut } from '@/features/account/leave-account';
 import { receiveMessage } from '@/features/alerts/receive-message';
 import { alertIfRisky, watchForRiskyScans } from '@/features/alerts/risky-alert';
 import { queueDeletion } from '@/features/checks/scans.repository';
-import { signOut } from '@/features/session/leave-account';
 import { updateUser } from '@/features/session/session.store';
 
 import { checkHere, daysAgo, rowsOf, storeScan } from '../history/support/scans';

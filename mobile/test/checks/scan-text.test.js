@@ -1,5 +1,5 @@
-import { judgeLink } from '@engine/judge-link';
-import { verdictFor } from '@engine/verdict';
+import { verdictFor } from '@engine';
+import { judgeLink } from '@engine/judge';
 
 import {
   addressToCopy,

@@ -1,3 +1,4 @@
+import { signOut } from '@/features/account/leave-account';
 import { retryScan } from '@/features/checks/checks.service';
 import { runScan } from '@/features/checks/run-scan';
 import { findScan, queueDeletion } from '@/features/checks/scans.repository';
@@ -5,7 +6,6 @@ import { cacheVerdict } from '@/features/checks/verdict-cache';
 import { clearHistory, hasUnsentDeletions } from '@/features/history/deletions';
 import { readFeedCursor, storePage } from '@/features/history/feed';
 import { syncHistory } from '@/features/history/history-sync';
-import { signOut } from '@/features/session/leave-account';
 import { beginSession } from '@/features/session/session.store';
 
 import { withSignedInPhone } from '../support/app';

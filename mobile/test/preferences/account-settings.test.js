@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { changeSettings, syncSettings } from '@/features/preferences/account-settings';
+import { changeSettings, syncSettings } from '@/features/account/account-settings';
+import { signOut } from '@/features/account/leave-account';
 import { currentLanguage } from '@/features/preferences/preferences.store';
-import { signOut } from '@/features/session/leave-account';
 import { beginSession, useSession } from '@/features/session/session.store';
 
 import { withSignedInPhone } from '../support/app';

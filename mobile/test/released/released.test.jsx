@@ -30,7 +30,9 @@ const releasedRows = (table) => released.prepare(`SELECT * FROM ${table}`).all()
 beforeAll(async () => {
   goOffline();
   connectionTo().exec(read('database.sql'));
-  await AsyncStorage.multiSet(Object.entries(preferences));
+  // A tapped link that was still waiting would open over the tabs, or not, by today's date.
+  const { arrival, ...lasting } = preferences;
+  await AsyncStorage.multiSet(Object.entries(lasting));
   await SecureStore.setItemAsync('session-token', 'token-of-0.1.0');
 });
 

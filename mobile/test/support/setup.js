@@ -20,3 +20,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+// Only Metro has require.context.
+jest.mock('@/i18n/locale-files', () => ({
+  localeFiles: (file) => require(`../../../locales/${file}`),
+}));

@@ -1,4 +1,4 @@
-import { parseAddress } from '../../../engine/address/parse-address.js';
+import { parseAddress } from '../../../engine/index.js';
 
 const MAX_ADDRESS_LENGTH = 8192;
 const MAX_HOST_LENGTH = 253;

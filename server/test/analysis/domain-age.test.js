@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { parseAddress } from '../../../engine/address/parse-address.js';
+import { parseAddress } from '../../../engine/index.js';
 import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
 import { html, useInternet } from './support/loopback-internet.js';
 

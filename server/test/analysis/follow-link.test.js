@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { reasonText } from '../../../engine/messages/messages.js';
+import { reasonText } from '../../../engine/index.js';
 import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
 import { startServer } from '../support/server.js';
 import { html, redirect, useInternet } from './support/loopback-internet.js';

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
-import { MODEL_VERSION } from '../../../engine/model/model.js';
+import { MODEL_VERSION } from '../../../engine/judge.js';
 import { apiClient } from '../support/api.js';
 import { startServeCommand, tokenFor } from '../support/command.js';
 import { scratchFolder } from '../support/databases.js';

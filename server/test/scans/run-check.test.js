@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { judgeLink } from '../../../engine/judge-link.js';
-import { errorText, reasonText } from '../../../engine/messages/messages.js';
+import { errorText, reasonText } from '../../../engine/index.js';
+import { judgeLink } from '../../../engine/judge.js';
 import { describeOnBothDatabases } from '../support/databases.js';
 import { startServer } from '../support/server.js';
 import { heldAnalyser, standInAnalyser } from '../support/stand-in-analyser.js';

@@ -3,8 +3,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, before, describe, it } from 'node:test';
 import AxeBuilder from '@axe-core/playwright';
-import { LANGUAGES } from '../../../engine/vocabulary.js';
 import { launchChromium } from '../../../e2e/support/chromium.js';
+import { LANGUAGES } from '../../../engine/index.js';
 import { startServer } from '../support/server.js';
 import { visitSignIn, wrongCodeFor } from '../support/sign-in-page.js';
 

@@ -1,4 +1,4 @@
-import { judgeLink } from '../../../engine/judge-link.js';
+import { judgeLink } from '../../../engine/judge.js';
 
 /** Judges the address as the engine does, then lets `change(target)` delay or alter the result. */
 export function standInAnalyser(change = () => {}) {

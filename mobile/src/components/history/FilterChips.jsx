@@ -1,5 +1,4 @@
-import { VERDICTS } from '@engine/verdict';
-import { SCAN_SOURCES, SCAN_TYPES } from '@engine/vocabulary';
+import { SCAN_SOURCES, SCAN_TYPES, VERDICTS } from '@engine';
 import { useState } from 'react';
 import { View } from 'react-native';
 

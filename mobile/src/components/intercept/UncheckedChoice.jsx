@@ -1,4 +1,4 @@
-import { errorText } from '@engine/messages/messages';
+import { errorText } from '@engine';
 
 import { NoVerdictCard } from '@/components/result/NoVerdictCard';
 import { VerdictCard } from '@/components/result/VerdictCard';

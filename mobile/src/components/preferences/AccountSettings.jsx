@@ -1,4 +1,4 @@
-import { RETENTION_CHOICES } from '@engine/vocabulary';
+import { RETENTION_CHOICES } from '@engine';
 
 import { ChoiceSheet } from '@/components/shared/ChoiceSheet';
 import { useTranslate } from '@/i18n';

@@ -6,7 +6,7 @@ import {
   usePreferences,
 } from '@/features/preferences/preferences.store';
 import { useTranslate } from '@/i18n';
-import { LANGUAGE_NAMES } from '@/i18n/language-names';
+import { aboutLanguage } from '@engine';
 
 import { SheetRow } from './SettingRows';
 import { SettingsGroup } from './SettingsGroup';
@@ -20,7 +20,7 @@ export function DisplaySettings() {
       <SheetRow
         icon="globe"
         title={t('common.language')}
-        detail={LANGUAGE_NAMES[language].own}
+        detail={aboutLanguage(language).name}
         renderSheet={(close) => <LanguageSheet onClose={close} />}
       />
       <SheetRow

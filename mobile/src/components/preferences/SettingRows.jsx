@@ -60,7 +60,7 @@ export function SheetRow({ renderSheet, ...label }) {
 }
 
 /** A thumb may hit the whole row; keyboards and screen readers meet only the switch. */
-export function SwitchRow({ isOn, onChange, ...label }) {
+export function OnOffSetting({ isOn, onChange, ...label }) {
   const { tw, colors } = useTheme();
   return (
     <View style={tw('flex-row items-center pr-3.5')}>

@@ -1,6 +1,6 @@
 import { useTranslate } from '@/i18n';
 
-import { SwitchRow } from './SettingRows';
+import { OnOffSetting } from './SettingRows';
 
 /** The switch for the user's setting `name`. `onTurnOn` is for anything more that it needs. */
 export function SettingSwitch({ settings, name, icon, onTurnOn }) {
@@ -12,7 +12,7 @@ export function SettingSwitch({ settings, name, icon, onTurnOn }) {
   }
 
   return (
-    <SwitchRow
+    <OnOffSetting
       icon={icon}
       title={t(`settings.${name}.title`)}
       detail={t(`settings.${name}.detail`)}

@@ -1,4 +1,4 @@
-import { RISKY_FROM, UNKNOWN_FROM } from '@engine/verdict';
+import { RISKY_FROM, UNKNOWN_FROM } from '@engine';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 

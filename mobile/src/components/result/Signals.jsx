@@ -1,4 +1,4 @@
-import { signalName } from '@engine/messages/messages';
+import { signalName } from '@engine';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';

@@ -1,4 +1,4 @@
-import { errorText } from '@engine/messages/messages';
+import { errorText } from '@engine';
 
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';

@@ -1,7 +1,7 @@
 import { Fact } from '@/components/shared/Fact';
 import { Notice } from '@/components/shared/Notice';
 import { useTranslate } from '@/i18n';
-import { formatRupees } from '@/i18n/money';
+import { formatRupees } from '@/i18n/numbers';
 
 export function PaymentCode({ payment: { payee, name, amount, note } }) {
   const t = useTranslate();

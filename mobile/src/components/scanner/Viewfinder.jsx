@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
-import { CornerBrackets } from '@/components/shared/CornerBrackets';
 import { DetailHeader } from '@/components/shared/DetailHeader';
 import { useTranslate } from '@/i18n';
 import { goBack } from '@/lib/navigation';
 import { CameraView } from '@/lib/qr-camera';
 import { useTheme } from '@/theme/useTheme';
+import { ScanFrame } from '../shared/ScanFrame';
 
 const QR_ONLY = { barcodeTypes: ['qr'] };
 
@@ -47,7 +47,7 @@ export function Viewfinder({
         <View style={tw('flex-row')}>
           <View style={shade} />
           <View testID="framing-box" style={tw('h-60 w-60')}>
-            <CornerBrackets />
+            <ScanFrame />
           </View>
           <View style={shade} />
         </View>

@@ -1,4 +1,4 @@
-import { errorText } from '@engine/messages/messages';
+import { errorText } from '@engine';
 
 import { Checking } from '@/components/intercept/Checking';
 import { LeadCard } from '@/components/result/LeadCard';

@@ -1,14 +1,18 @@
-import { LANGUAGES } from '@engine/vocabulary';
+import { aboutLanguage, LANGUAGES } from '@engine';
 
 import { chooseLanguage, useLanguage } from '@/features/preferences/preferences.store';
 import { useTranslate } from '@/i18n';
-import { LANGUAGE_NAMES } from '@/i18n/language-names';
 
 import { ChoiceSheet } from './ChoiceSheet';
 
 const OPTIONS = LANGUAGES.map((language) => {
-  const { own, english } = LANGUAGE_NAMES[language];
-  return { value: language, language, label: own, note: own === english ? null : english };
+  const { name, nameInEnglish } = aboutLanguage(language);
+  return {
+    value: language,
+    language,
+    label: name,
+    note: name === nameInEnglish ? null : nameInEnglish,
+  };
 });
 
 export function LanguageSheet({ onClose }) {

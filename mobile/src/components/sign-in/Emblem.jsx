@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import { CornerBrackets } from '@/components/shared/CornerBrackets';
 import { useTheme } from '@/theme/useTheme';
+import { ScanFrame } from '../shared/ScanFrame';
 
 // The app icon's drawing: a shield that holds two links of a chain.
 const SHIELD = 'M110 68l33 12v27c0 21-14 37-33 45-19-8-33-24-33-45V80z';
@@ -33,7 +33,7 @@ export function Emblem() {
         />
       </Svg>
       <View style={tw('h-30 w-30')}>
-        <CornerBrackets />
+        <ScanFrame />
       </View>
     </View>
   );

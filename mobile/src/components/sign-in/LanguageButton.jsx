@@ -1,3 +1,4 @@
+import { aboutLanguage } from '@engine';
 import { useState } from 'react';
 
 import { AppText } from '@/components/shared/AppText';
@@ -6,13 +7,12 @@ import { LanguageSheet } from '@/components/shared/LanguageSheet';
 import { Touchable } from '@/components/shared/Touchable';
 import { useLanguage } from '@/features/preferences/preferences.store';
 import { useTranslate } from '@/i18n';
-import { LANGUAGE_NAMES } from '@/i18n/language-names';
 import { useTheme } from '@/theme/useTheme';
 
 export function LanguageButton() {
   const { tw } = useTheme();
   const t = useTranslate();
-  const name = LANGUAGE_NAMES[useLanguage()].own;
+  const name = aboutLanguage(useLanguage()).name;
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>

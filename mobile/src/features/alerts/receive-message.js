@@ -1,4 +1,4 @@
-import { parseAddress } from '@engine/address/parse-address';
+import { parseAddress } from '@engine';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { randomUUID } from 'expo-crypto';
 

@@ -1,4 +1,4 @@
-import { formatRupees } from '@/i18n/money';
+import { formatRupees } from '@/i18n/numbers';
 
 const HANDOFF_ICONS = { tel: 'phone', sms: 'message-square', mailto: 'mail', upi: 'send' };
 

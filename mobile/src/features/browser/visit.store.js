@@ -33,7 +33,7 @@ export function openAppLink(url) {
 
 // The policy brings the engine's model, which is too large to load with the app.
 const loadPolicy = () =>
-  import('@/features/checks/phone-engine').then(
+  import('@/late-chunk').then(
     ({ browserPolicy }) => browserPolicy,
     () => null,
   );

@@ -1,27 +1,26 @@
-import { verdictFor } from '@engine/verdict';
+import { ANSWER_FIELDS, fromColumns, REQUEST_FIELDS, toColumns, verdictFor } from '@engine';
 
-/** The columns that hold a server's judgement, in the scans table and in the cache. */
-export function judgementColumns(reply) {
-  return {
-    finalUrl: reply.finalUrl ?? null,
-    // The reply's own verdict is not read, so that badge and gauge cannot disagree.
-    verdict: verdictFor(reply.phishingScore),
-    phishingScore: reply.phishingScore,
-    reason: reply.reason,
-    reasonKey: reply.reasonKey ?? null,
-    reasonValues: JSON.stringify(reply.reasonValues ?? {}),
-    signals: JSON.stringify(reply.signals ?? []),
-  };
+const SCAN_FIELDS = { ...REQUEST_FIELDS, ...ANSWER_FIELDS };
+
+/** The columns of a scan that has not been answered, from a scan or from what starts one. */
+export function requestColumns(scan) {
+  const { id, userId, rawInput, normalizedTarget, fragment, createdAt } = scan;
+  const onThisPhone = { id, userId, rawInput, normalizedTarget, fragment, createdAt };
+  return { ...onThisPhone, ...toColumns(REQUEST_FIELDS, scan) };
 }
 
-export function parseRow(row) {
-  return {
-    ...row,
-    reasonValues: JSON.parse(row.reasonValues ?? '{}'),
-    signals: JSON.parse(row.signals ?? '[]'),
-  };
-}
+/** The columns that hold these fields of the server's answer. */
+export const answerColumns = (reply, fields = ANSWER_FIELDS) => ({
+  ...toColumns(fields, reply),
+  // The reply's own verdict is not read, so that badge and gauge cannot disagree.
+  verdict: verdictFor(reply.phishingScore),
+});
+
+export const parseRow = (row, fields = SCAN_FIELDS) => ({ ...row, ...fromColumns(fields, row) });
 
 /** expo-sqlite binds `$name` from an object whose keys carry the dollar sign. */
 export const named = (values) =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [`$${name}`, value]));
+
+/** `(a, b) VALUES ($a, $b)` */
+export const asValues = (row) => `(${Object.keys(row)}) VALUES (${Object.keys(named(row))})`;

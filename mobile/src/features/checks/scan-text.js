@@ -1,5 +1,4 @@
-import { defang } from '@engine/input/defang';
-import { reasonText } from '@engine/messages/messages';
+import { defang, reasonText } from '@engine';
 
 const DOTTED_WORD = /[^\s.]+(?:\.[^\s.]+)+/g;
 

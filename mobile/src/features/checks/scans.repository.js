@@ -1,32 +1,20 @@
 import { readAll, readOne, write } from '@/lib/database';
 
-import { judgementColumns, named, parseRow } from './scan-rows';
+import { answerColumns, asValues, named, parseRow, requestColumns } from './scan-rows';
 
 export function insertPendingScan(scan) {
-  return write(
-    `INSERT OR IGNORE INTO scans
-       (id, userId, type, source, rawInput, normalizedTarget, fragment, createdAt, status)
-     VALUES
-       ($id, $userId, $type, $source, $rawInput, $normalizedTarget, $fragment, $createdAt, 'pending')`,
-    named(scan),
-  );
+  const row = { ...requestColumns(scan), status: 'pending' };
+  return write(`INSERT OR IGNORE INTO scans ${asValues(row)}`, named(row));
 }
 
 /** False when the scan has failed or been deleted meanwhile: a late reply revives neither. */
 export async function completePendingScan(id, reply) {
+  const answer = answerColumns(reply);
   const changed = await write(
-    `UPDATE scans SET status = 'complete', obstacle = NULL, finalUrl = $finalUrl, domain = $domain,
-       verdict = $verdict, phishingScore = $phishingScore, reason = $reason, reasonKey = $reasonKey,
-       reasonValues = $reasonValues, signals = $signals, modelVersion = $modelVersion,
-       completedAt = $now, syncedAt = $now
+    `UPDATE scans SET status = 'complete', obstacle = NULL, completedAt = $now, syncedAt = $now,
+       ${Object.keys(answer).map((column) => `${column} = $${column}`)}
      WHERE id = $id AND status = 'pending'`,
-    named({
-      ...judgementColumns(reply),
-      id,
-      domain: reply.domain ?? null,
-      modelVersion: reply.modelVersion ?? null,
-      now: Date.now(),
-    }),
+    named({ ...answer, id, now: Date.now() }),
   );
   return changed > 0;
 }

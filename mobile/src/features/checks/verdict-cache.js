@@ -1,24 +1,15 @@
+import { JUDGEMENT_FIELDS } from '@engine';
+
 import { readOne, write } from '@/lib/database';
 
-import { judgementColumns, named, parseRow } from './scan-rows';
+import { answerColumns, asValues, named, parseRow } from './scan-rows';
 
 const LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export function cacheVerdict({ userId, normalizedTarget }, reply) {
-  return write(
-    `INSERT OR REPLACE INTO verdictCache
-       (userId, normalizedTarget, finalUrl, verdict, phishingScore, reason, reasonKey, reasonValues,
-        signals, expiresAt)
-     VALUES
-       ($userId, $normalizedTarget, $finalUrl, $verdict, $phishingScore, $reason, $reasonKey,
-        $reasonValues, $signals, $expiresAt)`,
-    named({
-      ...judgementColumns(reply),
-      userId,
-      normalizedTarget,
-      expiresAt: Date.now() + LIFETIME_MS,
-    }),
-  );
+  const expiresAt = Date.now() + LIFETIME_MS;
+  const row = { userId, normalizedTarget, ...answerColumns(reply, JUDGEMENT_FIELDS), expiresAt };
+  return write(`INSERT OR REPLACE INTO verdictCache ${asValues(row)}`, named(row));
 }
 
 /** A scan that waits for the server, with the cached judgement filled in if there is a fresh one. */
@@ -29,5 +20,5 @@ export async function withCachedVerdict(scan) {
     'SELECT * FROM verdictCache WHERE userId = ? AND normalizedTarget = ? AND expiresAt > ?',
     [scan.userId, scan.normalizedTarget, Date.now()],
   );
-  return cached ? { ...scan, ...parseRow(cached), isFromCache: true } : scan;
+  return cached ? { ...scan, ...parseRow(cached, JUDGEMENT_FIELDS), isFromCache: true } : scan;
 }

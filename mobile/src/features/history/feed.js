@@ -1,4 +1,4 @@
-import { judgementColumns } from '@/features/checks/scan-rows';
+import { answerColumns, requestColumns } from '@/features/checks/scan-rows';
 import { writeAsUser } from '@/features/session/write-as-user';
 import { moveBookmark, readBookmark } from '@/lib/bookmarks';
 
@@ -9,17 +9,16 @@ const BOOKMARK = 'feed';
 export const readFeedCursor = (userId) => readBookmark(userId, BOOKMARK);
 
 const toRow = (userId, scan) => ({
-  ...judgementColumns(scan),
-  id: scan.id,
-  userId,
-  type: scan.type,
-  source: scan.source,
-  rawInput: scan.target,
-  normalizedTarget: scan.target,
-  domain: scan.domain,
+  ...requestColumns({
+    ...scan,
+    userId,
+    rawInput: scan.target,
+    normalizedTarget: scan.target,
+    fragment: '',
+    createdAt: Date.parse(scan.createdAt),
+  }),
+  ...answerColumns(scan),
   status: 'complete',
-  modelVersion: scan.modelVersion,
-  createdAt: Date.parse(scan.createdAt),
   completedAt: Date.parse(scan.completedAt),
   syncedAt: Date.now(),
   wasInFeed: 1,

@@ -1,4 +1,4 @@
-import { readInput } from '@engine/input/read-input';
+import { readInput } from '@engine';
 
 import { readAll } from '@/lib/database';
 

@@ -1,4 +1,4 @@
-import { readInput } from '@engine/input/read-input';
+import { readInput } from '@engine';
 import { router } from 'expo-router';
 
 import { startCheck } from '@/features/checks/checks.service';

@@ -1,4 +1,4 @@
-import { hasWebScheme } from '@engine/input/read-link';
+import { hasWebScheme } from '@engine';
 
 import { translate } from '@/i18n';
 import { serverAddress } from '@/lib/server-address';

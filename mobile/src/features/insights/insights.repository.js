@@ -1,5 +1,4 @@
-import { VERDICTS } from '@engine/verdict';
-import { SCAN_SOURCES } from '@engine/vocabulary';
+import { SCAN_SOURCES, VERDICTS } from '@engine';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';

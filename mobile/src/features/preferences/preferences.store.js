@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@engine/vocabulary';
+import { LANGUAGES } from '@engine';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';

@@ -26,11 +26,9 @@ async function publishAccount() {
 }
 
 async function adoptScan(scan) {
-  const { id, userId, type, source, rawInput, normalizedTarget, fragment, createdAt } = scan;
-  const row = { id, userId, type, source, rawInput, normalizedTarget, fragment, createdAt };
-  await insertPendingScan(row);
-  if (scan.status === 'complete') await completePendingScan(id, scan);
-  else if (scan.obstacle) await recordObstacle(id, scan);
+  await insertPendingScan(scan);
+  if (scan.status === 'complete') await completePendingScan(scan.id, scan);
+  else if (scan.obstacle) await recordObstacle(scan.id, scan);
   await alertIfRisky(scan);
 }
 

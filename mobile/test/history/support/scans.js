@@ -1,4 +1,4 @@
-import { readInput } from '@engine/input/read-input';
+import { readInput } from '@engine';
 import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 

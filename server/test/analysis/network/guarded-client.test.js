@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import http from 'node:http';
 import { test } from 'node:test';
 import { brotliCompressSync, deflateSync, gzipSync } from 'node:zlib';
-import { parseAddress } from '../../../../engine/address/parse-address.js';
+import { parseAddress } from '../../../../engine/index.js';
 import { createGuardedClient } from '../../../analysis/network/guarded-client.js';
 import { html, useInternet } from '../support/loopback-internet.js';
 

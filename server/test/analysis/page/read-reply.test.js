@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { parseAddress } from '../../../../engine/address/parse-address.js';
+import { parseAddress } from '../../../../engine/index.js';
 import { readReply } from '../../../analysis/page/read-reply.js';
 
 const HERE = 'https://shop.example/dir/page';

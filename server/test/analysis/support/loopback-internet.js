@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { after, before, beforeEach } from 'node:test';
-import { verdictFor } from '../../../../engine/verdict.js';
+import { verdictFor } from '../../../../engine/index.js';
 import { createAnalyser } from '../../../analysis/analyser.js';
 import { createAuthority } from './certificates.js';
 import { startNameServer } from './name-server.js';

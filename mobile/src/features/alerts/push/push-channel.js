@@ -1,4 +1,4 @@
-import { changeSettings } from '@/features/preferences/account-settings';
+import { changeSettings } from '@/features/account/account-settings';
 import { useSession } from '@/features/session/session.store';
 import { reportError } from '@/lib/crash-reports';
 

@@ -1,4 +1,4 @@
-import { percentDecode } from '@engine/address/percent-decode';
+import { percentDecode } from '@engine';
 
 const INSTALLER = /\.(?:apk|apks|apkm|xapk|ipa|mobileconfig)$/i;
 

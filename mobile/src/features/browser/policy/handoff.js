@@ -1,6 +1,4 @@
-import { percentDecode } from '@engine/address/percent-decode';
-import { readUpi } from '@engine/input/upi';
-import { withoutInvisible } from '@engine/input/invisible';
+import { percentDecode, readUpi, withoutInvisible } from '@engine';
 
 const LONGEST_LINK = 2048;
 const LONGEST_NOTE = 160;

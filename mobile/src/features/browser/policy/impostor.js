@@ -1,4 +1,4 @@
-import { brandOwning, brandsNamedIn } from '@engine/brands/brands';
+import { brandOwning, brandsNamedIn } from '@engine/judge';
 
 import { locate } from './place';
 

@@ -1,8 +1,5 @@
-import { displayHost } from '@engine/address/display-host';
-import { parseAddress } from '@engine/address/parse-address';
-import { judgeLink } from '@engine/judge-link';
-import { siteOf } from '@engine/sites/site-of';
-import { verdictFor } from '@engine/verdict';
+import { displayHost, parseAddress, verdictFor } from '@engine';
+import { judgeLink, siteOf } from '@engine/judge';
 
 // Sign-in redirects reach a few thousand characters. Longer ones would only stall the screening.
 const LONGEST_ADDRESS = 16_384;

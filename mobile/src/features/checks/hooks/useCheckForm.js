@@ -1,5 +1,4 @@
-import { readInput } from '@engine/input/read-input';
-import { errorText } from '@engine/messages/messages';
+import { errorText, readInput } from '@engine';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';

@@ -1,11 +1,10 @@
-import { reasonText } from '@engine/messages/messages';
-import { verdictFor } from '@engine/verdict';
+import { reasonText, verdictFor } from '@engine';
 import { useEffect, useState } from 'react';
 
 import { useLanguage } from '@/features/preferences/preferences.store';
 
 async function judgeOnPhone(type, target) {
-  const { judgeEmail, judgeLink } = await import('../phone-engine');
+  const { judgeEmail, judgeLink } = await import('@/late-chunk');
   return type === 'email' ? judgeEmail(target) : judgeLink(target);
 }
 

@@ -1,4 +1,4 @@
-import { readInput } from '@engine/input/read-input';
+import { readInput } from '@engine';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';

@@ -2,7 +2,6 @@ import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useUserId } from '@/features/session/session.store';
-import { serveShareExtension } from '@/features/share/app-handover';
 import { translate } from '@/i18n';
 import { reportError } from '@/lib/crash-reports';
 import { showErrorToast } from '@/lib/toast';
@@ -18,8 +17,6 @@ export function useIncomingLinks() {
   const isSignedIn = Boolean(useUserId());
   const hasLanded = !ON_THE_WAY_IN.includes(useSegments()[0]);
   const waiting = useArrival((state) => state.arrival);
-
-  useEffect(() => serveShareExtension(), []);
 
   useEffect(() => {
     const arrival = waiting && isSignedIn && hasLanded && takeArrival();

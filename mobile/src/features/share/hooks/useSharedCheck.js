@@ -1,4 +1,4 @@
-import { readInput } from '@engine/input/read-input';
+import { readInput } from '@engine';
 import { useEffect, useMemo, useState } from 'react';
 
 import { retryScan, startCheck } from '@/features/checks/checks.service';

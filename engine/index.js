@@ -1,0 +1,20 @@
+// The engine's light half: reading input, verdict bands, wording and a scan's fields. It loads no
+// model, so the app can import it before its first screen. judge.js is the other half.
+
+export { displayHost } from './address/display-host.js';
+export { parseAddress, percentDecode } from './address/parse-address.js';
+export { readUpi } from './facts/payment-link.js';
+export { defang, refang, withoutInvisible } from './input/clean-text.js';
+export { readInput } from './input/read-input.js';
+export { hasWebScheme, readLink } from './input/read-link.js';
+export * from './scan.js';
+export * from './verdict.js';
+export {
+  aboutLanguage,
+  errorText,
+  fill,
+  LANGUAGES,
+  reasonText,
+  serverTexts,
+  signalName,
+} from './wording.js';

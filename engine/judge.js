@@ -1,0 +1,11 @@
+// The engine's heavy half: evidence in; score, signals and reason out. It loads the models.
+
+export { brandOwning, brandsNamedIn } from './brands/brands.js';
+export { judgeEmail } from './judge-email.js';
+export { judgeJourney } from './judge-journey.js';
+export { judgeLink } from './judge-link.js';
+export { MODEL_VERSION } from './model/model.js';
+export { isShortener } from './sites/shorteners.js';
+export { looksSingleUse } from './sites/single-use.js';
+export { siteOf } from './sites/site-of.js';
+export { unwrap } from './sites/unwrap.js';

@@ -1,0 +1,2 @@
+// Made by npm run generate.
+export const RULES_VERSION = 'd72bbf61';

@@ -1,0 +1,44 @@
+import ipaddr from 'ipaddr.js';
+import { TENANCY } from '../../facts/shared-hosts.js';
+
+const PRIVATE_RANGES = new Set(
+  'private loopback linkLocal uniqueLocal carrierGradeNat unspecified'.split(' '),
+);
+const PRIVATE_NAME = /^[^.]+$|\.(?:local|localhost|lan|internal|home\.arpa)$/;
+
+function isPrivate({ host, isIp }) {
+  if (!isIp) return PRIVATE_NAME.test(host);
+  return PRIVATE_RANGES.has(ipaddr.process(host.replace(/[[\]]/g, '')).range());
+}
+
+/** A number in place of a name. A router's or an office's own address is beyond the model. */
+export function ipHost({ address }) {
+  if (isPrivate(address)) {
+    return { signal: 'private-address', floor: 45, modelCeiling: 45, unknown: 'private-address' };
+  }
+  if (!address.isIp) return null;
+  return { signal: 'ip-address-host', floor: 60, unknown: 'ip-address', risky: 'risky-ip-address' };
+}
+
+const BOUNDS = {
+  [TENANCY.named]: { floor: 0 },
+  [TENANCY.file]: { floor: 40 },
+  [TENANCY.everyday]: { floor: 40, modelCeiling: 60 },
+};
+
+/** A tenant does not inherit its host's good name. */
+export function sharedHost({ site: { tenant, isShortener } }) {
+  if (tenant === null || isShortener) return null;
+  return { signal: 'shared-host', unknown: 'shared-host', ...BOUNDS[tenant.kind] };
+}
+
+/** The letters of a short link say nothing of where it leads, so they cannot make it Risky. */
+export function shortened({ site }) {
+  if (!site.isShortener) return null;
+  return { signal: 'shortened-link', floor: 50, modelCeiling: 60, unknown: 'hidden-destination' };
+}
+
+/** The model never sees the scheme, which in its data only tells how a row was collected. */
+export function noTls({ address }) {
+  return address.scheme === 'http' ? { signal: 'no-tls', floor: 0, points: 3 } : null;
+}

@@ -1,0 +1,19 @@
+import { brandValues } from './findings.js';
+
+const REGISTRY_REASONS = { bank: 'registered-bank', government: 'government-site' };
+
+/** Why a familiar site is trusted, and the score that stands in for the model's. */
+export function whyFamiliar({ brand, registry }) {
+  if (brand !== null) {
+    return {
+      signal: 'official-site',
+      score: 2,
+      reasonKey: 'official-site',
+      values: brandValues(brand),
+    };
+  }
+  if (registry !== null) {
+    return { signal: 'closed-registry', score: 3, reasonKey: REGISTRY_REASONS[registry] };
+  }
+  return { signal: 'well-known-site', score: 8, reasonKey: 'well-known-site' };
+}

@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { parseAddress } from '../../address/parse-address.js';
+import { claimedBrand } from '../../facts/brand-claim.js';
+
+function claimOf(title, ...headings) {
+  const claim = claimedBrand({ title, headings }, parseAddress('https://www.meenastores.example/'));
+  return claim && [claim.brand.name, claim.isOutright];
+}
+
+test("a title of a brand's name and stock words is an outright claim", () => {
+  const titles = {
+    'Welcome to HDFC Bank NetBanking': 'HDFC Bank',
+    'State Bank of India - Personal Banking': 'State Bank of India',
+    'SBI YONO | KYC Update': 'State Bank of India',
+    'Log in to your PayPal account': 'PayPal',
+    'Facebook – log in or sign up': 'Facebook',
+    'Sign in - Google Accounts': 'Google',
+    'Amazon Sign-In': 'Amazon',
+    'P\u0430yPal: Login': 'PayPal',
+  };
+  for (const [title, brand] of Object.entries(titles)) {
+    assert.deepEqual(claimOf(title), [brand, true], title);
+  }
+});
+
+test('a heading speaks for a page whose title says nothing', () => {
+  assert.deepEqual(claimOf('Secure login', 'ICICI Bank'), ['ICICI Bank', true]);
+  assert.deepEqual(claimOf('', 'Verify your Paytm wallet'), ['Paytm', true]);
+});
+
+test('a brand beside other words is only a possible claim', () => {
+  assert.deepEqual(claimOf('Netflix - Watch TV Shows Online'), ['Netflix', false]);
+  assert.deepEqual(claimOf('Session timed out', 'Axis Bank'), ['Axis Bank', false]);
+});
+
+test('a page that only mentions a brand claims nothing', () => {
+  const pages = [
+    ['Sign in with Google'],
+    ['Login', 'Continue with Facebook'],
+    ['Checkout', 'We accept Visa, Mastercard and PayPal'],
+    ['Checkout', 'Mastercard', 'PayPal'],
+    ['HDFC Bank shares rise after results'],
+    ['SBI PO mock test | Login'],
+    ['Apple Valley School'],
+    ['Amazon Gift Card | Meena Stores'],
+    ['Login'],
+  ];
+  for (const page of pages) assert.equal(claimOf(...page), null, page.join(' / '));
+});

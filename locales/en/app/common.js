@@ -1,0 +1,54 @@
+export default {
+  common: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    language: 'Language',
+    copied: 'Copied',
+    copyFailed: 'Could not copy. Try again.',
+    saveFailed: 'This could not be saved on your phone. Free some space and try again.',
+    offline: 'You are offline. Checks will finish later.',
+    noChecksYet: 'No checks yet — paste a link or scan a code.',
+  },
+  tabs: {
+    check: 'Check',
+    history: 'History',
+    dashboard: 'Dashboard',
+    inbox: 'Inbox',
+    preferences: 'Settings',
+  },
+  verdict: {
+    safe: 'Safe',
+    risky: 'Risky',
+    unknown: 'Unknown',
+    pending: 'Pending',
+    failed: 'Failed',
+  },
+  source: {
+    manual: 'Typed or pasted',
+    qr: 'QR code',
+    share: 'Shared',
+    browser: 'Browser',
+    recheck: 'Recheck',
+  },
+  signIn: {
+    nameStart: 'Url Safety',
+    nameEnd: 'Checker',
+    promise: 'Not sure about a link, an email address or a QR code? Check it here first.',
+    button: 'Sign in',
+    problems: {
+      expired: 'You have been signed out. Please sign in again.',
+      unfinished: 'Sign-in did not finish. Please try again.',
+      unreachable: 'We could not reach the server. Check your connection and try again.',
+      noServer:
+        'This copy of the app has no secure (HTTPS) server address. Ask whoever gave it to you for a new one.',
+    },
+  },
+  permissions: {
+    camera: 'The camera is used only to read QR codes. No picture is saved or sent.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'The fault is in the app, not your phone. Do not open a link until it has been checked.',
+  },
+};

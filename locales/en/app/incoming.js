@@ -1,0 +1,35 @@
+export default {
+  intercept: {
+    openedSafe: 'Checked: this link looks safe',
+    cannotCheck: 'We cannot check this link',
+    uncheckedWarning: 'It could be a scam. If you open it, do not pay or type any password or OTP.',
+    openAnyway: 'Open in secure browser anyway',
+    cameBack: 'The other browser sent this link back instead of opening it.',
+  },
+  share: {
+    openInApp: 'Open in app',
+    done: 'Done',
+    signInTitle: 'Sign in to check this',
+    signInBody: 'Open the app and sign in. We will check it right after. Do not tap it until then.',
+    offline:
+      'We cannot reach the server right now. This check is saved, and will finish when you open the app with a connection.',
+    notCheckedTitle: 'Nothing was checked',
+    noLink: 'There is no web link in what you shared. A message can still be a scam without one.',
+    paymentTitle: 'This link SENDS money',
+    paymentBody:
+      'It is a UPI payment. You never open such a link or enter your PIN to receive money.',
+  },
+  defaultBrowser: {
+    purpose:
+      'As your default browser, this app checks the links you tap in other apps before they open.',
+    limits: 'Some apps open links by themselves. There, use Share and choose Url Safety Checker.',
+    makeDefault: 'Make it my default browser',
+    isDefault: 'This app is your default browser.',
+    androidSteps: '1. Open Settings.\n2. Tap “Browser app”.\n3. Choose Url Safety Checker.',
+    iosSteps: '1. Open Settings.\n2. Tap “Default Browser App”.\n3. Choose Url Safety Checker.',
+    notOnIphone:
+      'On an iPhone this needs Apple’s approval, which this copy of the app does not have.',
+    phoneOnly:
+      'This works only in the phone app. On Android: Settings, Apps, Default apps, Browser app.',
+  },
+};

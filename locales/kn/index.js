@@ -1,0 +1,10 @@
+import address from './verdicts/address.js';
+import input from './verdicts/input.js';
+import page from './verdicts/page.js';
+import route from './verdicts/route.js';
+import sender from './verdicts/sender.js';
+
+export { default as server } from './server.js';
+
+export const about = { name: 'ಕನ್ನಡ', nameInEnglish: 'Kannada', script: 'Kannada', order: 5 };
+export const verdicts = [address, input, page, route, sender];
