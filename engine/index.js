@@ -3,7 +3,9 @@
 
 export { displayHost } from './address/display-host.js';
 export { parseAddress, percentDecode } from './address/parse-address.js';
+export { fileKindOf } from './facts/file-kind.js';
 export { readUpi } from './facts/payment-link.js';
+export { isPrivateAddress } from './facts/private-address.js';
 export { defang, refang, withoutInvisible } from './input/clean-text.js';
 export { readInput } from './input/read-input.js';
 export { hasWebScheme, readLink } from './input/read-link.js';

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'd72bbf61';
+export const RULES_VERSION = '60b0b928';

@@ -42,8 +42,8 @@ const ROWS = {
   ],
   [`${FEATURE}/policy/requests.js`]: [
     ['screening a request', 'return needsWarning(state, place) ? interrupt', 'return false ? interrupt', 'android screening: from redirect-to-risky'],
-    ['private address on request', "if (isOffLimits(state, place)) return block(state, 'local');\n  if (isInstaller", 'if (isInstaller', 'android screening: however it is spelt'],
-    ['installer by name', 'isInstaller(place.address.path)', 'false', 'android reach: an app is never requested'],
+    ['private address on request', "if (isOffLimits(state, place)) return block(state, 'local');\n  if (fileKindOf", 'if (fileKindOf', 'android screening: however it is spelt'],
+    ['installer by name', "fileKindOf(place.address.path) === 'app'", 'false', 'android reach: an app is never requested'],
     ['screening a frame', 'return frameRequested(state, place);', 'return { isAllowed: true };', 'ios screening: a frame loads neither'],
     ['screening a popup', 'objectionTo(state, place) ?? openPlace', 'openPlace', 'android screening: from new-tab-to-risky'],
     ['nameless page on request', 'INLINE_DOCUMENT.test(url) && isFrame', 'INLINE_DOCUMENT.test(url)', 'ios banner: no address.*false'],

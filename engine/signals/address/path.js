@@ -1,5 +1,6 @@
 import { percentDecode } from '../../address/parse-address.js';
 import { findKeywords } from '../../brands/find-keywords.js';
+import { fileKindOf } from '../../facts/file-kind.js';
 
 const CREDENTIAL_WORDS =
   /log-?[io]n|sign-?in|passw(?:or)?d|netbanking|verif(?:y|ication)|(?:^|[^a-z])(?:e?kyc|otp)(?![a-z])/i;
@@ -11,7 +12,6 @@ export function credentialPath({ address }) {
   return asksForCredentials(address) ? { signal: 'credential-path', floor: 20 } : null;
 }
 
-const INSTALLER = /[^/]\.(?:(x?apk[ms]?)|exe|msi|scr|bat|cmd|vbs|hta|ps1|lnk)$/i;
 const POSES_AS_DOCUMENT = /\.(?:pdf|jpe?g|png|docx?|xlsx?|mp[34]|txt)[\s._]*\.\w+$/;
 // What scam apps sent over chat call themselves.
 const LURE = /wedding|shaadi|invit|challan|kyc|reward|refund|yojana|aadha+r|bill.?update/;
@@ -21,14 +21,14 @@ const namesBrand = (file) =>
 
 /** A link straight to an app or program, which could do anything once installed. */
 export function download({ address }) {
+  const kind = fileKindOf(address.path);
+  if (kind === null) return null;
+  const isApp = kind === 'app';
   const path = percentDecode(address.path);
-  const installer = INSTALLER.exec(path);
-  if (installer === null) return null;
-  const isApp = installer[1] !== undefined;
   const file = path.slice(path.lastIndexOf('/') + 1).toLowerCase();
   if (POSES_AS_DOCUMENT.test(file) || (isApp && (LURE.test(file) || namesBrand(file)))) {
     return { signal: 'disguised-file', floor: 93, risky: 'disguised-file' };
   }
-  const signal = isApp ? 'app-download' : 'program-download';
+  const signal = `${kind}-download`;
   return { signal, floor: isApp ? 62 : 35, unknown: signal, risky: 'risky-download' };
 }

@@ -1,18 +1,5 @@
-const KINDS = [
-  {
-    kind: 'app',
-    type: /android\.package-archive|apple-aspen-config/,
-    name: /\.(apk|apkm|apks|xapk|ipa|mobileconfig)$/i,
-    starts: (body) =>
-      body.toString('latin1', 0, 2) === 'PK' && body.includes('AndroidManifest.xml'),
-  },
-  {
-    kind: 'program',
-    type: /x-msdownload|x-msdos-program|x-dosexec|portable-executable|x-msi|apple-diskimage|\/hta/,
-    name: /\.(bat|cmd|dmg|exe|hta|jar|lnk|msi|msix|pkg|ps1|scr|vbs)$/i,
-    starts: (body) => body.toString('latin1', 0, 2) === 'MZ' && body.includes('PE\0\0'),
-  },
-];
+import { fileKindOf } from '../../../engine/index.js';
+
 const FILE_NAME = /filename\*?\s?=\s?(?:"([^"]*)|([^;]*))/gi;
 
 function fileNamesOf(headers, path) {
@@ -24,12 +11,15 @@ function fileNamesOf(headers, path) {
   return isShown ? [] : [path];
 }
 
-/** 'app' or 'program' if the reply is one by its type, its file name or its first bytes. */
+function kindByContent(body) {
+  const start = body.toString('latin1', 0, 2);
+  if (start === 'PK' && body.includes('AndroidManifest.xml')) return 'app';
+  return start === 'MZ' && body.includes('PE\0\0') ? 'program' : undefined;
+}
+
+/** 'app' or 'program' if the reply is one by its first bytes, its type or its file name. */
 export function downloadKind({ headers, body }, path) {
-  const contentType = headers['content-type']?.toLowerCase() ?? '';
-  const fileNames = fileNamesOf(headers, path);
-  return KINDS.find(
-    ({ type, name, starts }) =>
-      type.test(contentType) || fileNames.some((each) => name.test(each)) || starts(body),
-  )?.kind;
+  const names = ['', ...fileNamesOf(headers, path)];
+  const declared = names.map((name) => fileKindOf(name, headers['content-type']));
+  return kindByContent(body) ?? declared.find(Boolean);
 }

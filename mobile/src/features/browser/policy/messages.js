@@ -1,5 +1,5 @@
+import { fileKindOf } from '@engine';
 import { block } from './blocking';
-import { downloadKind } from './downloads';
 import { brandPosedAs } from './impostor';
 import { locate } from './place';
 import { looksLikeOurs, readMessage } from './read-message';
@@ -12,7 +12,7 @@ const MOST_PER_WINDOW = 30;
 const isWatched = (state, page) => !page.isFamiliar || Boolean(findingAgainst(state, page));
 
 export const downloadRefused = (state, { file }) => ({
-  ...block(state, downloadKind(file)),
+  ...block(state, fileKindOf(file.split(/[?#]/)[0]) === 'app' ? 'install' : 'download'),
   isLoading: state.page !== null && state.isLoading,
 });
 

@@ -1,7 +1,6 @@
+import { fileKindOf, isPrivateAddress } from '@engine';
 import { block, interrupt } from './blocking';
-import { isInstaller } from './downloads';
 import { readHandoff } from './handoff';
-import { isLocalAddress } from './local-address';
 import { screen } from './place';
 import { findingAgainst, isDistrusted, needsWarning } from './standing';
 import { openPlace } from './view';
@@ -10,7 +9,7 @@ const INLINE_DOCUMENT = /^(?:about|blob|data|javascript):/i;
 
 /** The person may open their own router's page, but a page may not lead them there. */
 export const isOffLimits = (state, place) =>
-  isLocalAddress(place.address) && place.authority !== state.chosenAuthority;
+  isPrivateAddress(place.address) && place.authority !== state.chosenAuthority;
 
 export const warningFor = (state, place) => ({
   kind: 'risky',
@@ -21,7 +20,7 @@ export const warningFor = (state, place) => ({
 /** Why this place may not load in the main frame, as changes to the state; null if it may. */
 export function objectionTo(state, place) {
   if (isOffLimits(state, place)) return block(state, 'local');
-  if (isInstaller(place.address.path)) return block(state, 'install');
+  if (fileKindOf(place.address.path) === 'app') return block(state, 'install');
   return needsWarning(state, place) ? interrupt(state, warningFor(state, place)) : null;
 }
 
