@@ -20,7 +20,11 @@ export class ApiError extends Error {
 }
 
 // Without `withCredentials: false`, Android would share the secure browser's cookie jar.
-const http = create({ withCredentials: false });
+const http = create({ withCredentials: false, validateStatus: null });
+
+/** A Wi-Fi login page answers in the server's place. The server itself sends JSON or nothing. */
+const isLoginPage = ({ status, data }) =>
+  status === 511 || (status < 400 && status !== 204 && typeof data !== 'object');
 
 /** Gives the reply's body, or throws an ApiError. */
 export async function callServer(method, path, { token, body, query } = {}) {
@@ -30,8 +34,8 @@ export async function callServer(method, path, { token, body, query } = {}) {
   // axios's own timeout restarts with each byte on some platforms; this one is for the whole call.
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), TIMEOUT_MS);
-  try {
-    const response = await http.request({
+  const response = await http
+    .request({
       method,
       baseURL,
       url: path,
@@ -39,12 +43,12 @@ export async function callServer(method, path, { token, body, query } = {}) {
       params: query,
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       signal: deadline.signal,
-    });
-    return response.data;
-  } catch (error) {
-    if (error.response) throw new ApiError('refused', error.response);
-    throw new ApiError(deadline.signal.aborted ? 'timeout' : 'unreachable');
-  } finally {
-    clearTimeout(timer);
-  }
+    })
+    .catch(() => null);
+  clearTimeout(timer);
+
+  if (!response) throw new ApiError(deadline.signal.aborted ? 'timeout' : 'unreachable');
+  if (isLoginPage(response)) throw new ApiError('unreachable');
+  if (response.status >= 400) throw new ApiError('refused', response);
+  return response.data;
 }

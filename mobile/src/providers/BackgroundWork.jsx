@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { runAccountSync } from '@/features/account/account-sync';
 import { runAlerts } from '@/features/alerts/run-alerts';
-import { runPendingQueue } from '@/features/checks/pending-queue';
+import { runPendingQueue } from '@/features/checks/run-scan';
 import { useUserId } from '@/features/session/session.store';
 import { serveShareExtension } from '@/features/share/app-handover';
 

@@ -2,7 +2,7 @@ import { readInput } from '@engine';
 import { waitFor } from '@testing-library/react-native';
 
 import { recheckScan, retryScan, startCheck } from '@/features/checks/checks.service';
-import { runPendingQueue } from '@/features/checks/pending-queue';
+import { runPendingQueue } from '@/features/checks/run-scan';
 import { findScan, queueDeletion } from '@/features/checks/scans.repository';
 import { withCachedVerdict } from '@/features/checks/verdict-cache';
 import { beginSession, useSession } from '@/features/session/session.store';

@@ -3,7 +3,7 @@ import { syncHistory } from '@/features/history/history-sync';
 import { applyRetention } from '@/features/history/retention';
 import { onSyncWanted } from '@/features/session/hooks/useSyncOnFocus';
 import { afterWrites } from '@/lib/database';
-import { startRounds } from '@/lib/rounds';
+import { repeatWhileOpen } from '@/lib/repeat-while-open';
 import { syncSettings, watchSettings } from './account-settings';
 
 const SYNC_EVERY_MS = 60_000;
@@ -12,7 +12,7 @@ const SYNC_EVERY_MS = 60_000;
 export function runAccountSync(userId) {
   // Settings come first, since another phone may have changed the retention.
   const steps = [syncSettings, applyRetention, syncHistory].map((step) => () => step(userId));
-  const { runNow, stop: stopSyncing } = startRounds(steps, SYNC_EVERY_MS);
+  const { runNow, stop: stopSyncing } = repeatWhileOpen(steps, SYNC_EVERY_MS);
   const stoppers = [
     stopSyncing,
     onSyncWanted(runNow),

@@ -1,7 +1,7 @@
 import { callAsUser } from '@/features/session/session.api';
 import { ApiError } from '@/lib/api-client';
 
-// A captive portal or a proxy may answer 200 with something else altogether.
+// A proxy may answer 200 with other JSON altogether.
 const isJudgement = (reply) =>
   Number.isInteger(reply?.phishingScore) &&
   reply.phishingScore >= 0 &&

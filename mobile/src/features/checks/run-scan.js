@@ -1,9 +1,19 @@
 import { currentLanguage } from '@/features/preferences/preferences.store';
 import { ApiError } from '@/lib/api-client';
+import { repeatWhileOpen } from '@/lib/repeat-while-open';
 
 import { requestVerdict } from './checks.api';
-import { completePendingScan, findScan, queueDeletion, recordObstacle } from './scans.repository';
+import {
+  completePendingScan,
+  findScan,
+  listPendingScanIds,
+  queueDeletion,
+  recordObstacle,
+} from './scans.repository';
 import { cacheVerdict } from './verdict-cache';
+
+// The server can come back while the phone's connection stays the same, so the queue also polls.
+const QUEUE_EVERY_MS = 4000;
 
 const runningIds = new Set();
 const completionListeners = new Set();
@@ -34,7 +44,7 @@ function setbackFrom(error, isQueued) {
 
 /**
  * Asks the server about a pending scan, and stores what came of it. If the scan must go on
- * waiting, gives `{ retryAfterMs }`.
+ * waiting, gives the error that held it up.
  */
 export async function runScan(userId, id, { isQueued = false } = {}) {
   if (runningIds.has(id)) return null;
@@ -51,8 +61,19 @@ export async function runScan(userId, id, { isQueued = false } = {}) {
     }
     const setback = setbackFrom(error, isQueued);
     await recordObstacle(id, setback);
-    return setback.status === 'pending' ? { retryAfterMs: error.retryAfterMs } : null;
+    return setback.status === 'pending' ? error : null;
   } finally {
     runningIds.delete(id);
   }
+}
+
+/** Finishes a user's pending scans, oldest first, while the app is open. Gives a way to stop. */
+export function runPendingQueue(userId) {
+  async function finishPending() {
+    for (const id of await listPendingScanIds(userId)) {
+      const holdUp = await runScan(userId, id, { isQueued: true });
+      if (holdUp) throw holdUp;
+    }
+  }
+  return repeatWhileOpen([finishPending], QUEUE_EVERY_MS).stop;
 }

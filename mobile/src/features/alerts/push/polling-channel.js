@@ -2,7 +2,7 @@ import { callAsUser } from '@/features/session/session.api';
 import { writeAsUser } from '@/features/session/write-as-user';
 import { ApiError } from '@/lib/api-client';
 import { moveBookmark, readBookmark } from '@/lib/bookmarks';
-import { startRounds } from '@/lib/rounds';
+import { repeatWhileOpen } from '@/lib/repeat-while-open';
 
 const POLL_EVERY_MS = 60_000;
 const BOOKMARK = 'announcements';
@@ -24,5 +24,5 @@ async function poll(userId, handler) {
 export const createPollingChannel = (userId) => ({
   // The server sends nothing to any one phone, so all of a user's phones share a token.
   register: async () => `polling:${userId}`,
-  onMessage: (handler) => startRounds([() => poll(userId, handler)], POLL_EVERY_MS).stop,
+  onMessage: (handler) => repeatWhileOpen([() => poll(userId, handler)], POLL_EVERY_MS).stop,
 });

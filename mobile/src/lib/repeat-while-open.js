@@ -6,22 +6,23 @@ import { reportError } from './crash-reports';
 
 const RETRY_MS = 15_000;
 
-async function succeeds(step) {
+/** Gives what `step` threw, or null. A server out of reach is no fault of the app's. */
+async function failureOf(step) {
   try {
     await step();
-    return true;
+    return null;
   } catch (error) {
     if (!(error instanceof ApiError)) reportError(error);
-    return false;
+    return error;
   }
 }
 
 /**
  * Runs `steps` in order: now, whenever the phone is back in touch, and every `everyMs` while the
- * app is open. A step that fails holds up no other, and brings the next round forward. Rounds never
- * overlap. Gives `{ runNow, stop }`.
+ * app is open. A step that fails holds up no other, and brings the next run forward, unless the
+ * server said when to come back. Runs never overlap. Gives `{ runNow, stop }`.
  */
-export function startRounds(steps, everyMs) {
+export function repeatWhileOpen(steps, everyMs) {
   let timer;
   let isRunning = false;
   let isWantedAgain = false;
@@ -34,7 +35,8 @@ export function startRounds(steps, everyMs) {
     clearTimeout(timer);
     let pause = everyMs;
     for (const step of steps) {
-      if (!isStopped && !(await succeeds(step))) pause = RETRY_MS;
+      const failure = isStopped ? null : await failureOf(step);
+      if (failure) pause = failure.retryAfterMs || Math.min(everyMs, RETRY_MS);
     }
     isRunning = false;
     if (isWantedAgain) runNow();
