@@ -2,10 +2,14 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { pageScriptModule } from './generate/page-script.js';
 import { rulesVersionModule } from './generate/rules-version.js';
 import { ROOT } from './install.js';
 
-const GENERATED = { 'engine/rules-version.generated.js': rulesVersionModule };
+const GENERATED = {
+  'engine/rules-version.generated.js': rulesVersionModule,
+  'mobile/src/features/browser/page-script/page-script.generated.js': pageScriptModule,
+};
 
 for (const [name, generate] of Object.entries(GENERATED)) {
   const file = path.join(ROOT, name);

@@ -1,4 +1,4 @@
-import { FIELD_WORDS } from '@/features/browser/page-script/field-words';
+import { FIELD_WORDS } from '@/features/browser/page-script/injected/field-words';
 
 const kindOf = (words) => FIELD_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
 

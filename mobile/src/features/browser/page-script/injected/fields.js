@@ -1,23 +1,22 @@
+// Tells what a field asks for from its markup and label. It never reads what was typed.
+
 import { FIELD_WORDS } from './field-words';
 
-const WORDS = FIELD_WORDS.map(([kind, pattern]) => `['${kind}', ${pattern}]`).join(',\n');
-
-/** Tells what a field asks for from its markup and label. It never reads what was typed. */
-export const FIELDS = String.raw`
-const FIELD_WORDS = [${WORDS}];
-const FIELD_SELECTOR = 'input, textarea, [contenteditable]';
+export const FIELD_SELECTOR = 'input, textarea, [contenteditable]';
 const NOT_TYPED_IN = /^(?:hidden|checkbox|radio|button|submit|reset|image|file|range|color)$/;
 const SEARCH_BOX = /\bsearch\b|खोज|தேடு|వెతక|ಹುಡುಕ/;
 const NAMING_ATTRIBUTES = ['autocomplete', 'name', 'id', 'placeholder', 'aria-label', 'title'];
-const LONGEST_LABEL = 120;
+export const LONGEST_LABEL = 120;
 const FEWEST_CODE_BOXES = 4;
 
-const isField = (node) => node.matches(FIELD_SELECTOR) && !NOT_TYPED_IN.test(node.type ?? '');
+export const isField = (node) =>
+  node.matches(FIELD_SELECTOR) && !NOT_TYPED_IN.test(node.type ?? '');
 
 // The text inside an editable element is what the person typed.
-const isOrHoldsField = (node) => node.matches?.(FIELD_SELECTOR) || node.querySelector?.(FIELD_SELECTOR);
+const isOrHoldsField = (node) =>
+  node.matches?.(FIELD_SELECTOR) || node.querySelector?.(FIELD_SELECTOR);
 
-function textOf(node) {
+export function textOf(node) {
   if (!node || node.matches?.(FIELD_SELECTOR) || node.parentElement?.isContentEditable) return '';
   if (!isOrHoldsField(node)) return node.textContent.trim().slice(0, LONGEST_LABEL);
   return Array.from(node.childNodes, textOf).join(' ');
@@ -37,7 +36,7 @@ function textBefore(field) {
 }
 
 /** Like field.labels, which walks the whole page for each field, but for many fields at once. */
-function labelFinder(content) {
+export function labelFinder(content) {
   const byTarget = new Map();
   for (const label of content.querySelectorAll('label[for]')) byTarget.set(label.htmlFor, label);
   return (field) => [byTarget.get(field.id), field.closest('label')].filter(Boolean);
@@ -67,7 +66,7 @@ function isMasked(field) {
   return field.type === 'password' || (Boolean(masking) && masking !== 'none');
 }
 
-function kindOf(field, labels) {
+export function kindOf(field, labels) {
   const words = wordsAbout(field, labels);
   // "Search credit cards" asks for no card.
   const named = !SEARCH_BOX.test(words) && FIELD_WORDS.find(([, pattern]) => pattern.test(words));
@@ -75,4 +74,3 @@ function kindOf(field, labels) {
   if (isCodeBox(field)) return 'otp';
   return isMasked(field) ? 'password' : null;
 }
-`;

@@ -1,5 +1,10 @@
-/** Follows the focus through shadow roots and frames, and tells the app what the page asks for. */
-export const WATCHER = String.raw`
+// Follows the focus through shadow roots and frames, and tells the app what the page asks for.
+
+/* global injectedInEveryFrame */
+import { replace, send } from './bridge';
+import { stopFilesAndDownloads, withholdCapabilities } from './capabilities';
+import { FIELD_SELECTOR, isField, kindOf, labelFinder, LONGEST_LABEL, textOf } from './fields';
+
 const FOCUS_POLL_MS = 200;
 const FIRST_SURVEY_MS = 300;
 const SLOWEST_SURVEY_MS = 2400;
@@ -11,7 +16,8 @@ const POSSIBLE_HOSTS = ':not(a, li, ul, img, td, tr, b, i, br, label, option, pa
 const SHADOW_HOST = /-|^(?:div|span|p|section|article|aside|main|header|footer|nav)$/;
 
 // iOS runs this script in every frame. On Android the library's patch does, and declares the name.
-const reachesEveryFrame = Boolean(window.webkit?.messageHandlers) || typeof injectedInEveryFrame !== 'undefined';
+const reachesEveryFrame =
+  Boolean(window.webkit?.messageHandlers) || typeof injectedInEveryFrame !== 'undefined';
 const isTopFrame = window === top;
 const closedRoots = new WeakMap();
 const guarded = new WeakSet();
@@ -26,7 +32,11 @@ function listenTo(target, content) {
   target.addEventListener('focusin', () => followFocus(true), true);
   target.addEventListener('focusout', () => (lastFocused = null), true);
   target.addEventListener('keydown', () => followFocus(true), true);
-  changes.observe(content, { childList: true, subtree: true, attributeFilter: ['type', 'hidden', 'class', 'style'] });
+  changes.observe(content, {
+    childList: true,
+    subtree: true,
+    attributeFilter: ['type', 'hidden', 'class', 'style'],
+  });
 }
 
 function guard(content) {
@@ -37,12 +47,17 @@ function guard(content) {
   if (!view) return content;
 
   withholdCapabilities(view);
-  replace(view.Element.prototype, ['attachShadow'], (original) => function (options) {
-    const root = original.call(this, options);
-    closedRoots.set(this, root);
-    surveySoon();
-    return root;
-  });
+  replace(
+    view.Element.prototype,
+    ['attachShadow'],
+    (original) =>
+      function (options) {
+        const root = original.call(this, options);
+        closedRoots.set(this, root);
+        surveySoon();
+        return root;
+      },
+  );
   // The window loses the focus just before the frame that takes it becomes the active element.
   view.addEventListener('blur', () => setTimeout(followFocus));
   return content;
@@ -60,11 +75,14 @@ function focusedElement() {
 /** Whether the focus went somewhere that no copy of this script can follow. */
 function hidesItsField(element) {
   if (element.matches(FRAME_SELECTOR)) {
-    const runsNoScript = element.hasAttribute('sandbox') && !element.sandbox?.contains('allow-scripts');
+    const runsNoScript =
+      element.hasAttribute('sandbox') && !element.sandbox?.contains('allow-scripts');
     return runsNoScript || !reachesEveryFrame;
   }
   const canTakeFocus =
-    element.hasAttribute('tabindex') || element.isContentEditable || /auto|scroll/.test(getComputedStyle(element).overflow);
+    element.hasAttribute('tabindex') ||
+    element.isContentEditable ||
+    /auto|scroll/.test(getComputedStyle(element).overflow);
   return SHADOW_HOST.test(element.localName) && !canTakeFocus;
 }
 
@@ -131,7 +149,7 @@ function survey() {
   if (!field && !isTopFrame) return;
 
   const message = description(field, false);
-  const summary = stringify(message);
+  const summary = JSON.stringify(message);
   if (summary !== lastSurvey) send(message);
   lastSurvey = summary;
 }
@@ -143,7 +161,7 @@ function surveySoon() {
   surveyDelay = Math.min(surveyDelay * 2, SLOWEST_SURVEY_MS);
 }
 
-function reportAfresh() {
+export function reportAfresh() {
   lastFocused = null;
   lastSurvey = '';
   surveyDelay = FIRST_SURVEY_MS;
@@ -151,7 +169,8 @@ function reportAfresh() {
   surveySoon();
 }
 
-guard(document);
-// A page can swallow events or rewrite its document, but it cannot hide which element has the focus.
-if (isTopFrame) setInterval(followFocus, FOCUS_POLL_MS);
-`;
+export function watch() {
+  guard(document);
+  // A page can swallow events or rewrite its document, but it cannot hide which element has the focus.
+  if (isTopFrame) setInterval(followFocus, FOCUS_POLL_MS);
+}
