@@ -91,9 +91,10 @@ describe('the menu', () => {
 
   test('gives recovery steps, with the helpline and the reporting site', async () => {
     await visit('hostile/scam-form', { host: RISKY, verdict: 'risky' });
-    await chooseFromMenu('recovery');
-    await press('recovery.call');
-    await press('recovery.website');
+    await press('more');
+    await pressLabel(translate('recovery.open'));
+    await pressLabel(translate('recovery.call'));
+    await pressLabel(translate('recovery.website'));
     await waitFor(() =>
       expect(device.reached).toEqual([
         { what: 'app', url: 'tel:1930' },

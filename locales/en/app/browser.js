@@ -150,7 +150,6 @@ export default {
     menu: {
       copy: 'Copy address',
       system: 'Open in system browser',
-      recovery: 'I already entered my details',
     },
     receipt: {
       title: 'Secure browser closed',
@@ -161,19 +160,6 @@ export default {
       complete: 'Cookies and site data erased',
       partial: 'Cookies erased. The rest is erased when the app next starts.',
       failed: 'Site data could not be erased. No page will open until it is.',
-    },
-    recovery: {
-      title: 'Act now: the first hour matters most',
-      bank: 'Call your bank on the number printed on your card. Ask it to block your card, UPI and net banking.',
-      helpline: "If money has gone, call 1930, India's free cybercrime helpline.",
-      password:
-        'Change any password or PIN that you typed, in the real app or site, and wherever else you use it.',
-      identity:
-        'If you gave your Aadhaar number, lock your biometrics at myaadhaar.uidai.gov.in. If you gave your PAN, watch your credit report for loans you did not take.',
-      report: 'Report it at cybercrime.gov.in. Keep the message, the link and any payment number.',
-      beware: 'Anyone who offers to get your money back for a fee is also a scammer.',
-      call: 'Call 1930',
-      website: 'Open cybercrime.gov.in',
     },
     web: {
       limits:

@@ -118,4 +118,22 @@ export default {
     openAnyway: 'Open anyway',
     noBrowser: 'No other browser could be opened on this phone.',
   },
+  recovery: {
+    open: 'I already paid or entered details',
+    title: 'Act now: the first hour matters most',
+    bank: 'Call your bank on the number printed on your card. Ask it to block your card, UPI and net banking.',
+    helpline: "If money has gone, call 1930, India's free cybercrime helpline.",
+    password:
+      'Change any password or PIN that you typed, in the real app or site, and wherever else you use it.',
+    identity:
+      'If you gave your Aadhaar number, lock your biometrics at myaadhaar.uidai.gov.in. If you gave your PAN, watch your credit report for loans you did not take.',
+    report: 'Report it at cybercrime.gov.in. Keep the message, the link and any payment number.',
+    beware: 'Anyone who offers to get your money back for a fee is also a scammer.',
+    call: 'Call 1930',
+    website: 'Open cybercrime.gov.in',
+    reportSender:
+      'Report the message or call, and the number that it came from, to Chakshu, the government’s service against fraud calls and messages.',
+    chakshu: 'Open Chakshu',
+    noDialler: 'This phone could not start the call. Dial 1930 yourself.',
+  },
 };

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { RecoverySteps } from '@/components/recovery/RecoverySteps';
 import { AppText } from '@/components/shared/AppText';
 import { BottomSheet } from '@/components/shared/BottomSheet';
 import { Button } from '@/components/shared/Button';
@@ -8,8 +9,6 @@ import { reasonOf } from '@/features/checks/scan-text';
 import { useLanguage } from '@/features/preferences/preferences.store';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
-
-import { RecoverySteps } from './RecoverySteps';
 
 function Menu({ browser }) {
   const t = useTranslate();
@@ -33,7 +32,7 @@ function Menu({ browser }) {
       <Button
         kind="outline"
         icon="life-buoy"
-        label={t('browser.menu.recovery')}
+        label={t('recovery.open')}
         onPress={() => browser.openSheet('recovery')}
       />
     </>

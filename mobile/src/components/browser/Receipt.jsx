@@ -54,12 +54,7 @@ export function Receipt({ blocked, wipe, onRecover }) {
           {attempts.length === 0 && <AppText>{t('browser.receipt.nothingBlocked')}</AppText>}
         </Card>
         <View style={tw('grow justify-end gap-2')}>
-          <Button
-            kind="outline"
-            icon="life-buoy"
-            label={t('browser.menu.recovery')}
-            onPress={onRecover}
-          />
+          <Button kind="outline" icon="life-buoy" label={t('recovery.open')} onPress={onRecover} />
           <Button kind="neutral" label={t('browser.done')} onPress={goBack} />
         </View>
       </Screen>

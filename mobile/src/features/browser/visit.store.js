@@ -27,7 +27,7 @@ const COMMANDS = {
   release: (view) => view.injectJavaScript(RELEASE_SCRIPT),
 };
 
-export function openAppLink(url) {
+function openAppLink(url) {
   Linking.openURL(url).catch(() => showErrorToast(translate('browser.handoff.noApp')));
 }
 

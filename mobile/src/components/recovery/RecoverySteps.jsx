@@ -3,27 +3,19 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Notice } from '@/components/shared/Notice';
-import { callHelpline, openReportingSite } from '@/features/browser/recovery';
+import { RECOVERY_STEPS } from '@/features/checks/recovery';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
-
-const STEPS = [
-  { key: 'bank' },
-  { key: 'helpline', action: { key: 'call', icon: 'phone', onPress: callHelpline } },
-  { key: 'password' },
-  { key: 'identity' },
-  { key: 'report', action: { key: 'website', icon: 'external-link', onPress: openReportingSite } },
-];
 
 export function RecoverySteps({ onDone }) {
   const { tw } = useTheme();
   const t = useTranslate();
   return (
-    <View testID="browser-recovery" style={tw('gap-4')}>
+    <View testID="recovery" style={tw('gap-4')}>
       <AppText role="heading" variant="heading">
-        {t('browser.recovery.title')}
+        {t('recovery.title')}
       </AppText>
-      {STEPS.map(({ key, action }, index) => (
+      {RECOVERY_STEPS.map(({ key, action }, index) => (
         <View key={key} style={tw('flex-row gap-3')}>
           <View
             style={tw(
@@ -35,12 +27,12 @@ export function RecoverySteps({ onDone }) {
             </AppText>
           </View>
           <View style={tw('flex-1 gap-2')}>
-            <AppText>{t(`browser.recovery.${key}`)}</AppText>
+            <AppText>{t(`recovery.${key}`)}</AppText>
             {action && (
               <Button
                 kind="neutral"
                 icon={action.icon}
-                label={t(`browser.recovery.${action.key}`)}
+                label={t(`recovery.${action.key}`)}
                 onPress={action.onPress}
               />
             )}
@@ -48,9 +40,9 @@ export function RecoverySteps({ onDone }) {
         </View>
       ))}
       <Notice tone="neutral" icon="alert-circle">
-        {t('browser.recovery.beware')}
+        {t('recovery.beware')}
       </Notice>
-      <Button kind="outline" label={t('browser.done')} onPress={onDone} />
+      <Button kind="outline" label={t('share.done')} onPress={onDone} />
     </View>
   );
 }
