@@ -1,7 +1,7 @@
 // The engine's light half: reading input, verdict bands, wording and a scan's fields. It loads no
 // model, so the app can import it before its first screen. judge.js is the other half.
 
-export { displayHost } from './address/display-host.js';
+export { displayHost, readableAddress } from './address/display-host.js';
 export { parseAddress, percentDecode } from './address/parse-address.js';
 export { fileKindOf } from './facts/file-kind.js';
 export { readUpi } from './facts/payment-link.js';

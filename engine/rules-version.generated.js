@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '60b0b928';
+export const RULES_VERSION = '9c2bd7e9';

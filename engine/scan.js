@@ -8,7 +8,7 @@ export const RETENTION_CHOICES = [30, 90, 365, null];
 
 const PLAIN = { toColumn: (value) => value ?? null, fromColumn: (value) => value };
 const json = (empty) => ({
-  toColumn: (value) => JSON.stringify(value ?? empty),
+  toColumn: (value) => JSON.stringify(value ?? empty) ?? null,
   fromColumn: (text) => JSON.parse(text ?? 'null') ?? empty,
 });
 
@@ -25,8 +25,11 @@ export const JUDGEMENT_FIELDS = {
 /** All that the server's answer adds to a scan. */
 export const ANSWER_FIELDS = { ...JUDGEMENT_FIELDS, domain: PLAIN, modelVersion: PLAIN };
 
-/** What was asked, besides the target. */
-export const REQUEST_FIELDS = { type: PLAIN, source: PLAIN };
+/** What was asked, besides the target. Most scans have no `evidence`. */
+export const REQUEST_FIELDS = { type: PLAIN, source: PLAIN, evidence: json(undefined) };
+
+/** What only the phone that made the check knows. */
+export const PHONE_FIELDS = { rawInput: PLAIN, fragment: PLAIN, otherLinks: json([]) };
 
 function converter(direction) {
   return (fields, from) => {

@@ -1,3 +1,4 @@
+import { parseAddress, percentDecode } from './parse-address.js';
 import { asLatin, imitatesLatin, mixesScripts, unicodeLabel } from './scripts.js';
 
 // Controls, spaces, direction marks and look-alikes of "/" or "." would let a name redraw itself.
@@ -18,4 +19,19 @@ export function displayHost(host) {
   const isFaithful = (label, index) =>
     label === labels[index] || (/[^ -~]/.test(label) && isHonest(label));
   return decoded.every(isFaithful) ? decoded.join('.') : host;
+}
+
+const WORD = /(?:[a-z]|%[89a-f][\da-f])+/gi;
+
+function readableWord(word) {
+  const decoded = percentDecode(word);
+  return isHonest(decoded.toLowerCase()) ? decoded : word;
+}
+
+/** A checked link or email address as people should see it. A word in disguise stays encoded. */
+export function readableAddress(target) {
+  if (!/xn--|%[c-f]/i.test(target)) return target;
+  if (!parseAddress(target)) return target.replace(/[^@]+$/, displayHost);
+  const [, start, host, rest] = /^(\w+:\/\/(?:[^/]*@)?)([^/:]*)(.*)$/.exec(target);
+  return start + displayHost(host) + rest.replace(WORD, readableWord);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { displayHost } from '../../address/display-host.js';
+import { displayHost, readableAddress } from '../../address/display-host.js';
 import { parseAddress } from '../../address/parse-address.js';
 
 const asciiOf = (name) => parseAddress(`https://${name}`).host;
@@ -34,4 +34,28 @@ test('a name that mixes scripts or imitates Latin stays in punycode', () => {
 
 test('punycode that is broken, or hides a plain name, is shown as written', () => {
   for (const host of ['xn--999999999.com', 'xn--paytm-.com']) assert.equal(displayHost(host), host);
+});
+
+test('an address reads in its own script, host and path alike', () => {
+  for (const written of [
+    'https://उदाहरण.example/भुगतान?नाम=आशा',
+    'http://example.org:8080/கட்டணம்/2/café',
+    'https://example.org/a%20b%2Fc%E0%A4',
+  ]) {
+    assert.equal(readableAddress(new URL(written).href), written);
+  }
+  assert.equal(readableAddress(`asha@${asciiOf('ಉದಾಹರಣೆ.example')}`), 'asha@ಉದಾಹರಣೆ.example');
+});
+
+test('the parts of an address that are a disguise stay encoded', () => {
+  for (const written of [
+    'https://pаytm.example/',
+    'https://example.org/pаytm.com',
+    'https://example.org/bill\u202efdp.apk',
+    'https://example.org/a⁄b\u00a0c',
+    'https://भारत@example.org/',
+  ]) {
+    const { href } = new URL(written);
+    assert.equal(readableAddress(href), href);
+  }
 });

@@ -80,8 +80,8 @@ export default {
     score: 'Phishing score',
     scoreSpoken: 'Phishing score: %{score} out of 100. Higher is more dangerous.',
     fromCache: 'From cache',
-    fromCacheBody:
-      'This answer is from the last 24 hours. We will check again as soon as we can connect.',
+    fromCacheBody: 'This answer is from the last 24 hours.',
+    willCheckAgain: 'We will check again as soon as we can connect.',
     waiting:
       'We cannot reach the server right now. This check is saved, and will finish by itself when the connection returns.',
     failures: {

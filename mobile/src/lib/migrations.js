@@ -107,4 +107,27 @@ export const MIGRATIONS = [
     DELETE FROM alerts WHERE userId = OLD.userId AND id = OLD.id;
   END;
   `,
+  `
+  ALTER TABLE scans ADD COLUMN evidence TEXT;
+  ALTER TABLE scans ADD COLUMN otherLinks TEXT;
+
+  DROP TRIGGER deleteWithScan;
+
+  CREATE TRIGGER deleteAlertWithScan AFTER DELETE ON scans BEGIN
+    DELETE FROM alerts WHERE userId = OLD.userId AND id = OLD.id;
+  END;
+
+  -- The search for another scan of the address is made only for the few that are cached.
+  CREATE TRIGGER deleteCacheWithLastScan AFTER DELETE ON scans
+    WHEN EXISTS (
+      SELECT 1 FROM verdictCache WHERE userId = OLD.userId AND normalizedTarget = OLD.normalizedTarget
+    )
+  BEGIN
+    DELETE FROM verdictCache
+      WHERE userId = OLD.userId AND normalizedTarget = OLD.normalizedTarget AND (
+        SELECT id FROM scans WHERE userId = OLD.userId AND normalizedTarget = OLD.normalizedTarget
+        ORDER BY createdAt DESC LIMIT 1
+      ) IS NULL;
+  END;
+  `,
 ];

@@ -1,3 +1,4 @@
+import { readableAddress } from '@engine';
 import { ActivityIndicator, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -20,7 +21,7 @@ export function Checking({ target }) {
         numberOfLines={2}
         style={tw('max-w-full text-center')}
       >
-        {target}
+        {target && readableAddress(target)}
       </AppText>
     </View>
   );

@@ -1,11 +1,16 @@
+import { readableAddress } from '@engine';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
-function Address(props) {
-  return <AppText variant="caption" language="en" numberOfLines={3} selectable {...props} />;
+function Address({ children, ...props }) {
+  return (
+    <AppText variant="caption" language="en" numberOfLines={3} selectable {...props}>
+      {readableAddress(children)}
+    </AppText>
+  );
 }
 
 /** The address that was checked and, if it redirects, the one that was judged. */

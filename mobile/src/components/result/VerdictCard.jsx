@@ -18,7 +18,8 @@ export function VerdictCard({ scan }) {
     >
       {scan.isFromCache && (
         <Notice icon="archive" title={t('result.fromCache')}>
-          {t('result.fromCacheBody')}
+          {t('result.fromCacheBody')}{' '}
+          {t(scan.status === 'pending' ? 'result.willCheckAgain' : 'result.failures.timeout')}
         </Notice>
       )}
       <AppText testID="reason">{reasonOf(scan, language)}</AppText>

@@ -1,3 +1,4 @@
+import { readableAddress } from '@engine';
 import { View } from 'react-native';
 
 import { SOURCE_ICONS, STATE_LOOKS, stateOf } from '@/constants/scan-looks';
@@ -18,7 +19,9 @@ export function ScanRow({ scan, trailing, ...touchableProps }) {
   const t = useTranslate();
   const state = stateOf(scan);
   const time = formatBriefly(scan.createdAt, useLanguage());
-  const spoken = [t(`verdict.${state}`), scan.normalizedTarget, t(`source.${scan.source}`), time];
+  const address = readableAddress(scan.normalizedTarget);
+  const when = scan.isFromCache ? `${t('result.fromCache')} · ${time}` : time;
+  const spoken = [t(`verdict.${state}`), address, t(`source.${scan.source}`), when];
   return (
     <Touchable
       testID="scan-row"
@@ -29,12 +32,12 @@ export function ScanRow({ scan, trailing, ...touchableProps }) {
       <IconTile icon={SOURCE_ICONS[scan.source]} tone={STATE_LOOKS[state].tone} size={38} />
       <View style={tw('flex-1 gap-1.5')}>
         <AppText variant="strong" language="en" numberOfLines={1}>
-          {scan.normalizedTarget.replace(/^https:\/\//, '')}
+          {address.replace(/^https:\/\//, '')}
         </AppText>
         <View style={tw('flex-row flex-wrap items-center gap-x-2 gap-y-1')}>
           <VerdictBadge state={state} />
           <AppText variant="caption" color="muted">
-            {time}
+            {when}
           </AppText>
         </View>
       </View>

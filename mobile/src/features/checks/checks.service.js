@@ -6,10 +6,11 @@ import { runScan } from './run-scan';
 import { insertPendingScan, reopenScan } from './scans.repository';
 
 /**
- * The one way into a check, whatever the source. `input` is what the engine's readInput accepted.
+ * The one way into a check, whatever the source. `input` is what the engine accepted:
+ * `{ type, target, raw, opens?, evidence?, otherLinks? }`.
  * Gives the scan's id as soon as the scan is stored; the verdict follows through useScan.
  */
-export async function startCheck({ type, target, opens, raw }, source) {
+export async function startCheck({ type, target, opens, raw, evidence, otherLinks }, source) {
   const fragmentStart = type === 'url' ? opens.indexOf('#') : -1;
   const scan = {
     id: randomUUID(),
@@ -19,6 +20,8 @@ export async function startCheck({ type, target, opens, raw }, source) {
     rawInput: raw,
     normalizedTarget: target,
     fragment: fragmentStart < 0 ? '' : opens.slice(fragmentStart),
+    evidence,
+    otherLinks,
     createdAt: Date.now(),
   };
   await insertPendingScan(scan);
@@ -26,9 +29,10 @@ export async function startCheck({ type, target, opens, raw }, source) {
   return scan.id;
 }
 
-export function recheckScan({ type, normalizedTarget, fragment, rawInput }) {
-  const opens = normalizedTarget + fragment;
-  return startCheck({ type, target: normalizedTarget, opens, raw: rawInput }, 'recheck');
+/** The message is gone by now, so what was found in it goes along again. */
+export function recheckScan(scan) {
+  const { normalizedTarget: target, fragment, rawInput: raw } = scan;
+  return startCheck({ ...scan, target, opens: target + fragment, raw }, 'recheck');
 }
 
 export async function retryScan({ id, userId }) {

@@ -1,5 +1,6 @@
 import { currentLanguage } from '@/features/preferences/preferences.store';
 import { ApiError } from '@/lib/api-client';
+import { reportError } from '@/lib/crash-reports';
 import { repeatWhileOpen } from '@/lib/repeat-while-open';
 
 import { requestVerdict } from './checks.api';
@@ -10,10 +11,15 @@ import {
   queueDeletion,
   recordObstacle,
 } from './scans.repository';
-import { cacheVerdict } from './verdict-cache';
+import { cacheVerdict, findCachedVerdict } from './verdict-cache';
 
 // The server can come back while the phone's connection stays the same, so the queue also polls.
 const QUEUE_EVERY_MS = 4000;
+
+// A connection can stall for the whole time limit, while the phone has the answer from earlier.
+const CACHE_AFTER_MS = 3000;
+
+const WAITING = { status: 'pending', obstacle: 'offline' };
 
 const runningIds = new Set();
 const completionListeners = new Set();
@@ -24,8 +30,14 @@ export function onScanCompleted(listener) {
   return () => completionListeners.delete(listener);
 }
 
+async function requestOrShowCache(scan) {
+  const showCache = () => recordObstacle(scan.id, WAITING).catch(reportError);
+  const timer = (await findCachedVerdict(scan)) && setTimeout(showCache, CACHE_AFTER_MS);
+  return requestVerdict(scan, currentLanguage()).finally(() => clearTimeout(timer));
+}
+
 async function complete(scan) {
-  const reply = await requestVerdict(scan, currentLanguage());
+  const reply = await requestOrShowCache(scan);
   if (!(await completePendingScan(scan.id, reply))) return;
   await cacheVerdict(scan, reply);
   const completed = await findScan(scan.userId, scan.id);
@@ -34,9 +46,7 @@ async function complete(scan) {
 
 function setbackFrom(error, isQueued) {
   if (error.kind === 'timeout') return { status: 'failed', obstacle: 'timeout' };
-  if (error.kind === 'unreachable' || error.status === 401) {
-    return { status: 'pending', obstacle: 'offline' };
-  }
+  if (error.kind === 'unreachable' || error.status === 401) return WAITING;
   // Nobody is watching a queued scan, so when told to come back later it waits instead of failing.
   const status = isQueued && error.retryAfterMs > 0 ? 'pending' : 'failed';
   return { status, obstacle: error.status === 429 ? 'busy' : 'server' };

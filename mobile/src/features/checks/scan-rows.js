@@ -1,12 +1,19 @@
-import { ANSWER_FIELDS, fromColumns, REQUEST_FIELDS, toColumns, verdictFor } from '@engine';
+import {
+  ANSWER_FIELDS,
+  fromColumns,
+  PHONE_FIELDS,
+  REQUEST_FIELDS,
+  toColumns,
+  verdictFor,
+} from '@engine';
 
-const SCAN_FIELDS = { ...REQUEST_FIELDS, ...ANSWER_FIELDS };
+const ASKED_FIELDS = { ...REQUEST_FIELDS, ...PHONE_FIELDS };
+const SCAN_FIELDS = { ...ASKED_FIELDS, ...ANSWER_FIELDS };
 
 /** The columns of a scan that has not been answered, from a scan or from what starts one. */
 export function requestColumns(scan) {
-  const { id, userId, rawInput, normalizedTarget, fragment, createdAt } = scan;
-  const onThisPhone = { id, userId, rawInput, normalizedTarget, fragment, createdAt };
-  return { ...onThisPhone, ...toColumns(REQUEST_FIELDS, scan) };
+  const { id, userId, normalizedTarget, createdAt } = scan;
+  return { id, userId, normalizedTarget, createdAt, ...toColumns(ASKED_FIELDS, scan) };
 }
 
 /** The columns that hold these fields of the server's answer. */

@@ -5,11 +5,15 @@ import { useUserId } from '@/features/session/session.store';
 import { useStoredData } from '@/hooks/useStoredData';
 
 import { listLatestScans } from '../scans.repository';
+import { withCachedVerdicts } from '../verdict-cache';
 
 const RECENT_COUNT = 3;
 
 export function useRecentScans() {
   const userId = useUserId();
-  const read = useCallback(() => listLatestScans(userId ?? null, RECENT_COUNT), [userId]);
+  const read = useCallback(
+    () => listLatestScans(userId ?? null, RECENT_COUNT).then(withCachedVerdicts),
+    [userId],
+  );
   return useStoredData(read, { isActive: useIsFocused() });
 }
