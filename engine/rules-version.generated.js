@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '9c2bd7e9';
+export const RULES_VERSION = '9971b8a8';

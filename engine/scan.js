@@ -20,6 +20,7 @@ export const JUDGEMENT_FIELDS = {
   reasonValues: json({}),
   signals: json([]),
   finalUrl: PLAIN,
+  openUrl: PLAIN,
 };
 
 /** All that the server's answer adds to a scan. */

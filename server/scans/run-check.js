@@ -37,7 +37,7 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
     throw new Refusal(429, 'too-many-checks', message, { retryAfter });
   }
   const { id = randomUUID(), type, target, language } = check;
-  const judgement = await analyser.analyse({ type, target });
+  const judgement = await analyser.analyse({ type, target, userId });
   const { reasonKey, reasonValues, finalUrl } = judgement;
   const row = toRow({
     ...check,

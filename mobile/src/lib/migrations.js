@@ -130,4 +130,8 @@ export const MIGRATIONS = [
       ) IS NULL;
   END;
   `,
+  `
+  ALTER TABLE scans ADD COLUMN openUrl TEXT;
+  ALTER TABLE verdictCache ADD COLUMN openUrl TEXT;
+  `,
 ];

@@ -30,9 +30,11 @@ test('a shared Safe verdict keeps its link whole, without the fragment', () => {
 test('a link opens where it was judged, and copies as it was given', () => {
   const scan = scanOf('https://short.example/a', {
     finalUrl: 'https://long.example/b',
+    openUrl: 'https://long.example/start',
     fragment: '#key',
   });
-  expect(addressToOpen(scan)).toBe('https://long.example/b#key');
+  expect(addressToOpen(scan)).toBe('https://long.example/start#key');
+  expect(addressToOpen({ ...scan, openUrl: null })).toBe('https://long.example/b#key');
   expect(addressToCopy(scan)).toBe('https://short.example/a#key');
 });
 

@@ -20,6 +20,7 @@ describeOnBothDatabases('POST /scans/check', (newLocation) => {
     const judgement = judgeLink(target);
     const { completedAt, verdict, ...rest } = body;
     assert.deepEqual(rest, {
+      openUrl: null,
       ...judgement,
       id: 'first',
       type: 'url',

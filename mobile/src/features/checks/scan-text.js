@@ -6,8 +6,9 @@ const DOTTED_WORD = /[^\s.]+(?:\.[^\s.]+)+/g;
 export const reasonOf = (scan, language) =>
   reasonText(scan.reasonKey, scan.reasonValues, language) ?? scan.reason;
 
-/** A link that redirects opens at the address that was judged. */
-export const addressToOpen = (scan) => (scan.finalUrl ?? scan.normalizedTarget) + scan.fragment;
+/** A link that redirects opens on the site that was judged. Older scans have no `openUrl`. */
+export const addressToOpen = (scan) =>
+  (scan.openUrl ?? scan.finalUrl ?? scan.normalizedTarget) + scan.fragment;
 
 export const addressToCopy = (scan) => scan.normalizedTarget + scan.fragment;
 
