@@ -25,15 +25,15 @@ const advanceChange = prepared((db, slot) =>
       lastChange: sql`case when last_change < ${slot.now} then ${slot.now} else last_change + 1 end`,
     })
     .where('id', '=', slot.userId)
-    .returning('lastChange'),
+    .returning(['lastChange as change', 'clearedBefore']),
 );
 
 /**
- * Numbers a change to a user's history; undefined if the account is gone. This locks the user's
- * row until `trx` ends, so changes commit in the order of their numbers, whichever server makes
- * them, and a reader can never pass one that is still to appear.
+ * Numbers a change to a user's history: `{ change, clearedBefore }`, or `{}` if the account is gone.
+ * This locks the user's row until `trx` ends, so changes commit in the order of their numbers,
+ * whichever server makes them, and a reader can never pass one that is still to appear.
  */
 export async function nextChange(trx, userId) {
   const [user] = await advanceChange(trx, { userId, now: Date.now() });
-  return user?.lastChange;
+  return user ?? {};
 }

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { commit } from '../database/commit.js';
 import { DAY_MS } from '../time.js';
 import { fromCursor, isAfter, nextChange, START } from './changes.js';
@@ -6,12 +7,13 @@ import { CONTENT_COLUMNS } from './scan-rows.js';
 
 // Small enough that other people's checks wait only a few milliseconds behind a long deletion.
 const ROWS_PER_STEP = 500;
-const ERASED = Object.fromEntries(CONTENT_COLUMNS.map((column) => [column, null]));
+
+export const ERASED = Object.fromEntries(CONTENT_COLUMNS.map((column) => [column, null]));
 
 /** Leaves a tombstone even for an id not seen yet, whose check may still be on its way. */
 export function deleteScan(db, userId, id) {
   return commit(db, async (trx) => {
-    const change = await nextChange(trx, userId);
+    const { change } = await nextChange(trx, userId);
     if (change === undefined) return;
     await trx
       .insertInto('scans')
@@ -47,7 +49,7 @@ async function eraseStep(db, userId, { from, upTo, createdBefore }) {
 }
 
 async function erase(trx, userId, ids) {
-  const change = await nextChange(trx, userId);
+  const { change } = await nextChange(trx, userId);
   if (change === undefined) return;
   await trx
     .updateTable('scans')
@@ -68,16 +70,31 @@ async function eraseInSteps(db, userId, { upTo, createdBefore = Infinity, signal
 
 const endOfHistory = ({ lastChange }) => ({ change: lastChange + 1, id: '' });
 
-/** Clears what the feed had given up to `cursor`, or everything so far if it is undefined. */
-export async function clearScans(db, userId, cursor) {
-  const user = await db
-    .selectFrom('users')
-    .select('lastChange')
-    .where('id', '=', userId)
-    .executeTakeFirst();
-  if (!user) return;
-  const upTo = cursor === undefined ? endOfHistory(user) : fromCursor(cursor);
-  await eraseInSteps(db, userId, { upTo });
+/** From now on, a scan made before `time` is not stored. Undefined if the account is gone. */
+function closeHistoryBefore(db, userId, time) {
+  return commit(db, (trx) =>
+    trx
+      .updateTable('users')
+      .set({
+        clearedBefore: sql`case when cleared_before > ${time} then cleared_before else ${time} end`,
+      })
+      .where('id', '=', userId)
+      .returning('lastChange')
+      .executeTakeFirst(),
+  );
+}
+
+/**
+ * Clears what the feed had given up to `cursor`, and whatever was made before the time `before`,
+ * even if it has yet to arrive. With neither, it clears everything so far.
+ */
+export async function clearScans(db, userId, { cursor, before }) {
+  if (cursor !== undefined) {
+    await eraseInSteps(db, userId, { upTo: fromCursor(cursor) });
+    if (before === undefined) return;
+  }
+  const user = await closeHistoryBefore(db, userId, before ?? Date.now());
+  if (user) await eraseInSteps(db, userId, { upTo: endOfHistory(user), createdBefore: before });
 }
 
 /** Deletes the scans that are older than their owners wish to keep. Safe to run twice at once. */

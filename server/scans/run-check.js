@@ -3,6 +3,7 @@ import { errorText, parseAddress, readInput, reasonText } from '../../engine/ind
 import { notSignedIn, Refusal } from '../http/refusal.js';
 import { checksPerUser, spend } from '../limits/rate-limits.js';
 import { findScanRow, saveScanRow } from './history.js';
+import { readPhoneTime } from './phone-time.js';
 import { isTombstone, toRow, toScan } from './scan-rows.js';
 
 const READINGS = {
@@ -23,14 +24,8 @@ function domainOf({ type, target }, finalUrl) {
   return parseAddress(judged)?.domain ?? null;
 }
 
-/** When the phone made the scan, unless its clock is ahead of ours. */
-function creationTime(claimed, now) {
-  const time = Date.parse(claimed);
-  return time < now ? time : now;
-}
-
 async function judgeAndSave({ db, analyser, settings }, userId, check) {
-  const createdAt = creationTime(check.createdAt, Date.now());
+  const { time: createdAt, atLatest } = readPhoneTime(check.createdAt, check.sentAt);
   const retryAfter = await spend(db, checksPerUser(settings.checksPerMinute), userId);
   if (retryAfter) {
     const message = `The limit is ${settings.checksPerMinute} checks a minute. Try again in ${retryAfter} s.`;
@@ -50,7 +45,7 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
     createdAt,
     completedAt: Date.now(),
   });
-  return saveScanRow(db, row);
+  return saveScanRow(db, row, atLatest);
 }
 
 /** Answers `POST /scans/check`. An id seen before gets its stored verdict, and costs no check. */

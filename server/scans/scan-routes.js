@@ -2,7 +2,8 @@ import { LANGUAGES, SCAN_SOURCES, SCAN_TYPES } from '../../engine/index.js';
 import { objectOf, textMatching } from '../http/schemas.js';
 import { CURSOR_PATTERN } from './changes.js';
 import { clearScans, deleteScan } from './deletion.js';
-import { readFeed } from './history.js';
+import { countScans, readFeed } from './history.js';
+import { readPhoneTime } from './phone-time.js';
 import { runCheck } from './run-check.js';
 
 const DEFAULT_PAGE_SIZE = 200;
@@ -10,6 +11,7 @@ const DEFAULT_PAGE_SIZE = 200;
 const ID = textMatching(/^[\w-]{1,64}$/, 'a UUID, or up to 64 letters, digits and hyphens');
 const CURSOR = textMatching(CURSOR_PATTERN, 'a nextCursor that GET /scans gave');
 const LIMIT = textMatching(/^([1-9]\d{0,2}|1000)$/, 'a whole number from 1 to 1000');
+const TIME = { type: 'string', format: 'date-time', description: 'an ISO 8601 time with a zone' };
 const CHECK = objectOf(
   {
     target: { type: 'string' },
@@ -17,7 +19,8 @@ const CHECK = objectOf(
     source: { enum: SCAN_SOURCES },
     language: { enum: LANGUAGES },
     id: ID,
-    createdAt: { type: 'string', format: 'date-time', description: 'an ISO 8601 time with a zone' },
+    createdAt: TIME,
+    sentAt: TIME,
   },
   ['target', 'type', 'source', 'language'],
 );
@@ -36,11 +39,20 @@ export async function scanRoutes(app, services) {
       readFeed(db, session.userId, { cursor, limit: Number(limit) }),
   );
 
+  app.get(
+    '/scans/count',
+    { schema: { querystring: objectOf({ before: TIME, sentAt: TIME }, ['before']) } },
+    async ({ session, query }) => ({
+      count: await countScans(db, session.userId, readPhoneTime(query.before, query.sentAt).time),
+    }),
+  );
+
   app.delete(
     '/scans',
-    { schema: { querystring: objectOf({ cursor: CURSOR }) } },
+    { schema: { querystring: objectOf({ cursor: CURSOR, before: TIME, sentAt: TIME }) } },
     async ({ session, query }, reply) => {
-      await clearScans(db, session.userId, query.cursor);
+      const before = query.before && readPhoneTime(query.before, query.sentAt).time;
+      await clearScans(db, session.userId, { cursor: query.cursor, before });
       return reply.code(204).send();
     },
   );

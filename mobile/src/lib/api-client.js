@@ -52,3 +52,6 @@ export async function callServer(method, path, { token, body, query } = {}) {
   if (response.status >= 400) throw new ApiError('refused', response);
   return response.data;
 }
+
+/** A time in milliseconds, as the server takes it. */
+export const isoTime = (time) => new Date(time).toISOString();

@@ -97,9 +97,45 @@ describeOnBothDatabases('history', (newLocation) => {
     assert.deepEqual(idsOf(await asha.pull()), ['c']);
   });
 
+  for (const [clock, error] of [
+    ['right', 0],
+    ['a day slow', -DAY_MS],
+    ['a day fast', DAY_MS],
+  ]) {
+    it(`clears by time, late, from and for a phone whose clock is ${clock}`, async (t) => {
+      const { asha } = await start(t);
+      const ago = (days, skew) => ({
+        time: daysAgo(days - skew / DAY_MS),
+        sentAt: daysAgo(-skew / DAY_MS),
+      });
+      function check(id, days, skew) {
+        const { time, sentAt } = ago(days, skew);
+        return asha.check(`example.org/${id}`, { id, createdAt: time, sentAt });
+      }
+      await check('before', 0.6, 0);
+      await check('own-before', 0.6, error);
+      await check('after', 0.4, 0);
+      await check('own-after', 0.4, error);
+
+      const { time, sentAt } = ago(0.5, error);
+      const query = `before=${time}&sentAt=${sentAt}`;
+      assert.deepEqual((await asha.call('GET', `/scans/count?${query}`)).body, { count: 2 });
+      assert.equal((await asha.call('DELETE', `/scans?${query}`)).status, 204);
+      assert.equal((await check('waited-offline', 0.6, error)).body.error, 'scan-deleted');
+      await check('fresh', 0, error);
+      // An older clearing that arrives later still does not reopen anything.
+      await asha.call('DELETE', `/scans?before=${daysAgo(9)}`);
+
+      const { body } = await asha.call('GET', '/scans');
+      assert.deepEqual(idsOf(body), ['after', 'own-after', 'fresh']);
+      assert.equal(Math.round(body.msSinceCleared / 60_000), 12 * 60);
+    });
+  }
+
   it('skips no change when the clock is set back', async (t) => {
     const { asha } = await start(t);
     await checkEach(asha, ['b']);
+    await asha.call('DELETE', '/scans');
     const { cursor } = await asha.pull();
     const yesterday = Date.now() - DAY_MS;
     t.mock.method(Date, 'now', () => yesterday);
