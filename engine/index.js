@@ -6,9 +6,17 @@ export { parseAddress, percentDecode } from './address/parse-address.js';
 export { fileKindOf } from './facts/file-kind.js';
 export { readUpi } from './facts/payment-link.js';
 export { isPrivateAddress } from './facts/private-address.js';
+export { SECRET_KINDS, secretKindOf } from './facts/secret-field.js';
 export { defang, refang, withoutInvisible } from './input/clean-text.js';
 export { readInput } from './input/read-input.js';
 export { hasWebScheme, readLink } from './input/read-link.js';
+export {
+  CHAT_BOT,
+  COPYRIGHT_MARK,
+  linkTargetOf,
+  LOGO_HINT,
+  SUMMARY_LIMITS,
+} from './page/summary.js';
 export * from './scan.js';
 export * from './verdict.js';
 export {

@@ -4,6 +4,7 @@ export { brandOwning, brandsNamedIn } from './brands/brands.js';
 export { judgeEmail } from './judge-email.js';
 export { judgeJourney } from './judge-journey.js';
 export { judgeLink } from './judge-link.js';
+export { judgePage } from './judge-page.js';
 export { MODEL_VERSION } from './model/model.js';
 export { isShortener } from './sites/shorteners.js';
 export { looksSingleUse } from './sites/single-use.js';

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '9971b8a8';
+export const RULES_VERSION = '49b5d070';

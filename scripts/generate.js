@@ -2,11 +2,13 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { fieldCuesModule } from './generate/field-cues.js';
 import { pageScriptModule } from './generate/page-script.js';
 import { rulesVersionModule } from './generate/rules-version.js';
 import { ROOT } from './install.js';
 
 const GENERATED = {
+  'locales/field-cues.generated.js': fieldCuesModule,
   'engine/rules-version.generated.js': rulesVersionModule,
   'mobile/src/features/browser/page-script/page-script.generated.js': pageScriptModule,
 };

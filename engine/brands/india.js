@@ -64,6 +64,7 @@ export const INDIAN_BRANDS = [
   ['Angel One', 'angelone.in angelbroking.com', 'angelbroking *angelone'],
 
   // Government
+  ['Government of India', 'india.gov.in', 'governmentofindia govtofindia'],
   ['Aadhaar (UIDAI)', 'uidai.gov.in uidai.net.in', 'uidai myaadhaar *aadhaar *aadhar'],
   ['Income Tax Department', 'incometax.gov.in incometaxindia.gov.in', 'incometaxindia incometaxdepartment *incometax'],
   ['EPFO', 'epfindia.gov.in epfo.gov.in', 'epfo epfindia'],

@@ -1,50 +1,104 @@
+// Whose page a page says it is. The server and the browser both ask here.
+
+import { parseAddress } from '../address/parse-address.js';
+import { asLatin } from '../address/scripts.js';
 import { baitSpelling } from '../brands/bait-words.js';
+import { brandRegistering } from '../brands/brand-table.js';
 import { brandsNamedIn } from '../brands/brands.js';
+import { plainText, says, STOCK_WORDS, withLatinBrands } from '../page/wording-cues.js';
 
-const TITLE_PARTS = /[|:·•‹›»–—]| - /;
+const TITLE_PARTS = /[|:,·•‹›«»–—]| - /;
 const WORD_BREAK = /[^a-z0-9\u00c0-\u1fff\u3040-\ud7ff]+/;
-// "With" and "using" are left out on purpose: "Sign in with Google" claims to be nobody.
-const SIGN_IN_WORDS = new Set(
-  `sign log on up to into or and of for welcome home page personal retail corporate business
-  internet ltd limited inc please continue enter details required`.split(/\s+/),
-);
+const BARE_HOST = /^\s*(?:https?\W+)?[a-z0-9-]+(?:\.[a-z0-9-]+)*\.[a-z]{2,}\/?\s*$/;
+const COPYRIGHT_WORDS = /©|\(c\)|copyright|all rights? reserved.*|\b(?:19|20)\d\d\b/g;
+const LOGO_WORDS =
+  /\.\w{3,4}$|logo|icon|brand|header|image|img|white|black|dark|light|colou?r|small|large|main|\d+x?|_/g;
 const SHORTEST_NAME = 4;
+const MOST_WORDS = 12;
+// Honest pages show these on their share, sign-in and pay buttons, and in their maps and videos.
+const SHOWN_BY_ANYONE = new Set(
+  `google youtube microsoft apple amazon facebook instagram whatsapp telegram x-twitter linkedin
+  snapchat tiktok discord spotify github adobe paypal mastercard american-express paytm phonepe
+  google-pay bhim-upi npci razorpay payu cashfree ccavenue billdesk`.split(/\s+/),
+);
 
-const wordsOf = (text) => text.toLowerCase().split(WORD_BREAK).filter(Boolean);
-const isStockWord = (word) => SIGN_IN_WORDS.has(word) || baitSpelling(word) >= 0;
+const wordsOf = (text) => text.split(WORD_BREAK).filter(Boolean);
+const isStockWord = (word) => STOCK_WORDS.has(word) || baitSpelling(word) >= 0;
+const isBlank = (text) => wordsOf(text).every(isStockWord);
+const readable = (text) => withLatinBrands(plainText(text));
 
 const isWordOf = (brand, word) =>
-  wordsOf(brand.name).includes(word) ||
+  wordsOf(brand.name.toLowerCase()).includes(word) ||
   brand.keywords.some(({ text }) => word.length > 2 && text.includes(word)) ||
   brandsNamedIn(word).includes(brand);
 
 /** The brand, if the text is its name and stock words: "HDFC NetBanking", not "HDFC shares fall". */
 function brandSpeakingIn(text) {
-  const ownWords = wordsOf(text).filter((word) => !isStockWord(word));
+  const words = wordsOf(text);
+  if (words.length === 0 || words.length > MOST_WORDS) return undefined;
+  const ownWords = words.filter((word) => !isStockWord(word)).map(asLatin);
   const isOnlyOf = (brand) => ownWords.every((word) => isWordOf(brand, word));
   // "Microsoft Outlook" and "Apple Inc" are found whole; "Log in or sign up: Apple" by its own words.
-  return [...brandsNamedIn(text), ...brandsNamedIn(ownWords.join(' '))].find(isOnlyOf);
+  return brandsNamedIn(text).find(isOnlyOf) ?? brandsNamedIn(ownWords.join(' ')).find(isOnlyOf);
 }
 
+/** Whether the text is the site's own name. Its bare address is not: a kit prints that anywhere. */
 function namesSite(text, address) {
   const [written, name] = [text, address.name].map((each) => wordsOf(each).join(''));
   const isLongEnough = Math.min(written.length, name.length) >= SHORTEST_NAME;
-  return isLongEnough && (written.includes(name) || name.includes(written));
+  if (!isLongEnough || !(written.includes(name) || name.includes(written))) return false;
+  return !BARE_HOST.test(text) && !isBlank(text) && brandsNamedIn(text).length === 0;
+}
+
+/** Each place where a page gives a name, as the parts of that name. */
+function namesOn({ title, siteName, headings, logos, copyright }) {
+  const partsOf = (text) => text.split(TITLE_PARTS).filter((part) => !isBlank(part));
+  return {
+    title: partsOf(readable(title)),
+    siteName: partsOf(readable(siteName)),
+    heading: headings.slice(0, 3).flatMap((heading) => partsOf(readable(heading))),
+    logo: (logos[0] ?? '')
+      .split(' | ')
+      .flatMap((logo) => partsOf(readable(logo).replace(LOGO_WORDS, ' '))),
+    copyright: partsOf(readable(copyright).replace(COPYRIGHT_WORDS, ' ').replace(/\. /g, '|')),
+  };
 }
 
 /**
- * The brand that a page presents itself as: `{ brand, isOutright }`, or null. The claim is outright
- * when the title holds nobody else's words. Naming a brand in a sentence or a logo is no claim.
+ * The brand that a page summary presents itself as: `{ brand, isOutright, places }`, or null.
+ * `places` says where it does so. The claim is outright when the page gives no other name, or gives
+ * the brand's in two places. Naming a brand in a sentence, or showing its button, is no claim.
  */
-export function claimedBrand({ title, headings }, address) {
-  const isTitleBlank = wordsOf(title).every(isStockWord);
-  const outright = [title, ...(isTitleBlank ? headings : [])].map(brandSpeakingIn).find(Boolean);
-  if (outright) return { brand: outright, isOutright: true };
+export function claimedBrand(page, address) {
+  const shown =
+    page.shownAddress && parseAddress(page.shownAddress.replace(/^(?!http)/, 'https://'));
+  const drawn = shown && brandRegistering(shown);
+  if (drawn) return { brand: drawn, isOutright: true, places: ['address'] };
 
-  const parts = title.split(TITLE_PARTS);
-  const isOwnName = (part) =>
-    !wordsOf(part).every(isStockWord) && !brandSpeakingIn(part) && namesSite(part, address);
-  if (parts.some(isOwnName)) return null;
-  const brands = new Set([...parts, ...headings].map(brandSpeakingIn).filter(Boolean));
-  return brands.size === 1 ? { brand: [...brands][0], isOutright: false } : null;
+  const names = namesOn(page);
+  const placesByBrand = new Map();
+  for (const [place, parts] of Object.entries(names)) {
+    for (const brand of new Set(parts.map(brandSpeakingIn).filter(Boolean))) {
+      placesByBrand.set(brand, [...(placesByBrand.get(brand) ?? []), place]);
+    }
+  }
+  const [first, second] = [...placesByBrand].sort((a, b) => b[1].length - a[1].length);
+  if (!first) return null;
+
+  const [brand, places] = first;
+  const isTitled = places.includes('title');
+  const hasOtherName = (place) =>
+    names[place].some((part) => !BARE_HOST.test(part) && !brandSpeakingIn(part));
+  const hasOwnName = ['title', 'siteName', 'logo', 'copyright'].some((place) =>
+    names[place].some((part) => namesSite(part, address)),
+  );
+  // A list of the ways to pay names several brands alike.
+  const isOneOfMany = !isTitled && second?.[1].length === places.length;
+  const isOnlyShown = places.length === 1 && !isTitled && SHOWN_BY_ANYONE.has(brand.id);
+  if (hasOwnName || isOneOfMany || (isOnlyShown && places[0] === 'logo')) return null;
+  const naming = readable(`${page.title} ${page.headings[0] ?? ''}`);
+  if (says(naming, 'wares') && !places.includes('copyright') && !says(naming, 'prize')) return null;
+
+  const isOutright = (places.length > 1 || !hasOtherName('title')) && !hasOtherName('siteName');
+  return isOutright || !isOnlyShown ? { brand, isOutright, places } : null;
 }

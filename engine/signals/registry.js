@@ -4,7 +4,20 @@ import { brandInPath, impersonation, textBeforeHost } from './address/brand.js';
 import { ipHost, noTls, sharedHost, shortened } from './address/host.js';
 import { disguisedLetters, fakeOfficialEnding, lureWords, manySubdomains } from './address/name.js';
 import { credentialPath, download } from './address/path.js';
-import { brandForm, formPostingElsewhere } from './page.js';
+import {
+  askingTheUnaskable,
+  backTrap,
+  brandAppOffer,
+  brandForm,
+  drawnAddressBar,
+  fakeCaptcha,
+  fakeVirusAlert,
+  formPostingElsewhere,
+  posingAsBrand,
+  scanToReceive,
+  sendingToChatBot,
+  sendingToRiskySite,
+} from './page.js';
 import {
   blocklisted,
   newDomain,
@@ -42,7 +55,20 @@ export const LINK_SIGNALS = [
 export const STOP_SIGNALS = [blocklisted, sentFile, riskyHop];
 
 /** Likewise, for the stop's `page`. */
-export const PAGE_SIGNALS = [brandForm, formPostingElsewhere];
+export const PAGE_SIGNALS = [
+  brandForm,
+  sendingToChatBot,
+  fakeVirusAlert,
+  scanToReceive,
+  fakeCaptcha,
+  brandAppOffer,
+  drawnAddressBar,
+  askingTheUnaskable,
+  sendingToRiskySite,
+  formPostingElsewhere,
+  posingAsBrand,
+  backTrap,
+];
 
 /** The whole journey: `{ stops, ending, domainAgeDays }`. */
 export const ROUTE_SIGNALS = [newDomain, unseenEnd, unfamiliarRedirect];

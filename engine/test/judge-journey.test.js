@@ -35,7 +35,7 @@ function outcome(...journey) {
 
 const withForm = (href, title, asksFor = 'password', action = href) => ({
   href,
-  page: { title, headings: [], forms: [{ asksFor, action }] },
+  page: { title, fields: [{ name: asksFor === 'card' ? 'cvv' : asksFor, action }] },
 });
 
 test('a link that was not followed keeps the judgement of its address', () => {
@@ -118,10 +118,7 @@ test("a form under a brand's name is Risky anywhere but on a familiar site", () 
   assert.match(outcome([withForm('https://sites.google.com/view/x', 'Gmail login')]), /^risky/);
   assert.match(outcome([withForm('https://paytm.com/', 'Paytm Login')]), /^safe/);
   assert.match(outcome([withForm(SITE, 'Members: sign in')]), /^safe/);
-  assert.match(
-    outcome([{ href: SITE, page: { title: 'Paytm', headings: [], forms: [] } }]),
-    /^safe/,
-  );
+  assert.equal(outcome([{ href: SITE, page: { title: 'Paytm' } }]), 'unknown: poses-as-brand');
 });
 
 test('a secret sent to another site is Unknown, except a card sent to a familiar one', () => {

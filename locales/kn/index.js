@@ -4,6 +4,7 @@ import page from './verdicts/page.js';
 import route from './verdicts/route.js';
 import sender from './verdicts/sender.js';
 
+export { default as pageCues } from './cues/page.js';
 export { default as server } from './server.js';
 
 export const about = { name: 'ಕನ್ನಡ', nameInEnglish: 'Kannada', script: 'Kannada', order: 5 };

@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseAddress } from '../../address/parse-address.js';
 import { claimedBrand } from '../../facts/brand-claim.js';
+import { wholeSummary } from '../../page/summary.js';
 
 function claimOf(title, ...headings) {
-  const claim = claimedBrand({ title, headings }, parseAddress('https://www.meenastores.example/'));
+  const claim = claimedBrand(
+    wholeSummary({ title, headings }),
+    parseAddress('https://www.meenastores.example/'),
+  );
   return claim && [claim.brand.name, claim.isOutright];
 }
 

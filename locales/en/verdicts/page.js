@@ -6,6 +6,38 @@ export default {
       'This page uses the name %{brand} and asks for card details, but it is on %{site}, which we do not know as theirs. Your money could be stolen. Enter nothing; go to %{realAddress} yourself instead.',
     'form-posts-elsewhere':
       'This page on %{site} asks for a password or card details and sends them to another place, %{destination}. Fake pages collect details this way. Do not enter anything there.',
+    'brand-otp-form':
+      'This page uses the name %{brand} and asks for an OTP, but it is on %{site}, which we do not know as theirs. It could be used to rob you. Enter nothing; go to %{realAddress} yourself instead.',
+    'brand-account-form':
+      'This page uses the name %{brand} and asks for your account number, but it is on %{site}, which we do not know as theirs. It could be used to rob you. Enter nothing; go to %{realAddress} yourself instead.',
+    'brand-identity-form':
+      'This page uses the name %{brand} and asks for your Aadhaar or PAN number, but it is on %{site}, which we do not know as theirs. It could be used to rob you. Enter nothing; go to %{realAddress} yourself instead.',
+    'brand-phrase-form':
+      'This page uses the name %{brand} and asks for your wallet’s recovery phrase, but it is on %{site}, which we do not know as theirs. It could be used to rob you. Enter nothing; go to %{realAddress} yourself instead.',
+    'brand-app-offer':
+      'This page offers an app in the name of %{brand}, but it is on %{site}, which we do not know as theirs. Fake apps read your messages and empty your account. Install nothing; get apps only from your phone’s app store.',
+    'poses-as-brand':
+      'This page presents itself as %{brand}, but it is on %{site}, which we do not know as theirs. It may be a copy. Enter nothing there; go to %{realAddress} yourself instead.',
+    'sends-to-chat-bot':
+      'This page on %{site} sends what you type to someone’s Telegram or Discord chat. No real bank or company does that. Do not enter anything there.',
+    'sends-to-risky-site':
+      'This page on %{site} asks for private details and sends things to another site that looks like a scam. Do not enter anything there.',
+    'asks-bank-pin':
+      'This page on %{site} asks for your UPI or ATM PIN. Whoever has it can take your money, and no shop, refund or prize needs it. Do not enter it.',
+    'asks-recovery-phrase':
+      'This page on %{site} asks for a wallet’s recovery phrase or private key. Whoever has it can empty the wallet. Never type it into a web page.',
+    'fake-virus-alert':
+      'This page on %{site} says that your device is in danger and gives a number to call. A web page cannot know that, and the people who answer are after your money. Do not call; just close it.',
+    'page-scan-to-receive':
+      'This page on %{site} tells you to scan a code to receive money. Scanning a code only ever sends money from your account. Do not scan it or enter your PIN.',
+    'fake-captcha':
+      'This page on %{site} pretends to check that you are human, and copies a hidden command for you to paste. Pasting it would let a stranger into your device. Paste nothing, and close the page.',
+    'drawn-address-bar':
+      'This page draws a false address bar to look like another site, and asks for private details. It is really on %{site}. Do not enter anything there.',
+    'traps-back':
+      'This page on %{site} tries to stop you from going back. Scam pages do this to keep you there. Do not act on what it says; close it.',
+    'doubtful-page':
+      'The page on %{site} has some things in common with scam pages, though not enough for us to be sure. Do not enter passwords or pay there unless you know the site.',
     'page-clear':
       'We checked the address and opened the link on %{site}, and found no sign of a scam. No check catches everything, so never share an OTP or PIN because a message asks for it.',
   },
@@ -13,5 +45,21 @@ export default {
     'brand-password-form': 'Asks for a password in another’s name',
     'brand-card-form': 'Asks for card details in another’s name',
     'form-posts-elsewhere': 'Sends your details elsewhere',
+    'brand-otp-form': 'Asks for an OTP in another’s name',
+    'brand-account-form': 'Asks for an account number in another’s name',
+    'brand-identity-form': 'Asks for Aadhaar or PAN in another’s name',
+    'brand-phrase-form': 'Asks for a recovery phrase in another’s name',
+    'brand-app-offer': 'Offers an app in another’s name',
+    'poses-as-brand': 'Presents itself as someone else',
+    'sends-to-chat-bot': 'Sends what you type to a chat',
+    'sends-to-risky-site': 'Sends details to a risky site',
+    'asks-bank-pin': 'Asks for a UPI or ATM PIN',
+    'asks-recovery-phrase': 'Asks for a recovery phrase',
+    'fake-virus-alert': 'Fake virus alert',
+    'page-scan-to-receive': 'Says “scan to receive money”',
+    'fake-captcha': 'Fake “I am not a robot” check',
+    'drawn-address-bar': 'Draws a false address bar',
+    'traps-back': 'Stops you from going back',
+    'doubtful-page': 'The page raises doubts',
   },
 };

@@ -1,52 +1,59 @@
+import { CHAT_BOT, SUMMARY_LIMITS } from '../../../engine/index.js';
+import { createSummariser } from './summarise-html.js';
 import { walkHtml } from './walk-html.js';
 
-const MAX_LABEL_LENGTH = 300;
 const MAX_ITEMS = 20;
-const UNTYPED_INPUTS = /^(button|checkbox|file|hidden|image|radio|reset|submit)$/i;
-const PASSWORD_FIELD = /pass ?(word|wd|code)|\b(pwd|mpin)\b|\b(atm|upi) ?pin/;
-const CARD_FIELD = /\b(cvv|cvc)|\bcc (number|csc)\b|\b(credit|debit|atm) ?card ?(no\b|num)/;
+const MAX_SCRIPTS = 50;
+const MAX_SCRIPT_LENGTH = 20_000;
+const RUNS = /^(?:|module|.*(?:java|ecma)script.*)$/i;
+const SENT_TO =
+  /(?:\b(?:fetch|sendBeacon|post)\(|\burl\s{0,9}:|["']post["']\s{0,9},)\s{0,9}["'`](https?:\/\/[^"'`\s]+)/gi;
+const WRITES_CLIPBOARD = /clipboard\.writeText|execCommand\(\s{0,9}["']copy/;
 const SCRIPT_REDIRECT =
   /\blocation(?:(?:\.href)?\s{0,9}=|\.(?:replace|assign)\()\s{0,9}(["'`])(https?:[^"'`\s]+)\1/;
 // A page that does nothing but pass the visitor on shows a line of text and runs a line of script.
 const MAX_FORWARDER_TEXT = 200;
 const MAX_FORWARDER_SCRIPT = 1000;
 
-function secretAskedBy({ type = '', name, id, autocomplete, placeholder }) {
-  if (UNTYPED_INPUTS.test(type)) return null;
-  const description = [name, id, autocomplete, placeholder]
-    .join(' / ')
-    .slice(0, MAX_LABEL_LENGTH)
-    .replace(/[-_]|(?<=[a-z])(?=[A-Z])/g, ' ')
-    .toLowerCase();
-  if (CARD_FIELD.test(description)) return 'card';
-  return type.toLowerCase() === 'password' || PASSWORD_FIELD.test(description) ? 'password' : null;
+function keep(items, item, limit = MAX_ITEMS) {
+  if (items.length < limit) items.push(item);
 }
 
-const tidy = (text) => text.replace(/\s+/g, ' ').trim().slice(0, MAX_LABEL_LENGTH);
-
-function keep(items, item) {
-  if (items.length < MAX_ITEMS) items.push(item);
+/** The parts of a summary that the page script sees happen, and that we can only read. */
+function scriptsDoings(scripts) {
+  const code = scripts.join('\n');
+  const endpoints = [
+    ...(CHAT_BOT.exec(code) ?? []).map((bot) => `https://${bot}`),
+    ...Array.from(code.matchAll(SENT_TO), ([, href]) => href.slice(0, SUMMARY_LIMITS.address)),
+  ];
+  return {
+    endpoints: [...new Set(endpoints)].slice(0, SUMMARY_LIMITS.endpoints),
+    behaviours: WRITES_CLIPBOARD.test(code) ? ['writes-clipboard'] : [],
+  };
 }
 
 /**
- * What a page says of itself, without running it. `forms` are those that ask for a secret, as
- * `{ asksFor, action }`. `base`, `action` and `scriptRedirect` are addresses as they were written.
+ * What a page says of itself, without running it: its `summary`, and what could send the visitor
+ * on. `scripts` are the inline ones and `onload` handlers, `frames` are `{ tag, attributes,
+ * isInNoscript }` and `forms` are `{ action, method }`. Every address is as it was written.
  */
 export function readPage(html) {
-  const page = { title: undefined, headings: [], forms: [], refreshes: [] };
-  const texts = { title: '', h1: '', script: '', style: '' };
-  let openTextTag, form, scriptRedirect;
+  const page = { refreshes: [], scripts: [], frames: [], forms: [], externalScripts: 0 };
+  const summariser = createSummariser();
+  let script;
   let isInNoscript = false;
-  let shownLength = 0;
 
   function onOpen(tag, attributes) {
-    if (Object.hasOwn(texts, tag)) {
-      openTextTag = tag;
-      texts[tag] = '';
+    summariser.onOpen(tag, attributes);
+    if (attributes.onload) keep(page.scripts, attributes.onload, MAX_SCRIPTS);
+    if (tag === 'script') {
+      if (attributes.src) page.externalScripts += 1;
+      else if (RUNS.test(attributes.type ?? '')) script = '';
     } else if (tag === 'form') {
-      form = { action: attributes.action?.trim() ?? '' };
-    } else if (tag === 'input') {
-      noteSecret(secretAskedBy(attributes));
+      const { action = '', method = 'get' } = attributes;
+      keep(page.forms, { action: action.trim(), method: method.toLowerCase() });
+    } else if (tag === 'iframe' || tag === 'frame') {
+      keep(page.frames, { tag, attributes, isInNoscript });
     } else if (tag === 'meta' && attributes['http-equiv']?.toLowerCase() === 'refresh') {
       keep(page.refreshes, { content: attributes.content ?? '', isInNoscript });
     } else if (tag === 'base') {
@@ -56,35 +63,24 @@ export function readPage(html) {
     }
   }
 
-  function noteSecret(asksFor) {
-    if (!asksFor) return;
-    // The start of an address is enough to say whose it is.
-    const action = form?.action.slice(0, MAX_LABEL_LENGTH) ?? '';
-    const isNoted = page.forms.some((seen) => seen.asksFor === asksFor && seen.action === action);
-    if (!isNoted) keep(page.forms, { asksFor, action });
-  }
-
   function onClose(tag) {
-    if (tag === 'form') form = undefined;
+    summariser.onClose(tag);
     if (tag === 'noscript') isInNoscript = false;
-    if (tag !== openTextTag) return;
-    openTextTag = undefined;
-    if (tag === 'title') page.title ??= tidy(texts.title);
-    if (tag === 'h1') keep(page.headings, tidy(texts.h1));
-    if (tag === 'script' && texts.script.length <= MAX_FORWARDER_SCRIPT) {
-      scriptRedirect ??= SCRIPT_REDIRECT.exec(texts.script)?.[2].replaceAll('\\/', '/');
-    }
+    if (tag !== 'script' || script === undefined) return;
+    keep(page.scripts, script.slice(0, MAX_SCRIPT_LENGTH), MAX_SCRIPTS);
+    script = undefined;
   }
 
   function onText(text) {
-    if (openTextTag) texts[openTextTag] += text;
-    if (!openTextTag || openTextTag === 'h1') shownLength += text.trim().length;
+    if (script === undefined) summariser.onText(text);
+    else script += text;
   }
 
   walkHtml(html, { onOpen, onClose, onText });
-  return {
-    ...page,
-    title: page.title ?? '',
-    scriptRedirect: shownLength <= MAX_FORWARDER_TEXT ? scriptRedirect : undefined,
-  };
+  const summary = { ...summariser.finish(), ...scriptsDoings(page.scripts) };
+  const scriptRedirect = page.scripts
+    .filter(({ length }) => length <= MAX_FORWARDER_SCRIPT)
+    .map((code) => SCRIPT_REDIRECT.exec(code)?.[2].replaceAll('\\/', '/'))
+    .find((target) => target && summary.textLength <= MAX_FORWARDER_TEXT);
+  return { ...page, summary, scriptRedirect };
 }

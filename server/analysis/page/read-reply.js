@@ -41,15 +41,15 @@ export function readReply(reply, address) {
     page?.scriptRedirect && resolve(page.scriptRedirect),
   ].find((target) => target && target !== address.href);
 
-  const forms = page?.forms.map(({ asksFor, action }) => ({
-    asksFor,
-    action: action === '' ? address.href : resolve(action),
+  const fields = page?.summary.fields.map((field) => ({
+    ...field,
+    action: field.action && resolve(field.action),
   }));
   return {
     location,
     evidence: {
       download: reply.status < 400 ? downloadKind(reply, address.path) : undefined,
-      page: page && { title: page.title, headings: page.headings, forms },
+      page: page && { ...page.summary, fields },
     },
   };
 }

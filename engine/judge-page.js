@@ -1,0 +1,33 @@
+import { displayHost } from './address/display-host.js';
+import { parseAddress } from './address/parse-address.js';
+import { judgeLink } from './judge-link.js';
+import { findingsOf, weigh } from './signals/findings.js';
+import { PAGE_EVIDENCE } from './signals/page.js';
+import { PAGE_SIGNALS } from './signals/registry.js';
+import { siteOf } from './sites/site-of.js';
+
+/** A finding travels under its own code only if that code says no more than was found. */
+function evidenceCodeOf({ signal, floor, brand }) {
+  if (floor >= PAGE_EVIDENCE[signal]?.floor) return signal;
+  return brand ? 'poses-as-brand' : 'doubtful-page';
+}
+
+/**
+ * Judges a page as the phone drew it, from its summary. Null if nothing was found, which is not the
+ * same as Safe. Otherwise `{ phishingScore, verdict, signals, reasonKey, reasonValues }`, the
+ * `brand` that it poses as (or null), and the `evidence` to send with a check.
+ */
+export function judgePage(href, page) {
+  const address = parseAddress(href);
+  if (address === null) return null;
+  const name = displayHost(address.host);
+  const stop = { page, address, name, site: siteOf(address), judgement: judgeLink(href) };
+  const findings = findingsOf(PAGE_SIGNALS, stop);
+  const { phishingScore, verdict, signals, reasonKey, values } = weigh(findings, 0);
+  if (verdict === 'safe') return null;
+
+  const brand = findings.find((each) => each.brand)?.brand ?? null;
+  const codes = [...new Set(findings.map(evidenceCodeOf))];
+  const evidence = { findings: codes, ...(brand && { brand: brand.id }) };
+  return { phishingScore, verdict, signals, reasonKey, reasonValues: values, brand, evidence };
+}
