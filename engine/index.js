@@ -11,11 +11,12 @@ export { defang, refang, withoutInvisible } from './input/clean-text.js';
 export { readInput } from './input/read-input.js';
 export { hasWebScheme, readLink } from './input/read-link.js';
 export {
-  CHAT_BOT,
   COPYRIGHT_MARK,
+  endpointsWrittenIn,
   linkTargetOf,
   LOGO_HINT,
   SUMMARY_LIMITS,
+  wholeSummary,
 } from './page/summary.js';
 export * from './scan.js';
 export * from './verdict.js';

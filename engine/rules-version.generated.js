@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '49b5d070';
+export const RULES_VERSION = 'd179822a';

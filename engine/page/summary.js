@@ -19,6 +19,8 @@ export const LOGO_HINT = /logo|brand/i;
 /** A kit often builds a bot's address from pieces, so this much counts wherever a script holds it. */
 export const CHAT_BOT = /api\.telegram\.org\/bot|discord(?:app)?\.com\/api\/(?:v\d+\/)?webhooks/i;
 
+const SENT_TO =
+  /(?:\b(?:fetch|sendBeacon|post)\(|\burl\s{0,9}:|["']post["']\s{0,9},)\s{0,9}["'`](https?:\/\/[^"'`\s]+)/gi;
 const LINKED_HOST = /^(?:https?:)?\/\/([^/?#:]{1,80})/i;
 const LEADS_NOWHERE = /^(?:#?!?$|javascript:)/i;
 
@@ -27,6 +29,15 @@ export function linkTargetOf(href) {
   const written = href.trim();
   if (LEADS_NOWHERE.test(written)) return '';
   return LINKED_HOST.exec(written)?.[1].toLowerCase() ?? '/';
+}
+
+/** The addresses that a script's source sends things to, where it writes them out. */
+export function endpointsWrittenIn(code) {
+  const endpoints = [
+    ...(CHAT_BOT.exec(code) ?? []).map((bot) => `https://${bot}`),
+    ...Array.from(code.matchAll(SENT_TO), ([, href]) => href.slice(0, SUMMARY_LIMITS.address)),
+  ];
+  return [...new Set(endpoints)].slice(0, SUMMARY_LIMITS.endpoints);
 }
 
 const textOf = (value, limit = SUMMARY_LIMITS.label) =>

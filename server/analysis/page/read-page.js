@@ -1,4 +1,4 @@
-import { CHAT_BOT, SUMMARY_LIMITS } from '../../../engine/index.js';
+import { endpointsWrittenIn } from '../../../engine/index.js';
 import { createSummariser } from './summarise-html.js';
 import { walkHtml } from './walk-html.js';
 
@@ -6,8 +6,6 @@ const MAX_ITEMS = 20;
 const MAX_SCRIPTS = 50;
 const MAX_SCRIPT_LENGTH = 20_000;
 const RUNS = /^(?:|module|.*(?:java|ecma)script.*)$/i;
-const SENT_TO =
-  /(?:\b(?:fetch|sendBeacon|post)\(|\burl\s{0,9}:|["']post["']\s{0,9},)\s{0,9}["'`](https?:\/\/[^"'`\s]+)/gi;
 const WRITES_CLIPBOARD = /clipboard\.writeText|execCommand\(\s{0,9}["']copy/;
 const SCRIPT_REDIRECT =
   /\blocation(?:(?:\.href)?\s{0,9}=|\.(?:replace|assign)\()\s{0,9}(["'`])(https?:[^"'`\s]+)\1/;
@@ -22,12 +20,8 @@ function keep(items, item, limit = MAX_ITEMS) {
 /** The parts of a summary that the page script sees happen, and that we can only read. */
 function scriptsDoings(scripts) {
   const code = scripts.join('\n');
-  const endpoints = [
-    ...(CHAT_BOT.exec(code) ?? []).map((bot) => `https://${bot}`),
-    ...Array.from(code.matchAll(SENT_TO), ([, href]) => href.slice(0, SUMMARY_LIMITS.address)),
-  ];
   return {
-    endpoints: [...new Set(endpoints)].slice(0, SUMMARY_LIMITS.endpoints),
+    endpoints: endpointsWrittenIn(code),
     behaviours: WRITES_CLIPBOARD.test(code) ? ['writes-clipboard'] : [],
   };
 }
