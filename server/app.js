@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 import { accountRoutes } from './accounts/account-routes.js';
 import { requireSession } from './accounts/require-session.js';
 import { announcementRoutes } from './announcements/announcement-routes.js';
+import { healthRoute } from './health.js';
 import { drainOnClose } from './http/drain.js';
 import { answerError, BODY_LIMIT_BYTES } from './http/errors.js';
 import { Refusal } from './http/refusal.js';
@@ -44,10 +45,7 @@ export async function buildApp({ db, analyser, sendCode, settings }) {
   });
   drainOnClose(app);
 
-  app.get('/health', async () => {
-    await db.selectFrom('users').select('id').limit(1).execute();
-    return { status: 'ok' };
-  });
+  await healthRoute(app, db);
   app.register(pageRoutes, { db, sendCode, settings });
   app.register(sessionRoute, { db });
   app.register(async (signedIn) => {

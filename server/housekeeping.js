@@ -1,4 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
+import { removeExpiredSessions } from './accounts/sessions.js';
+import { scrubDeletedRows } from './database/scrub.js';
 import { removeSpentWindows } from './limits/rate-limits.js';
 import { logError } from './log.js';
 import { applyRetention } from './scans/deletion.js';
@@ -10,6 +12,9 @@ const RETRY_MS = 10 * MINUTE_MS;
 /** Resolves to the time until the next round. */
 async function tidy(db, signal) {
   try {
+    // For an account that was deleted just before the last stop.
+    await scrubDeletedRows(db);
+    await removeExpiredSessions(db);
     await removeExpiredSignIns(db);
     await removeSpentWindows(db);
     await applyRetention(db, signal);

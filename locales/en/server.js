@@ -16,6 +16,8 @@ export default {
       invalidEmail: 'Enter one email address, like name@example.com.',
       tooManyCodes: 'Too many codes were requested. Try again %{when}.',
       mailFailed: 'We could not send the email. Check the address and try again.',
+      mailIsDown:
+        'We could not send the email because of a problem on our side. Try again in a few minutes.',
       incompleteCode: 'Enter all 6 digits of the code.',
       wrongCode: 'That code is not right. Use the one in the newest email.',
       spentCode: 'That code has expired or was tried too often. Ask for a new one.',

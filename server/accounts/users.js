@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { scrubDeletedRows } from '../database/database.js';
+import { scrubDeletedRows } from '../database/scrub.js';
 import { forgetLimitsOf } from '../limits/rate-limits.js';
+import { nextChange } from '../scans/changes.js';
 import { isoTime } from '../time.js';
+
+const SCANS_PER_STATEMENT = 10_000;
 
 const toUser = (row) => ({
   id: row.id,
@@ -41,9 +44,22 @@ export async function updateUser(db, id, changes) {
   await db.updateTable('users').set(Object.fromEntries(columns)).where('id', '=', id).execute();
 }
 
-/** Sessions, scans and tombstones go with the user's row. */
+/** In steps, so that no one statement outlasts its time limit, however long the history is. */
+async function deleteHistory(trx, userId) {
+  const some = trx.selectFrom('scans').select('id').where('userId', '=', userId);
+  const step = trx
+    .deleteFrom('scans')
+    .where('userId', '=', userId)
+    .where('id', 'in', some.limit(SCANS_PER_STATEMENT));
+  while ((await step.executeTakeFirst()).numDeletedRows > 0);
+}
+
+/** Sessions, and any scan stored meanwhile, go with the user's row. */
 export async function deleteAccount(db, id) {
   await db.transaction().execute(async (trx) => {
+    // Every change to a history takes this row first, so taking it later could deadlock.
+    await nextChange(trx, id);
+    await deleteHistory(trx, id);
     const user = await trx
       .deleteFrom('users')
       .where('id', '=', id)

@@ -1,6 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { parseAddress } from '../../engine/index.js';
 import { isShortener, siteOf } from '../../engine/judge.js';
+import { DAY_MS } from '../time.js';
+import { resolveAddress } from './page/resolve-address.js';
 
 const BOOTSTRAP_URL = 'https://data.iana.org/rdap/dns.json';
 const HEADERS = {
@@ -8,7 +10,7 @@ const HEADERS = {
   'user-agent': 'url-safety-checker',
 };
 const REQUEST_LIMIT_MS = 8000;
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MAX_REDIRECTS = 5;
 const RETRY_AFTER_MS = 60 * 1000;
 const MAX_CACHED_DOMAINS = 50_000;
 
@@ -43,8 +45,14 @@ function hasOwnRegistration(address) {
 export function createDomainAge(client) {
   async function getJson(url) {
     const deadline = performance.now() + REQUEST_LIMIT_MS;
-    const reply = await client.get(parseAddress(url), { headers: HEADERS, deadline });
-    return reply.status === 200 ? JSON.parse(reply.body.toString()) : undefined;
+    let address = parseAddress(url);
+    // An answer that could be changed on its way is worth nothing, so no hop may drop https.
+    for (let hop = 0; hop <= MAX_REDIRECTS && address?.scheme === 'https'; hop += 1) {
+      const { status, body, location } = await client.get(address, { headers: HEADERS, deadline });
+      if (location === undefined) return status === 200 ? JSON.parse(body.toString()) : undefined;
+      address = resolveAddress(location, address);
+    }
+    return undefined;
   }
 
   const registries = remembered(1, async (url) => {

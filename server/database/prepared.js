@@ -1,12 +1,14 @@
-import { sql } from 'kysely';
-
 class Slot {
   constructor(name) {
     this.name = name;
   }
 }
 
-const slots = new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) });
+async function compile(build, db) {
+  // Imported here, so that a command with no database starts without it.
+  const { sql } = await import('kysely');
+  return build(db, new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) })).compile();
+}
 
 /**
  * For the queries that every check runs: builds the SQL once, not at each call.
@@ -17,7 +19,7 @@ export function prepared(build) {
   const compiledByDialect = new WeakMap();
   return async (db, values) => {
     const { adapter } = db.getExecutor();
-    if (!compiledByDialect.has(adapter)) compiledByDialect.set(adapter, build(db, slots).compile());
+    if (!compiledByDialect.has(adapter)) compiledByDialect.set(adapter, await compile(build, db));
     const query = compiledByDialect.get(adapter);
     const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
     return (await db.executeQuery({ ...query, parameters })).rows;

@@ -1,9 +1,13 @@
 import { mkdirSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { sqliteFile } from './location.js';
+import { isLocked } from './outage.js';
 
 const MOST_CACHED_STATEMENTS = 200;
+const LOCK_RETRY_MS = 10;
 
 const PRAGMAS = [
   'journal_mode = wal',
@@ -13,23 +17,82 @@ const PRAGMAS = [
   'secure_delete = on',
 ];
 
-/** Kysely prepares every query anew, which costs more than running most of ours. */
-class CachingDatabase extends Database {
-  #statements = new Map();
+/**
+ * One connection, which its users take in turns. SQLite's own wait for a lock would stop the whole
+ * process, so a statement that meets one gives up its turn and tries again a little later.
+ */
+class TurnTakingDriver {
+  #dataDir;
+  #lockWaitMs;
+  #database;
+  // Preparing a statement costs more than running most of ours.
+  #statements = new LRUCache({
+    max: MOST_CACHED_STATEMENTS,
+    memoMethod: (sql) => this.#database.prepare(sql),
+  });
+  #isTaken = false;
+  #waiting = [];
+  #connection = { executeQuery: (query) => this.#execute(query) };
 
-  prepare(sql) {
-    if (!this.#statements.has(sql)) {
-      if (this.#statements.size >= MOST_CACHED_STATEMENTS) this.#statements.clear();
-      this.#statements.set(sql, super.prepare(sql));
-    }
-    return this.#statements.get(sql);
+  constructor(dataDir, lockWaitMs) {
+    this.#dataDir = dataDir;
+    this.#lockWaitMs = lockWaitMs;
   }
-}
 
-/** Takes the write lock first: a reader that turns writer fails if another process has written. */
-class LockingDriver extends SqliteDriver {
-  async beginTransaction(connection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  async init() {
+    mkdirSync(this.#dataDir, { recursive: true, mode: 0o700 });
+    this.#database = new Database(sqliteFile(this.#dataDir), { timeout: 0 });
+    await this.acquireConnection();
+    try {
+      for (const pragma of PRAGMAS) await this.#execute(CompiledQuery.raw(`pragma ${pragma}`));
+    } finally {
+      this.releaseConnection();
+    }
+  }
+
+  async acquireConnection() {
+    if (this.#isTaken) await new Promise((resolve) => this.#waiting.push(resolve));
+    this.#isTaken = true;
+    return this.#connection;
+  }
+
+  releaseConnection() {
+    if (this.#waiting.length > 0) this.#waiting.shift()();
+    else this.#isTaken = false;
+  }
+
+  /** Takes the write lock first: a reader that turns writer fails if another process has written. */
+  beginTransaction = () => this.#execute(CompiledQuery.raw('begin immediate'));
+  commitTransaction = () => this.#execute(CompiledQuery.raw('commit'));
+
+  async rollbackTransaction() {
+    // After some errors, such as a full disk, SQLite has rolled back by itself.
+    if (this.#database.inTransaction) this.#database.exec('rollback');
+  }
+
+  async destroy() {
+    this.#database.close();
+  }
+
+  #run({ sql, parameters }) {
+    const statement = this.#statements.memo(sql);
+    if (statement.reader) return { rows: statement.all(parameters) };
+    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+
+  async #execute(query) {
+    for (let giveUpAt; ;) {
+      try {
+        return this.#run(query);
+      } catch (error) {
+        giveUpAt ??= performance.now() + this.#lockWaitMs;
+        const canWait = !this.#database.inTransaction && performance.now() < giveUpAt;
+        if (!isLocked(error) || !canWait) throw error;
+      }
+      this.releaseConnection();
+      await sleep(LOCK_RETRY_MS);
+      await this.acquireConnection();
+    }
   }
 }
 
@@ -40,17 +103,9 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-function openFile(dataDir) {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new CachingDatabase(sqliteFile(dataDir));
-  for (const pragma of PRAGMAS) database.pragma(pragma);
-  return database;
-}
-
-export function sqliteDialect(dataDir) {
-  const config = { database: async () => openFile(dataDir) };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new LockingDriver(config),
+export function sqliteDialect(dataDir, { lockWaitMs }) {
+  return Object.assign(new SqliteDialect({}), {
+    createDriver: () => new TurnTakingDriver(dataDir, lockWaitMs),
     createAdapter: () => new TransactionalAdapter(),
   });
 }

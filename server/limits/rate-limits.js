@@ -8,14 +8,15 @@ import { DAY_MS, MINUTE_MS } from '../time.js';
 // Counts live in the database, so every server sees the same ones.
 
 export const checksPerUser = (most) => ({ name: 'checks', most, windowMs: MINUTE_MS });
-export const CODES_PER_NETWORK = { name: 'codes-by-network', most: 60, windowMs: 15 * MINUTE_MS };
-export const CODES_PER_EMAIL = { name: 'codes', most: 5, windowMs: 15 * MINUTE_MS };
-export const DAILY_CODES_PER_EMAIL = { name: 'daily-codes', most: 20, windowMs: DAY_MS };
+export const UNKNOWN_DELETIONS = { name: 'unknown-deletions', most: 120, windowMs: MINUTE_MS };
+const CODES_PER_NETWORK = { name: 'codes-by-network', most: 60, windowMs: 15 * MINUTE_MS };
+const CODES_PER_EMAIL = { name: 'codes', most: 5, windowMs: 15 * MINUTE_MS };
+const DAILY_CODES_PER_EMAIL = { name: 'daily-codes', most: 20, windowMs: DAY_MS };
 
 const keyHashOf = (limit, subject) => digest(`${limit.name} ${subject}`);
 
 const countUse = prepared((db, slot) => {
-  const isOver = sql`rate_limits.resets_at <= ${slot.now}`;
+  const isOver = sql`rate_limits.resets_at <= ${slot.now} or rate_limits.used = 0`;
   return db
     .insertInto('rateLimits')
     .values({ keyHash: slot.keyHash, used: 1, resetsAt: slot.resetsAt })
@@ -37,9 +38,40 @@ export async function spend(db, limit, subject) {
   return used <= limit.most ? 0 : Math.max(1, Math.ceil((resetsAt - Date.now()) / 1000));
 }
 
+async function refund(db, uses) {
+  for (const [limit, subject] of uses) {
+    await db
+      .updateTable('rateLimits')
+      .set((eb) => ({ used: eb('used', '-', 1) }))
+      .where('keyHash', '=', keyHashOf(limit, subject))
+      .where('used', '>', 0)
+      .execute();
+  }
+}
+
+/**
+ * Counts a sign-in code before it is sent, so that requests made at once cannot pass a limit.
+ * Resolves to `{ wait }` in seconds, or to `{ giveBack }`, which is for a code that was not sent.
+ */
+export async function reserveCode(db, { network, email }) {
+  const uses = [
+    [CODES_PER_NETWORK, network],
+    [CODES_PER_EMAIL, email],
+    [DAILY_CODES_PER_EMAIL, email],
+  ];
+  for (const [index, use] of uses.entries()) {
+    const wait = await spend(db, ...use);
+    if (!wait) continue;
+    await refund(db, uses.slice(0, index + 1));
+    return { wait };
+  }
+  return { giveBack: () => refund(db, uses) };
+}
+
 export async function forgetLimitsOf(db, { id, email }) {
   const keyHashes = [
     keyHashOf(checksPerUser(), id),
+    keyHashOf(UNKNOWN_DELETIONS, id),
     keyHashOf(CODES_PER_EMAIL, email),
     keyHashOf(DAILY_CODES_PER_EMAIL, email),
   ];

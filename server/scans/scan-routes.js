@@ -1,8 +1,10 @@
 import { LANGUAGES, SCAN_SOURCES, SCAN_TYPES } from '../../engine/index.js';
+import { Refusal } from '../http/refusal.js';
 import { objectOf, textMatching } from '../http/schemas.js';
+import { spend, UNKNOWN_DELETIONS } from '../limits/rate-limits.js';
 import { CURSOR_PATTERN } from './changes.js';
 import { clearScans, deleteScan } from './deletion.js';
-import { countScans, readFeed } from './history.js';
+import { countScans, findScanRow, readFeed } from './history.js';
 import { readPhoneTime } from './phone-time.js';
 import { runCheck } from './run-check.js';
 
@@ -24,6 +26,15 @@ const CHECK = objectOf(
   },
   ['target', 'type', 'source', 'language'],
 );
+
+/** Deleting an id that the server has never seen stores a row, as a check does. */
+async function limitUnknownDeletions(db, userId, id) {
+  if (await findScanRow(db, { userId, id })) return;
+  const retryAfter = await spend(db, UNKNOWN_DELETIONS, userId);
+  if (!retryAfter) return;
+  const message = `The limit is ${UNKNOWN_DELETIONS.most} deletions of unknown ids a minute. Try again in ${retryAfter} s.`;
+  throw new Refusal(429, 'too-many-deletions', message, { retryAfter });
+}
 
 export async function scanRoutes(app, services) {
   const { db } = services;
@@ -61,6 +72,7 @@ export async function scanRoutes(app, services) {
     '/scans/:id',
     { schema: { params: objectOf({ id: ID }) } },
     async ({ session, params }, reply) => {
+      await limitUnknownDeletions(db, session.userId, params.id);
       await deleteScan(db, session.userId, params.id);
       return reply.code(204).send();
     },

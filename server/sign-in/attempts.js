@@ -32,6 +32,10 @@ export async function startAttempt(db, { email, language, codeChallenge, redirec
   return { attempt, code };
 }
 
+export async function dropAttempt(db, attempt) {
+  await db.deleteFrom('signIns').where('attemptHash', '=', digest(attempt)).execute();
+}
+
 /** Resolves to `{ grant }` for the right code, or else to `{ canRetry }`. */
 export async function tryCode(db, { attempt, code, redirectUri }) {
   const attemptHash = digest(attempt);

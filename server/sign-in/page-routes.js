@@ -5,16 +5,12 @@ import { readAccountEmail } from '../accounts/account-email.js';
 import { refusalFor } from '../http/errors.js';
 import { textMatching } from '../http/schemas.js';
 import { networkOf } from '../limits/network-of.js';
-import {
-  CODES_PER_EMAIL,
-  CODES_PER_NETWORK,
-  DAILY_CODES_PER_EMAIL,
-  spend,
-} from '../limits/rate-limits.js';
+import { reserveCode } from '../limits/rate-limits.js';
 import { logError } from '../log.js';
-import { startAttempt, tryCode } from './attempts.js';
+import { dropAttempt, startAttempt, tryCode } from './attempts.js';
 import { codePage, emailPage, failurePage, STYLE_SOURCE } from './pages.js';
 import { readCode } from './read-code.js';
+import { isAddressRefused } from './send-code.js';
 
 const APP_SCHEME = 'urlsafetychecker:';
 
@@ -68,14 +64,6 @@ const viewOf = (request) => ({
 const show = (reply, status, page) =>
   reply.code(status).type('text/html; charset=utf-8').send(page);
 
-async function secondsUntilNextCode(db, { ip, email }) {
-  return (
-    (await spend(db, CODES_PER_NETWORK, networkOf(ip))) ||
-    (await spend(db, CODES_PER_EMAIL, email)) ||
-    (await spend(db, DAILY_CODES_PER_EMAIL, email))
-  );
-}
-
 /** The two steps of the sign-in page: an email address, then the code that was sent to it. */
 export async function pageRoutes(app, { db, sendCode, settings: { webAppUrl } }) {
   await app.register(helmet, securityHeaders(webAppUrl));
@@ -98,7 +86,7 @@ export async function pageRoutes(app, { db, sendCode, settings: { webAppUrl } })
     const email = readAccountEmail(request.body.email);
     if (!email) return show(reply, 400, emailPage({ ...view, problem: 'invalidEmail' }));
 
-    const wait = await secondsUntilNextCode(db, { ip: request.ip, email });
+    const { wait, giveBack } = await reserveCode(db, { network: networkOf(request.ip), email });
     if (wait) {
       reply.header('retry-after', wait);
       return show(reply, 429, emailPage({ ...view, problem: 'tooManyCodes', wait }));
@@ -116,10 +104,18 @@ export async function pageRoutes(app, { db, sendCode, settings: { webAppUrl } })
       await sendCode({ email, code, language });
     } catch (error) {
       logError('mail-failed', error, { smtpStatus: error.responseCode });
-      return show(reply, 502, emailPage({ ...view, problem: 'mailFailed' }));
+      await giveBack();
+      await dropAttempt(db, attempt);
+      const problem = isAddressRefused(error) ? 'mailFailed' : 'mailIsDown';
+      return show(reply, 502, emailPage({ ...view, problem }));
     }
     return show(reply, 200, codePage({ ...view, email, attempt }));
   });
+
+  // A form and not a link, which would put the address into the logs of proxies.
+  app.post('/auth/again', stepSchema(webAppUrl, ['email']), (request, reply) =>
+    show(reply, 200, emailPage(viewOf(request))),
+  );
 
   const codeStep = stepSchema(webAppUrl, ['email', 'attempt', 'code']);
   app.post('/auth/verify', codeStep, async (request, reply) => {

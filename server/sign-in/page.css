@@ -156,17 +156,16 @@ button {
   cursor: pointer;
 }
 
-a {
-  display: block;
+button.quiet {
   margin: 8px 0 -8px;
-  padding: 12px 0;
+  padding: 8px 0;
+  background: none;
   color: var(--brand-text);
   font-weight: 600;
-  text-align: center;
+  text-decoration: underline;
 }
 
-button:active,
-a:active {
+button:active {
   opacity: 0.75;
 }
 

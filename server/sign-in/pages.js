@@ -103,7 +103,10 @@ export function codePage(view) {
         ${problemNote(view)}
         <button type="submit">${text.confirm}</button>
       </form>
-      <a href="authorize${view.search}">${text.startAgain}</a>`,
+      <form method="post" action="again${view.search}">
+        <input type="hidden" name="email" value="${view.email}" />
+        <button type="submit" class="quiet">${text.startAgain}</button>
+      </form>`,
   );
 }
 

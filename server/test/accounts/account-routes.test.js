@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { it, test } from 'node:test';
+import Database from 'better-sqlite3';
+import { removeExpiredSessions } from '../../accounts/sessions.js';
+import { sqliteFile } from '../../database/location.js';
+import { DAY_MS } from '../../time.js';
 import { apiClient } from '../support/api.js';
 import { describeOnBothDatabases, scratchFolder } from '../support/databases.js';
+import { eventually } from '../support/eventually.js';
 import { startServer } from '../support/server.js';
 import { visitSignIn } from '../support/sign-in-page.js';
 import { heldAnalyser } from '../support/stand-in-analyser.js';
@@ -72,6 +77,28 @@ describeOnBothDatabases('accounts', (newLocation) => {
     assert.equal((await tablet.call('GET', '/me')).status, 200);
   });
 
+  it('ends a token that was not used for 180 days, and renews one that was', async (t) => {
+    const server = await start(t);
+    const [used, unused] = [await server.signIn(), await server.signIn()];
+    const sessions = () => server.db.selectFrom('sessions').select('lastUsedAt').execute();
+    const passDays = (days) =>
+      server.db
+        .updateTable('sessions')
+        .set((eb) => ({ lastUsedAt: eb('lastUsedAt', '-', days * DAY_MS) }))
+        .execute();
+
+    await passDays(179);
+    assert.equal((await used.call('GET', '/me')).status, 200);
+    await eventually(async () =>
+      (await sessions()).some((it) => it.lastUsedAt > Date.now() - DAY_MS),
+    );
+    await passDays(2);
+    assert.equal((await unused.call('GET', '/me')).status, 401);
+    assert.equal((await used.call('GET', '/me')).status, 200);
+    await removeExpiredSessions(server.db);
+    assert.equal((await sessions()).length, 1);
+  });
+
   it('deletes every row of an account, and nobody else’s', async (t) => {
     const server = await start(t);
     const { db } = server;
@@ -107,13 +134,32 @@ describeOnBothDatabases('accounts', (newLocation) => {
   });
 });
 
-test('a deleted account leaves no trace in SQLite’s files', async (t) => {
+async function startWithHistory(t) {
   const dataDir = scratchFolder();
   const asha = await (await startServer(t, { location: { dataDir } })).signIn();
-  const onDisk = () =>
-    readdirSync(dataDir).map((file) => readFileSync(join(dataDir, file), 'latin1'));
-  for (let page = 0; page < 100; page += 1) await asha.check(`example.org/private-page-${page}`);
-  assert.ok(onDisk().join().includes('private-page'));
+  // Closing SQLite's index file here would drop this process's locks on it, and it holds no rows.
+  const files = () => readdirSync(dataDir).filter((file) => !file.endsWith('-shm'));
+  const isOnDisk = () =>
+    files().some((file) => /private-page|asha@/.test(readFileSync(join(dataDir, file), 'latin1')));
+  const pages = Array.from({ length: 60 }, (_, page) => `example.org/private-page-${page}`);
+  await Promise.all(pages.map((page) => asha.check(page)));
+  assert.ok(isOnDisk());
+  return { asha, dataDir, isOnDisk };
+}
+
+test('a deleted account leaves no trace in SQLite’s files', async (t) => {
+  const { asha, isOnDisk } = await startWithHistory(t);
   await asha.call('DELETE', '/account');
-  assert.ok(!/private-page|asha@/.test(onDisk().join()));
+  assert.ok(!isOnDisk());
+});
+
+test('an account deleted while a backup reads is erased as soon as the backup ends', async (t) => {
+  const { asha, dataDir, isOnDisk } = await startWithHistory(t);
+  const backup = new Database(sqliteFile(dataDir));
+  t.after(() => backup.close());
+  backup.exec('begin').prepare('select * from scans').all();
+  assert.equal((await asha.call('DELETE', '/account')).status, 204);
+  assert.ok(isOnDisk());
+  backup.exec('commit');
+  await eventually(() => !isOnDisk());
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseAddress } from '../../../engine/index.js';
 import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
-import { html, useInternet } from './support/loopback-internet.js';
+import { html, redirect, useInternet } from './support/loopback-internet.js';
 
 const used = useInternet();
 const SITE = `https://${QUIET_HOST}/about`;
@@ -78,6 +78,20 @@ test('a registry that fails, talks nonsense or stalls costs no verdict', async (
     publish(record);
     const { verdict } = await used.check(SITE, { ...ON, network: { sideWaitMs: 200 } });
     assert.equal(verdict, 'safe');
+  }
+});
+
+test('a registry may redirect to another, but not in a loop, off https or past the guard', async () => {
+  for (const [elsewhere, verdict] of [
+    [`https://rdap.registrar.example/domain/${domain}`, 'unknown'],
+    [RECORD, 'safe'],
+    [`http://rdap.registrar.example/domain/${domain}`, 'safe'],
+    [`https://rdap.inside.example/domain/${domain}`, 'safe'],
+  ]) {
+    publish(redirect(elsewhere));
+    used.internet.sites[elsewhere] ??= registeredDaysAgo(1);
+    used.internet.zones['rdap.inside.example'] = { A: ['127.0.0.2'] };
+    assert.equal((await used.check(SITE, ON)).verdict, verdict, elsewhere);
   }
 });
 

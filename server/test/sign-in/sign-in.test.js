@@ -108,6 +108,33 @@ describeOnBothDatabases('signing in', (newLocation) => {
     assert.equal((await askForCode(server, { email: 'ravi@example.com' })).page.status, 200);
   });
 
+  it('counts only the codes that were sent', async (t) => {
+    t.mock.method(console, 'error', () => {});
+    let isMailDown = true;
+    const sendCode = async () => assert.ok(!isMailDown);
+    const { url, db } = await start(t, { sendCode });
+    const ask = async (email) => (await visitSignIn(url).enterEmail(email)).status;
+    const askOften = async (count) => {
+      const statuses = [];
+      while (statuses.length < count) statuses.push(await ask('asha@example.com'));
+      return statuses;
+    };
+    assert.deepEqual(await askOften(6), Array(6).fill(502));
+    assert.deepEqual(await db.selectFrom('signIns').selectAll().execute(), []);
+    isMailDown = false;
+    assert.deepEqual(await askOften(7), [200, 200, 200, 200, 200, 429, 429]);
+    // For the network, the address and the day.
+    const counts = await db.selectFrom('rateLimits').select('used').execute();
+    assert.deepEqual(counts, Array(3).fill({ used: 5 }));
+  });
+
+  it('keeps the address when a new code is wanted', async (t) => {
+    const server = await start(t);
+    const { html } = await (await askForCode(server)).visit.startAgain();
+    assert.match(html, /type="email"\s+value="asha@example.com"/);
+    assert.equal(server.mails.length, 1);
+  });
+
   for (const [env, lastStatus] of [
     [{}, 429],
     [{ TRUST_PROXY: '127.0.0.1' }, 200],

@@ -11,6 +11,9 @@ import { outputMatching } from './output.js';
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
+// Nothing here outlives the run, and every test file may share the one cluster.
+const QUICK_SETTINGS = ['-F', '-N', '300', '-c', 'autovacuum=off', '-c', 'jit=off'];
+
 function findBinaries() {
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).sort((a, b) => b - a) : [];
   const folders = [
@@ -41,7 +44,7 @@ async function startCluster() {
   await promisify(execFile)(join(binaries, 'initdb'), layout, options);
 
   const port = await freePort();
-  const flags = ['-D', folder, '-h', '127.0.0.1', '-p', String(port), '-k', ''];
+  const flags = ['-D', folder, '-h', '127.0.0.1', '-p', String(port), '-k', '', ...QUICK_SETTINGS];
   const server = spawn(join(binaries, 'postgres'), flags, options);
   const halt = () => server.kill('SIGQUIT');
   process.once('exit', halt);
@@ -66,6 +69,7 @@ export async function startPostgres() {
   const names = [];
 
   return {
+    url: adminUrl,
     async createDatabase() {
       const name = `url_safety_test_${randomUUID().replaceAll('-', '')}`;
       await admin.query(`create database ${name}`);

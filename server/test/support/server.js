@@ -10,8 +10,8 @@ import { scratchFolder } from './databases.js';
  * The real server in this process, on loopback, until the test `t` ends. Unless told otherwise it
  * has a new SQLite database, judges offline, and keeps the codes that it would mail in `mails`.
  */
-export async function startServer(t, { location, env = {}, analyser, sendCode } = {}) {
-  const db = await openDatabase(location ?? { dataDir: scratchFolder() });
+export async function startServer(t, { location, waits, env = {}, analyser, sendCode } = {}) {
+  const db = await openDatabase(location ?? { dataDir: scratchFolder() }, waits);
   const offlineAnalyser = createAnalyser({ db, offline: true });
   const mails = [];
   const app = await buildApp({

@@ -27,7 +27,7 @@ export function visitSignIn(url, parameters, headers) {
       status: response.status,
       headers: response.headers,
       html,
-      problem: /role="alert">(.+?)</.exec(html)?.[1],
+      problem: /role="alert">\s*(.+?)\s*</.exec(html)?.[1],
       location,
       grant: location && new URL(location).searchParams.get('code'),
     };
@@ -37,6 +37,7 @@ export function visitSignIn(url, parameters, headers) {
     address: `${url}/auth/authorize?${search}`,
     open: () => load(`${url}/auth/authorize`),
     enterEmail: (email) => load(`${url}/auth/authorize`, Object.assign(form, { email })),
+    startAgain: () => load(`${url}/auth/again`, { email: form.email }),
     enterCode: (code, at = url) => load(`${at}/auth/verify`, { ...form, code }),
     exchange(code, fields, at = url) {
       const body = { code, codeVerifier, redirectUri: search.get('redirect_uri'), ...fields };
