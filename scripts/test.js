@@ -35,8 +35,7 @@ const SUITES = {
   training: () => nodeTests('training/test'),
   server() {
     installPostgres();
-    installChromium();
-    return nodeTests('server/test');
+    return node(['server/test/run.js']);
   },
   app: () => jest('--testPathIgnorePatterns=test/acceptance'),
   // Checks 7 and 8 need a phone's entry points, which the web build lacks.
