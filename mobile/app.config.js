@@ -29,6 +29,7 @@ const NOT_IN_SHARE_EXTENSION = [
   'browsing-data',
   'expo-camera',
   'expo-clipboard',
+  'expo-document-picker',
   'expo-glass-effect',
   'expo-image-picker',
   'expo-notifications',

@@ -11,12 +11,16 @@ const PlatformView = Platform.select({ android: AndroidView, ios: IosView });
 
 const COMMANDS = ['goBack', 'goForward', 'reload', 'stopLoading', 'injectJavaScript'];
 
-export const commands = Object.fromEntries(
-  COMMANDS.map((name) => [
-    name,
-    (handle, ...details) => handle.current.command(() => handle.current[name](...details)),
-  ]),
-);
+export const commands = {
+  ...Object.fromEntries(
+    COMMANDS.map((name) => [
+      name,
+      (handle, ...details) => handle.current.command(() => handle.current[name](...details)),
+    ]),
+  ),
+  // Not queued, since a command ahead of it may be waiting for the page that waits for this.
+  postMessage: (handle, answer) => handle.current.receiveAnswer(JSON.parse(answer)),
+};
 
 export default function RNCWebView({ ref, ...props }) {
   const view = useRef(null);

@@ -1,3 +1,7 @@
+import { pathToFileURL } from 'node:url';
+
+import { Platform } from 'react-native';
+
 /** One store of cookies and site data. */
 class Profile {
   origins = new Set();
@@ -24,6 +28,11 @@ export const device = {
     /** The store that outlives views and the app itself. */
     this.sharedProfile = new Profile(global.chromiumProfile);
     this.privateProfiles = [];
+    /** The one of those that iOS views share until the next wipe. */
+    this.visitProfile = null;
+    /** The paths that the person chooses in the system's picker. With none they cancel. */
+    this.filesToPick = [];
+    this.isHiddenFromRecents = false;
     this.isOffline = false;
     this.clipboard = '';
     this.doesWipeFail = false;
@@ -41,6 +50,10 @@ export const device = {
 
   get view() {
     return this.views.findLast((view) => view.isMounted);
+  },
+
+  privateProfile() {
+    return (this.visitProfile ??= this.newPrivateProfile());
   },
 
   async newPrivateProfile() {
@@ -67,9 +80,22 @@ export const device = {
   },
 };
 
-/** Stands in for the app's Android module that deletes what web views stored. */
+/** Stands in for the app's module that deletes what web views stored. */
 export async function wipeWebViewData() {
   if (device.doesWipeFail) throw new Error('WebView refused to delete its data');
-  await device.sharedProfile.erase();
+  if (Platform.OS === 'ios') device.visitProfile = null;
+  else await device.sharedProfile.erase();
   return 'complete';
+}
+
+export async function hideFromRecents(isHidden) {
+  device.isHiddenFromRecents = isHidden;
+}
+
+/** Stands in for expo-document-picker. */
+export async function getDocumentAsync({ multiple }) {
+  device.reached.push({ what: 'file picker' });
+  const files = device.filesToPick.slice(0, multiple ? undefined : 1);
+  const assets = files.map((file) => ({ uri: pathToFileURL(file).href }));
+  return { canceled: files.length === 0, assets: files.length > 0 ? assets : null };
 }

@@ -1,4 +1,3 @@
-import { CLAIMED_BY_AN_APP } from '../fixtures/sites.js';
 import { device } from './device.js';
 import { NativeView } from './native-view.js';
 import { isWebAddress } from './navigations.js';
@@ -51,7 +50,7 @@ export class IosView extends NativeView {
 
   async chooseProfile() {
     const { incognito, sharedCookiesEnabled } = this.props;
-    return incognito && !sharedCookiesEnabled ? device.newPrivateProfile() : device.sharedProfile;
+    return incognito && !sharedCookiesEnabled ? device.privateProfile() : device.sharedProfile;
   }
 
   async applySettings() {
@@ -91,10 +90,6 @@ export class IosView extends NativeView {
 
     if (isTopFrame) this.emit('onLoadingStart', { url, navigationType, loading });
     if (!isMainFrame || !isWebAddress(url)) return true;
-    if (cause === 'link' && new URL(url).host === CLAIMED_BY_AN_APP) {
-      device.reached.push({ what: 'app', url });
-      return false;
-    }
     this.pendingUrl = url;
     this.reportsProgress = true;
     this.emit('onLoadingProgress', { progress: 0.1, loading: true });
@@ -106,9 +101,11 @@ export class IosView extends NativeView {
   }
 
   onCommit(url, page) {
+    this.settleQuestion();
     this.showDocument(url, page);
     this.hasNewDocument = true;
     this.reportsProgress = true;
+    this.emit('onLoadingFinish', { mainDocumentURL: url, loading: true });
     this.emit('onLoadingProgress', { progress: 0.5, loading: true });
   }
 
@@ -138,16 +135,14 @@ export class IosView extends NativeView {
     else this.load(this.props.newSource.uri);
   }
 
-  mayOpenWindow({ url, wasTapped }) {
+  mayOpenWindow({ url, wasTapped, method, headers, postData }) {
     if (!wasTapped && !this.createdWith.javaScriptCanOpenWindowsAutomatically) return false;
-    if (this.props.hasOnOpenWindowEvent) this.emit('onOpenWindow', { targetUrl: url });
+    if (method === 'POST') {
+      this.tab.postInsteadOfGet = { url, method, headers, postData };
+      this.load(url);
+    } else if (this.props.hasOnOpenWindowEvent) this.emit('onOpenWindow', { targetUrl: url });
     else this.load(url);
     return false;
-  }
-
-  onDownload(url) {
-    if (this.props.hasOnFileDownload) this.emit('onFileDownload', { downloadUrl: url });
-    else device.reached.push({ what: 'download', url });
   }
 
   /** A long press loads the link in a preview that the app is not asked about. */

@@ -1,11 +1,15 @@
+import { fileURLToPath } from 'node:url';
+
 import { act } from '@testing-library/react-native';
 
 import { device } from './device.js';
 import { isUncovered } from './layers.js';
+import { isWebAddress } from './navigations.js';
 import { Tab } from './tab.js';
 
 const answers = new Map();
 let lastLock = 0;
+let lastQuestionId = 0;
 
 /** Stands in for the library's turbo module, through which the app answers a view's question. */
 export const webViewModule = {
@@ -13,7 +17,10 @@ export const webViewModule = {
   shouldStartLoadWithLockIdentifier: (shouldStart, lock) => answers.set(lock, shouldStart),
 };
 
-/** What the Android and iOS views of the unpatched react-native-webview have in common. */
+/**
+ * What the Android and iOS views of react-native-webview have in common. Where our patch only
+ * repeats a guard of the app's, the views are left unpatched, so that the app's own is tested.
+ */
 export class NativeView {
   isMounted = true;
   isLoading = false;
@@ -22,6 +29,8 @@ export class NativeView {
   /** The address on its way, where the platform gives that out as the view's own. */
   pendingUrl = null;
   unfinishedCommands = 0;
+  /** What the app has been asked, and has not answered. */
+  question = null;
 
   constructor(props) {
     this.props = props;
@@ -35,6 +44,11 @@ export class NativeView {
 
   get url() {
     return this.pendingUrl ?? this.committedUrl;
+  }
+
+  /** With scripts off the patched view only scrolls. */
+  get takesTaps() {
+    return this.runsScripts;
   }
 
   get isIdle() {
@@ -133,12 +147,49 @@ export class NativeView {
     this.emit('onMessage', { data, url });
   }
 
-  onDialog() {
-    device.reached.push({ what: 'dialog' });
+  askApp(question, reply) {
+    this.settleQuestion();
+    this.question = { ...question, id: ++lastQuestionId, reply };
+    if (!this.isMounted) this.settleQuestion();
+    else this.emit('onMessage', { url: 'webview-patch', data: JSON.stringify(this.question) });
   }
 
-  onFileChooser() {
-    device.reached.push({ what: 'file picker' });
+  receiveAnswer({ id, values }) {
+    if (id === this.question?.id) this.settleQuestion(values);
+  }
+
+  /** Without `values` it is a refusal. */
+  settleQuestion(values) {
+    const { question } = this;
+    this.question = null;
+    if (question) this.tab.inOrder(() => question.reply(values));
+  }
+
+  onDialog({ type: kind, url, message: text, defaultPrompt }) {
+    const close = (values) =>
+      this.tab.sendAndForget('Page.handleJavaScriptDialog', {
+        accept: Boolean(values),
+        promptText: values?.[0],
+      });
+    if (kind === 'beforeunload') close([]);
+    else
+      this.askApp({ kind, url, text, ...(kind === 'prompt' && { value: defaultPrompt }) }, close);
+  }
+
+  onFileChooser({ mode, backendNodeId }) {
+    const question = { kind: 'files', url: this.committedUrl, isMultiple: mode !== 'selectSingle' };
+    this.askApp(question, (uris) => {
+      const files = uris?.map((uri) => fileURLToPath(uri));
+      if (files) this.tab.sendAndForget('DOM.setFileInputFiles', { files, backendNodeId });
+    });
+  }
+
+  onDownload(url, name) {
+    const canSave = isWebAddress(url);
+    const mimeType = this.tab.mimeTypes.get(url) ?? '';
+    this.askApp({ kind: 'download', url, name, mimeType, canSave }, (values) => {
+      if (values && canSave) device.reached.push({ what: 'download', url, name });
+    });
   }
 
   onStandInError(error) {
@@ -153,6 +204,7 @@ export class NativeView {
 
   destroy() {
     this.isMounted = false;
+    this.settleQuestion();
     return (this.destroyed ??= this.commands.then(() => this.tab?.isClosed || this.tab?.close()));
   }
 }

@@ -22,12 +22,22 @@ function failureOf(reason, url) {
   return reason === 'Failed' && url.startsWith('https:') ? 'certificate' : 'unreachable';
 }
 
+const asOverrides = ({ method, headers, postData = '' }) => ({
+  method,
+  headers: Object.entries(headers).map(([name, value]) => ({ name, value })),
+  postData: Buffer.from(postData).toString('base64'),
+});
+
+const headerOf = (headers, wanted) =>
+  headers?.find(({ name }) => name.toLowerCase() === wanted)?.value;
+
 /** Holds each navigation of a tab until its view has decided, and reports how it went. */
 export async function watchNavigations(tab) {
   const { view, mainFrameId } = tab;
   let redirects = 0;
 
-  const proceed = (requestId) => tab.sendAndForget('Fetch.continueRequest', { requestId });
+  const proceed = (requestId, overrides) =>
+    tab.sendAndForget('Fetch.continueRequest', { requestId, ...overrides });
   const drop = (requestId, errorReason = 'Aborted') =>
     tab.sendAndForget('Fetch.failRequest', { requestId, errorReason });
   const onMainFrame = (event, handle) =>
@@ -48,7 +58,8 @@ export async function watchNavigations(tab) {
   }
 
   function onRequest({ requestId, request, frameId, redirectedRequestId }) {
-    const { method } = request;
+    const post = tab.postInsteadOfGet?.url === request.url && tab.postInsteadOfGet;
+    const { method } = post || request;
     const url = request.url + (request.urlFragment ?? '');
     const isMainFrame = frameId === mainFrameId;
     const isRedirect = redirectedRequestId !== undefined;
@@ -60,7 +71,8 @@ export async function watchNavigations(tab) {
     if (isMainFrame && redirects > MOST_REDIRECTS) return fail(requestId, 'loop', url);
     const cause = isMainFrame ? tab.cause : 'script';
     const allowed = view.mayNavigate({ url, method, isMainFrame, isRedirect, cause });
-    return allowed ? proceed(requestId) : drop(requestId);
+    if (post) tab.postInsteadOfGet = null;
+    return allowed ? proceed(requestId, post && asOverrides(post)) : drop(requestId);
   }
 
   function onResponse({ requestId, request, frameId, responseErrorReason, responseHeaders }) {
@@ -68,8 +80,9 @@ export async function watchNavigations(tab) {
     if (responseErrorReason && responseErrorReason !== 'Aborted' && isMainFrame) {
       return fail(requestId, failureOf(responseErrorReason, request.url), request.url);
     }
-    const location = responseHeaders?.find(({ name }) => name.toLowerCase() === 'location');
-    const url = location && new URL(location.value, request.url).href;
+    tab.mimeTypes.set(request.url, headerOf(responseHeaders, 'content-type')?.split(';')[0]);
+    const location = headerOf(responseHeaders, 'location');
+    const url = location && new URL(location, request.url).href;
     if (!url || isWebAddress(url)) return proceed(requestId);
     leaveTheWeb({ url, isMainFrame, isRedirect: true, cause: tab.cause });
     return drop(requestId);

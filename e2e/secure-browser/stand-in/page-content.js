@@ -31,7 +31,7 @@ export async function findElement(tab, id, { bringIntoView = false } = {}) {
 
 /** Resolves once the page has run what it had queued, and the view has heard of all of it. */
 export async function catchUpWith(tab) {
-  await tab.send('Runtime.evaluate', { expression: '0' });
+  await tab.unlessHeldByDialog(tab.send('Runtime.evaluate', { expression: '0' }));
   await tab.inOrder(() => {});
 }
 

@@ -14,13 +14,13 @@ export async function watchPopups(tab) {
     }
   });
 
-  browser.on('Fetch.requestPaused', async ({ requestId, frameId, request: { url, method } }) => {
+  browser.on('Fetch.requestPaused', async ({ requestId, frameId, request }) => {
     const target = await answer('Target.getTargetInfo', { targetId: frameId });
     if (target?.targetInfo.openerId !== tab.mainFrameId) {
       return answer('Fetch.continueRequest', { requestId });
     }
     return tab.inOrder(() =>
-      tab.view.mayOpenWindow({ url, method, wasTapped })
+      tab.view.mayOpenWindow({ ...request, wasTapped })
         ? answer('Fetch.continueRequest', { requestId })
         : answer('Target.closeTarget', { targetId: frameId }),
     );

@@ -2,6 +2,7 @@ import { watchNavigations } from './navigations.js';
 import { watchPopups } from './popups.js';
 
 const CLOSE_RETRY_MS = 500;
+const DIALOG_POLL_MS = 20;
 
 export const SCREEN = { width: 390, height: 640 };
 
@@ -14,6 +15,9 @@ export const SEND = '__sendToView';
  */
 export class Tab {
   history = { canGoBack: false, canGoForward: false, title: '' };
+  mimeTypes = new Map();
+  /** Chromium can be told only to get an address, so a post is put in on the way. */
+  postInsteadOfGet = null;
   #queue = Promise.resolve();
   #startScriptIds = [];
 
@@ -24,15 +28,20 @@ export class Tab {
     const { frameTree } = await session.send('Page.getFrameTree');
     Object.assign(tab, { profile, view, page, session, mainFrameId: frameTree.frame.id });
 
-    page.on('dialog', (dialog) => tab.inOrder(() => (view.onDialog(), dialog.dismiss())));
-    page.on('filechooser', () => tab.inOrder(() => view.onFileChooser()));
-    page.on('download', (download) => tab.inOrder(() => view.onDownload(download.url())));
+    // Playwright dismisses a dialog that nobody listens for.
+    page.on('dialog', () => {});
+    tab.on('Page.javascriptDialogOpening', (dialog) => view.onDialog(dialog));
+    tab.on('Page.fileChooserOpened', (chooser) => view.onFileChooser(chooser));
+    page.on('download', (download) =>
+      tab.inOrder(() => view.onDownload(download.url(), download.suggestedFilename())),
+    );
     tab.on('Runtime.bindingCalled', ({ name, payload }) => {
       if (name === SEND) view.onScriptCall(JSON.parse(payload));
     });
     await Promise.all([
       page.setViewportSize(SCREEN),
       tab.send('Page.enable'),
+      tab.send('Page.setInterceptFileChooserDialog', { enabled: true }),
       tab.send('Runtime.enable'),
       tab.send('Runtime.addBinding', { name: SEND }),
       watchNavigations(tab),
@@ -52,6 +61,16 @@ export class Tab {
 
   on(event, handle) {
     this.session.on(event, (parameters) => this.inOrder(() => handle(parameters)));
+  }
+
+  /** A dialog holds the page still, and with it any call to the page, until the app answers. */
+  async unlessHeldByDialog(call) {
+    let timer;
+    const isHeld = () => ['alert', 'confirm', 'prompt'].includes(this.view.question?.kind);
+    const held = new Promise((resolve) => {
+      timer = setInterval(() => isHeld() && resolve(), DIALOG_POLL_MS);
+    });
+    await Promise.race([call, held]).finally(() => clearInterval(timer));
   }
 
   inOrder(task) {

@@ -9,6 +9,7 @@ jest.mock(
   () => require('../stand-in/native-view.js').webViewModule,
 );
 jest.mock('../../../mobile/modules/browsing-data', () => require('../stand-in/device.js'));
+jest.mock('expo-document-picker', () => require('../stand-in/device.js'));
 
 // The ways out of the app that a user may choose.
 jest.mock('../../../mobile/modules/default-browser', () => ({

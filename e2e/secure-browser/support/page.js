@@ -39,17 +39,17 @@ export async function seePage(url) {
 
 export async function tap(id) {
   const { view } = device;
-  if (!touchReaches(viewsAroundPage())) return;
+  if (!touchReaches(viewsAroundPage()) || !view.takesTaps) return;
   const { x, y } = await findElement(view.tab, id, { bringIntoView: true });
   view.hasKeyboard = true;
   // The tap itself may make the app close this view.
-  await view.tab.page.mouse.click(x, y).catch((error) => {
+  await view.tab.unlessHeldByDialog(view.tab.page.mouse.click(x, y)).catch((error) => {
     if (view.isMounted) throw error;
   });
 }
 
 export async function longPress(id) {
-  if (!touchReaches(viewsAroundPage())) return;
+  if (!touchReaches(viewsAroundPage()) || !device.view.takesTaps) return;
   const { href } = await findElement(device.view.tab, id);
   device.view.onLongPress?.(href);
 }

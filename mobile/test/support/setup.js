@@ -20,6 +20,10 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+jest.mock('../../modules/browsing-data', () => ({
+  wipeWebViewData: async () => 'complete',
+  hideFromRecents: async () => {},
+}));
 // Only Metro has require.context.
 jest.mock('@/i18n/locale-files', () => ({
   localeFiles: (file) => require(`../../../locales/${file}`),

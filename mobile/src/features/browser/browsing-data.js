@@ -20,8 +20,8 @@ function wipeOnce() {
  * one visit's last cannot run into the next visit.
  */
 export async function wipeBrowsingData() {
-  // iOS keeps a view's data in memory, and the web build's frame has no storage at all.
-  if (Platform.OS !== 'android') return 'complete';
+  // The web build's frame has no storage at all.
+  if (Platform.OS === 'web') return 'complete';
   lastWipe = lastWipe.then(wipeOnce);
   return lastWipe;
 }

@@ -1,3 +1,5 @@
+import { readPatchMessage } from '@/lib/webview-patch';
+
 import { failureKind } from './load-errors';
 
 const history = ({ canGoBack, canGoForward }) => ({
@@ -8,7 +10,11 @@ const history = ({ canGoBack, canGoForward }) => ({
 
 const EITHER_PLATFORM = {
   onOpenWindow: ({ targetUrl }) => [{ type: 'popupRequested', url: targetUrl }],
-  onMessage: ({ data, url }) => [{ type: 'messageReceived', data, url, at: Date.now() }],
+  onMessage({ data, url }) {
+    const question = readPatchMessage({ data, url });
+    if (question?.kind === 'download') return [{ type: 'downloadRefused', file: question.name }];
+    return [{ type: 'messageReceived', data, url, at: Date.now() }];
+  },
 };
 
 // Only onLoadStart names a committed address: onLoad also fires for loads that never commit.
