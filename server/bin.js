@@ -12,10 +12,10 @@ const { description, version } = JSON.parse(
 
 /** Loads a subcommand only when it runs, so that `check` does not wait for the web server. */
 const run =
-  (name) =>
+  (file, name = 'default') =>
   async (...parsed) => {
     const command = parsed.at(-1);
-    const { default: subcommand } = await import(`./commands/${name}.js`);
+    const { [name]: subcommand } = await import(`./commands/${file}.js`);
     await subcommand({
       args: command.args,
       options: command.opts(),
@@ -75,13 +75,22 @@ program
   .addOption(languageOption('only for people who use the app in this language'))
   .action(run('announce'));
 
-program
-  .command('blocklist')
-  .description('manage the list of known bad addresses')
+const blocklist = program.command('blocklist').description('manage lists of known bad addresses');
+blocklist
   .command('import')
-  .description('load a list of known bad addresses')
+  .description('load a list, in place of any earlier one of the same name')
   .argument('<file>')
-  .action(run('import-blocklist'));
+  .option('--name <name>', "the list's name (default: the file's)")
+  .action(run('blocklist', 'importFile'));
+blocklist
+  .command('list')
+  .description("show each list's name, size and date")
+  .action(run('blocklist', 'showLists'));
+blocklist
+  .command('remove')
+  .description('remove a list')
+  .argument('<name>')
+  .action(run('blocklist', 'removeByName'));
 
 try {
   await program.parseAsync();

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { isAbsolute, resolve } from 'node:path';
 
 const SWITCH_WORDS = { 1: true, true: true, yes: true, 0: false, false: false, no: false };
 
@@ -47,6 +47,8 @@ export function readSettings(env) {
     host: setting('HOST', '127.0.0.1'),
     port: setting('PORT', 4000, readPort),
     dataDir: resolve(setting('DATA_DIR', 'data')),
+    // Whether the database is the same one from whichever folder a command is run.
+    isDatabasePinned: Boolean(setting('DATABASE_URL')) || isAbsolute(setting('DATA_DIR', '')),
     databaseUrl: setting('DATABASE_URL', undefined, urlWith('postgres', 'postgresql')),
     smtpUrl: setting('SMTP_URL', undefined, urlWith('smtp', 'smtps')),
     mailFrom: setting('MAIL_FROM', 'Url Safety Checker <no-reply@localhost>'),

@@ -1,15 +1,22 @@
-import { parseAddress } from '../../engine/index.js';
-import { brandOwning, isShortener, siteOf } from '../../engine/judge.js';
+import { percentDecode } from '../../engine/index.js';
 import { prepared } from '../database/prepared.js';
-import { hostFingerprint, neighbourFingerprint, pageFingerprint } from './fingerprints.js';
+import {
+  beginningFingerprint,
+  hostFingerprint,
+  neighbourFingerprint,
+  pageFingerprint,
+  parametersOf,
+} from './fingerprints.js';
+import { hostCovers, isOnSmallSite, pageCovers } from './reach.js';
 
 /** How long a server trusts having found the list empty, which spares each check a query. */
 export const EMPTY_TRUSTED_MS = 100;
-const MAX_QUERY_PARAMETERS = 12;
+const MAX_PARAMETERS_AS_WRITTEN = 12;
 const MAX_SUBDOMAIN_LEVELS = 6;
 const SLOTS = Array.from({ length: 12 }, (_, index) => index);
 
 const entries = (db) => db.selectFrom('blocklistEntries').select('fingerprint');
+const selectAny = prepared((db) => entries(db).limit(1));
 const selectAmong = prepared((db, slot) =>
   entries(db).where(
     'fingerprint',
@@ -18,21 +25,15 @@ const selectAmong = prepared((db, slot) =>
   ),
 );
 
-/** One fixed query serves every address: most need it once, and spare slots repeat a value. */
-async function storedAmong(db, fingerprints) {
+/** Keeps the candidates whose fingerprint is stored. Spare slots of the query repeat a value. */
+async function storedAmong(db, candidates, fingerprintOf) {
+  const fingerprints = candidates.map(fingerprintOf);
   const stored = new Set();
   for (let start = 0; start < fingerprints.length; start += SLOTS.length) {
     const values = SLOTS.map((index) => fingerprints[start + index] ?? fingerprints[start]);
     for (const row of await selectAmong(db, values)) stored.add(row.fingerprint);
   }
-  return stored;
-}
-
-/** The query and its beginnings, so that adding "&utm_source=sms" escapes no entry. */
-function queriesOf({ query }) {
-  const parameters = query.split('&', MAX_QUERY_PARAMETERS);
-  const beginnings = parameters.map((_, index) => parameters.slice(0, index + 1).join('&'));
-  return [...new Set(['', ...beginnings, query])];
+  return candidates.filter((_, index) => stored.has(fingerprints[index]));
 }
 
 function hostsOf({ host, domain, subdomain }) {
@@ -41,59 +42,69 @@ function hostsOf({ host, domain, subdomain }) {
   return [...new Set([host, ...parents, domain])];
 }
 
-/** False where `host` is shared, and the address is only one tenant's page or short link on it. */
-const answersFor = (host, address) =>
-  !isShortener(address) && siteOf(parseAddress(`https://${host}/`)).id === siteOf(address).id;
+/** 0.1.0 stored a query as it was written, so its entries match only a query that begins alike. */
+function beginningsAsWritten({ query }) {
+  const written = query.slice(1).split('&').map(percentDecode);
+  const beginnings = written
+    .slice(0, MAX_PARAMETERS_AS_WRITTEN)
+    .map((_, index) => written.slice(0, index + 1));
+  return [[], ...beginnings, written];
+}
 
-/** Each entry that could concern the address, the strongest first. `applies` runs only on a hit. */
-function candidatesFor(address) {
-  const { host } = address;
-  const isSmallSite = () => !siteOf(address).isFamiliar && answersFor(host, address);
-  return [
-    ...queriesOf(address).map((query) => ({
-      fingerprint: pageFingerprint({ ...address, query }),
-      listing: 'listed',
-      applies: () => true,
-    })),
-    ...hostsOf(address).map((each) => ({
-      fingerprint: hostFingerprint(each),
-      listing: 'listed',
-      applies: () => !brandOwning(address) && answersFor(each, address),
-    })),
-    {
-      fingerprint: pageFingerprint({ host, path: '/', query: '' }),
-      listing: 'listed',
-      applies: isSmallSite,
-    },
-    { fingerprint: neighbourFingerprint(host), listing: 'neighbour', applies: isSmallSite },
-  ];
+/** Tries the address's parameters in every selection that some entry begins with. */
+async function isPageListed(db, address) {
+  const parameters = parametersOf(address);
+  const asPage = (some) => pageFingerprint(address, some);
+  const isAnyListed = async (selections) =>
+    (await storedAmong(db, selections, asPage)).some((some) => pageCovers(some, address));
+
+  if (await isAnyListed(beginningsAsWritten(address))) return true;
+  for (let begun = [[]]; begun.length > 0;) {
+    const longer = begun.flatMap((some) =>
+      parameters.slice(parameters.indexOf(some.at(-1)) + 1).map((next) => [...some, next]),
+    );
+    if (await isAnyListed(longer)) return true;
+    begun = await storedAmong(db, longer, (some) => beginningFingerprint(address, some));
+  }
+  return false;
+}
+
+const SOME_PAGE = Symbol('any page of the host');
+
+/** One query answers for nearly every address, as few are on a host that has a listed page. */
+async function listingOf(db, address) {
+  const found = await storedAmong(db, [SOME_PAGE, ...hostsOf(address)], (host) =>
+    host === SOME_PAGE ? neighbourFingerprint(address.host) : hostFingerprint(host),
+  );
+  if (found.some((host) => host !== SOME_PAGE && hostCovers(host, address))) return 'listed';
+  if (!found.includes(SOME_PAGE)) return undefined;
+  if (await isPageListed(db, address)) return 'listed';
+  if (!isOnSmallSite(address)) return undefined;
+  const frontPage = { host: address.host, path: '/' };
+  const listed = await storedAmong(db, [frontPage], (page) => pageFingerprint(page, []));
+  return listed.length > 0 ? 'listed' : 'neighbour';
 }
 
 export function createBlocklist(db) {
   let hasEntries = false;
-  let foundEmptyAt = -Infinity;
+  let askedAt = -Infinity;
+  let asking;
 
   return {
     async isEmpty() {
-      const now = performance.now();
-      if (!hasEntries && now - foundEmptyAt >= EMPTY_TRUSTED_MS) {
-        hasEntries = (await entries(db).limit(1).executeTakeFirst()) !== undefined;
-        foundEmptyAt = now;
+      if (hasEntries) return false;
+      if (performance.now() - askedAt >= EMPTY_TRUSTED_MS) {
+        askedAt = performance.now();
+        asking = selectAny(db);
       }
+      hasEntries = (await asking).length > 0;
       return !hasEntries;
     },
 
     /** 'listed', 'neighbour' (another page of the same small site is listed) or undefined. */
     async listingOf(addresses) {
-      const candidates = addresses.flatMap(candidatesFor);
-      const stored = await storedAmong(
-        db,
-        candidates.map(({ fingerprint }) => fingerprint),
-      );
-      const listings = candidates
-        .filter(({ fingerprint, applies }) => stored.has(fingerprint) && applies())
-        .map(({ listing }) => listing);
-      return listings.includes('listed') ? 'listed' : listings[0];
+      const listings = await Promise.all(addresses.map((address) => listingOf(db, address)));
+      return listings.includes('listed') ? 'listed' : listings.find(Boolean);
     },
   };
 }

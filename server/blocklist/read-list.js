@@ -1,121 +1,106 @@
-import { createReadStream } from 'node:fs';
-import { isIP } from 'node:net';
-import { createInterface } from 'node:readline';
-import { pipeline } from 'node:stream';
-import { createGunzip } from 'node:zlib';
-import { parse as parseCsv } from 'csv-parse';
-import { DecodeStream } from 'encoding-sniffer';
+import { readFile } from 'node:fs/promises';
+import { gunzipSync } from 'node:zlib';
+import { parse as parseCsv } from 'csv-parse/sync';
+import { decodeBuffer } from 'encoding-sniffer';
+import { csvOptions, findTable, isHeading, SPACES, withoutPadding } from './find-table.js';
+import { readRule } from './rules.js';
 
-const LAYOUT_LINES = 100;
-const DELIMITERS = [',', ';', '\t', '|'];
-// In order of preference: a table with a url column may also name each address's host.
-const COLUMN_NAMES = ['url', 'link', 'domain', 'hostname', 'host', 'address'];
-const COMMENT = /^(?:[#!;]|\/\/\s|$)/;
-const HOST_AND_NOTE = /^"?([\w-]+(?:\.[\w-]+)+)"?([,;])[^.]*$/;
-const OWN_NAMES = /^(?:localhost(?:\.localdomain)?|local|broadcasthost|ip6-\w+|0\.0\.0\.0)$/i;
+const SAMPLE_LINES = 200;
+const COMMENT = /^(?:[#!]|;(?![^\s;]*[.;])|\/\/\s|\[Adblock|sep=.$)/i;
+const JSON_START = /^\s*(?:\{\s*"|\[\s*["{])/;
+// After one of these, words or a date are a note. Anything else may be the rest of the address.
+const NOTE = /\t|\s*[,;|]\s*(?="|\p{Lu}\p{Ll}|\d{4}-\d\d|\S*\s)|\s/u;
+const HOST_THEN_NOTE = /^((?:h..ps?:\/\/)?[^\s/,;|]+\.[^\s/,;|]+\/?)[\s,;|]/i;
 
-// A stream that fails hands its error to the last one, which the caller is reading.
-const chain = (...streams) => pipeline(...streams, () => {});
-
-function openText(filePath) {
-  const unpack = /\.gz$/i.test(filePath) ? [createGunzip()] : [];
-  const decode = new DecodeStream({ defaultEncoding: 'utf-8' });
-  return chain(createReadStream(filePath), ...unpack, decode);
+async function readText(filePath) {
+  const saved = await readFile(filePath);
+  const bytes = /\.gz$/i.test(filePath) ? gunzipSync(saved) : saved;
+  const text = decodeBuffer(bytes, { defaultEncoding: 'utf-8' });
+  if (text.includes('\0') || JSON_START.test(text)) {
+    throw new Error(
+      'it is not text with an address on each line. Unpack it, or save it as CSV or plain text',
+    );
+  }
+  // Feeds that were made from web pages keep their escapes, whose semicolons would end a cell.
+  return text.replace(/\r\n?/g, '\n').replace(/&(?:amp;|#0*38;|#x26;)+/gi, '&');
 }
 
-async function* linesOf(filePath) {
-  const input = openText(filePath);
-  try {
-    for await (const line of createInterface({ input, crlfDelay: Infinity })) {
-      if (line.includes('\0')) {
-        throw new Error('it is not text. Unpack it, or save it as CSV or plain text');
-      }
-      yield line;
-    }
-  } finally {
-    input.destroy();
+/** The line without a closing comment, or the quotes and padding that a spreadsheet gave it. */
+function bare(line) {
+  const text = line.replace(/(?<![\s,;])[\s,;]+$/, '').trim();
+  const unquoted = /^"((?:[^"]|"")*)"$/.exec(text)?.[1].replaceAll('""', '"').trim() ?? text;
+  return COMMENT.test(unquoted) ? '' : unquoted.split(/\s#/, 1)[0].trim();
+}
+
+/** The first lines that are not blank, rules and all but the last few comments aside. */
+function sampleOf(lines) {
+  const sample = [];
+  let rules = 0;
+  for (let at = 0; at < lines.length && sample.length + rules < SAMPLE_LINES; at += 1) {
+    const text = bare(lines[at]);
+    if (text && readRule(text)) rules += 1;
+    else if (text) sample.push({ text: lines[at].split(/\s#/, 1)[0].trim(), line: at + 1 });
+    else if (/^"?#.*url/i.test(lines[at]))
+      sample.push({ text: lines[at], line: at + 1, isComment: true });
+  }
+  return rules > sample.length / 2 ? [] : sample;
+}
+
+function readPlainLine(text) {
+  const quoted = /^"([^"]+)"/.exec(text)?.[1];
+  const address = quoted ?? HOST_THEN_NOTE.exec(text)?.[1] ?? text.split(NOTE, 1)[0];
+  // Without a scheme, an address that is followed by words is a title that mentions a site.
+  const isProse = !/^h..ps?/i.test(text) && text[address.length] === ' ';
+  if (address === text || isProse) return { text };
+  return { text: address, orElse: text };
+}
+
+function* plainTexts(lines) {
+  for (const [at, each] of lines.entries()) {
+    const text = bare(each);
+    if (text === '' || (isHeading(text) && !/\s.*\s/.test(text))) continue;
+    for (const read of readRule(text) ?? [readPlainLine(text)]) yield { ...read, line: at + 1 };
   }
 }
 
-/** The table that starts at this line, if the line is its header or a row of a feed without one. */
-function tableStartingAt(line, lineNumber) {
-  for (const delimiter of DELIMITERS.filter((each) => line.includes(each))) {
-    const cells = line.split(delimiter).map((cell) => cell.replace(/["#\s]/g, '').toLowerCase());
-    const name = COLUMN_NAMES.find((each) => cells.includes(each));
-    // URLhaus writes its header as a comment; any other comment that names a column is only prose.
-    const isProse = /^"?#/.test(line) && (name !== 'url' || cells.filter(Boolean).length < 3);
-    if (name && !isProse && cells.every((cell) => !/[./]/.test(cell))) {
-      const column = cells.indexOf(name);
-      const isLastColumn = column === cells.findLastIndex(Boolean);
-      return { delimiter, column, isLastColumn, firstLine: lineNumber + 1 };
-    }
-    const column = cells.findIndex((cell) => /^h(tt|xx)ps?:/.test(cell));
-    if (/^\d+$/.test(cells[0]) && column > 0) {
-      return { delimiter, column, isLastColumn: true, firstLine: lineNumber };
-    }
-  }
-  return null;
-}
-
-/** A table with no header that has a note beside each address. An address may hold a comma too. */
-function notedListStartingAt(line) {
-  const [, host, delimiter] = HOST_AND_NOTE.exec(line) ?? [];
-  return host && !isIP(host) ? { delimiter, column: 0, isLastColumn: true, firstLine: 1 } : null;
-}
-
-async function findTable(filePath) {
-  let lineNumber = 0;
-  let firstRow;
-  for await (const line of linesOf(filePath)) {
-    const table = tableStartingAt(line, ++lineNumber);
-    if (table) return table;
-    if (!COMMENT.test(line)) firstRow ??= line;
-    if (lineNumber === LAYOUT_LINES) break;
-  }
-  return notedListStartingAt(firstRow ?? '');
-}
-
-async function* tableCells(filePath, { delimiter, column, isLastColumn, firstLine }) {
-  const parser = parseCsv({
-    delimiter,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    from_line: firstLine,
-    info: true,
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-  });
-  for await (const { record, info } of chain(openText(filePath), parser)) {
-    if (record[0].startsWith('#') || record.join('').trim() === '') continue;
-    // A download that was cut off ends in half an address, which could be someone else's.
-    const isCutShort = !isLastColumn && record.length <= column + 1;
-    yield { text: isCutShort ? '' : (record[column] ?? '').trim(), line: info.lines };
-  }
-}
-
-/** One line of a plain list or a hosts file, which a spreadsheet may have quoted and padded. */
-function textsOn(line) {
-  const unquoted = /^\s*"(.*)"[\s,;]*$/.exec(line)?.[1].replaceAll('""', '"') ?? line;
-  const [text] = unquoted
-    .replace(/(?<![\s,;])[\s,;]+$/, '')
-    .trim()
-    .split(/\s#/, 1);
-  if (COMMENT.test(text) || COLUMN_NAMES.includes(text.toLowerCase())) return [];
-  const [first, ...names] = text.split(/[\s,;]+/).filter(Boolean);
-  if (!isIP(first ?? '') || names.length === 0) return first ? [text.split('\t')[0].trim()] : [];
-  return names.map((name) => name.split('#')[0]).filter((name) => !OWN_NAMES.test(name));
-}
-
-/** Yields `{ text, line }` for everything in the file that stands where an address should. */
-export async function* readList(filePath) {
-  const table = await findTable(filePath);
-  if (table) {
-    yield* tableCells(filePath, table);
+function* rowsOf(lines, { delimiter, headerLine }) {
+  if (delimiter === SPACES) {
+    for (const [at, each] of lines.entries())
+      yield { cells: bare(each).split(/\s+/), line: at + 1 };
     return;
   }
-  let line = 0;
-  for await (const each of linesOf(filePath)) {
-    line += 1;
-    for (const text of textsOn(each)) yield { text, line };
+  const body = lines.map((each, at) => (at < headerLine || bare(each) === '' ? '' : each));
+  yield* parseCsv(body.join('\n'), {
+    ...csvOptions(delimiter),
+    on_record: (record, { lines: line }) => ({ cells: withoutPadding(record), line }),
+  });
+}
+
+function* tableTexts(lines, table) {
+  const { delimiter, column, width, headerLine } = table;
+  for (const { cells, line } of rowsOf(lines, table)) {
+    if (!cells.some(Boolean)) continue;
+    // A download that was cut off ends in half an address, which could be someone else's.
+    const mayBeCut = line === lines.length && (headerLine > 0 || column > 0);
+    const isCutShort = mayBeCut && cells.length === column + 1 && cells.length < width;
+    const text = isCutShort ? '' : (cells[column] ?? '');
+    // An address may hold the delimiter. Unless it was quoted, nothing says where it ends.
+    const spill = headerLine > 0 ? cells.length - width : cells.length - column - 1;
+    const isOpenEnded = spill > 0 && delimiter !== '\t' && !lines[line - 1].includes(`${text}"`);
+    const orElse = isOpenEnded
+      ? cells.slice(column, column + spill + 1).join(delimiter)
+      : undefined;
+    yield { text, orElse, line };
   }
+}
+
+/**
+ * Everything in the file that stands where an address should, as `{ text, line }`. Where the
+ * address could also be read as a longer text, that is `orElse`. An Adblock rule that blocks no
+ * page is `{ isOtherRule, line }`.
+ */
+export async function readList(filePath) {
+  const lines = (await readText(filePath)).split('\n');
+  const table = findTable(sampleOf(lines));
+  return table ? tableTexts(lines, table) : plainTexts(lines);
 }

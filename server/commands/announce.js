@@ -1,7 +1,7 @@
 import { readInput } from '../../engine/index.js';
 import { publishAnnouncement } from '../announcements/announcements.js';
 import { UsageError } from './exit-codes.js';
-import { withDatabase } from './with-database.js';
+import { withServersDatabase } from './with-database.js';
 
 function readText(option, text, longest) {
   const trimmed = text.trim();
@@ -22,6 +22,6 @@ export default async function announce({ options, settings }) {
     articleUrl: options.url === undefined ? null : readArticleUrl(options.url),
     language: options.language,
   };
-  await withDatabase(settings, (db) => publishAnnouncement(db, announcement));
+  await withServersDatabase(settings, (db) => publishAnnouncement(db, announcement));
   console.log('Published. Each app shows it when it is next open.');
 }

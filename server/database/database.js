@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { CamelCasePlugin, Kysely, Migrator, SqliteAdapter } from 'kysely';
+import { hasDatabase } from './location.js';
 import { isOutage } from './outage.js';
 
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
@@ -26,16 +27,21 @@ async function getMigrations() {
   return Object.fromEntries(await Promise.all(migrationNames().map(load)));
 }
 
-/** Only reads, so that a database which is locked or full can still be opened. */
-async function isUpToDate(db) {
+async function migrationsDone(db) {
   try {
-    const done = await db.selectFrom('kyselyMigration').select('name').execute();
-    return String(done.map(({ name }) => name).sort()) === String(migrationNames());
+    const rows = await db.selectFrom('kyselyMigration').select('name').execute();
+    return rows.map(({ name }) => name).sort();
   } catch (error) {
     if (isOutage(error)) throw error;
     // A new database lacks the table.
-    return false;
+    return [];
   }
+}
+
+function notOpened(error) {
+  const isFromLaterRelease = /previously executed migration .* is missing/.test(error.message);
+  const cause = isFromLaterRelease ? 'a later release has upgraded it' : error.message;
+  return new Error(`The database could not be opened: ${cause}`, { cause: error });
 }
 
 async function migrate(location) {
@@ -57,13 +63,25 @@ async function migrate(location) {
 export async function openDatabase(location, waits = REQUEST_WAITS) {
   const db = await connect(location, waits);
   try {
-    if (!(await isUpToDate(db))) await migrate(location);
+    // Migrating takes the write lock, which would keep a locked or full database from opening.
+    if (String(await migrationsDone(db)) !== String(migrationNames())) await migrate(location);
     return db;
   } catch (error) {
     await db.destroy();
-    const isFromLaterRelease = /previously executed migration .* is missing/.test(error.message);
-    const cause = isFromLaterRelease ? 'a later release has upgraded it' : error.message;
-    throw new Error(`The database could not be opened: ${cause}`, { cause: error });
+    throw notOpened(error);
+  }
+}
+
+/** Whether this program has ever opened the database. Asking creates nothing. */
+export async function isInUse(location) {
+  if (!hasDatabase(location)) return false;
+  const db = await connect(location, REQUEST_WAITS);
+  try {
+    return (await migrationsDone(db)).length > 0;
+  } catch (error) {
+    throw notOpened(error);
+  } finally {
+    await db.destroy();
   }
 }
 

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
 import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
-import { importBlocklist } from '../../blocklist/import-blocklist.js';
+import { findLists, importList, removeList } from '../../blocklist/lists.js';
 import { openDatabase } from '../../database/database.js';
 import { html, redirect, useInternet } from '../analysis/support/loopback-internet.js';
 import { describeOnBothDatabases, scratchFolder } from '../support/databases.js';
@@ -19,10 +19,10 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
   });
   afterEach(() => db.destroy());
 
-  function list(lines, into = db) {
+  function list(lines, { into = db, name } = {}) {
     const file = join(scratchFolder(), 'list.txt');
     writeFileSync(file, lines.join('\n'));
-    return importBlocklist(into, file);
+    return importList(into, file, name);
   }
 
   async function assertListings(expected) {
@@ -61,6 +61,74 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
       'https://bakery.example/menu': 'near-blocklist',
       'https://front.example/any/page': 'on-blocklist',
     });
+  });
+
+  test('no order, escape or padding of a query escapes its entry', async () => {
+    await list([
+      'https://cafe.example/go?step=2&amp;id=7&amp;to=a+b&utm_source=feed',
+      'https://drive.google.com/uc?export=download&id=1BadFile',
+      'https://sites.google.com/view/download',
+      'https://docs.google.com/forms/d/e/1FAIpBad7/viewform?usp=sf_link',
+    ]);
+    const padding = Array.from({ length: 200 }, (_, number) => `a${number}`).join('&');
+    await assertListings({
+      'https://cafe.example/go?to=a%20b&id=7&step=2': 'on-blocklist',
+      'https://cafe.example/go?id=7&amp;step=2&amp;to=a+b': 'on-blocklist',
+      [`https://cafe.example/go?${padding}&%69d=7&id=8&step=2&j&to=a+b`]: 'on-blocklist',
+      'https://cafe.example/go?id=7&step=2': 'near-blocklist',
+      'https://drive.google.com/uc?confirm=t&id=1BadFile&export=download': 'on-blocklist',
+      'https://drive.google.com/uc?id=1GoodFile&export=download': null,
+      'https://sites.google.com/view/download?id=1234567': 'on-blocklist',
+      'https://docs.google.com/forms/d/e/1FAIpBad7/viewform?entry.1=x': 'on-blocklist',
+    });
+  });
+
+  test("a shared host's page that names no file, form or video condemns none", async () => {
+    const others = {
+      'https://drive.google.com/uc?export=download': '&id=1GoodFile',
+      'https://www.youtube.com/watch?feature=share': '&v=abc',
+      'https://play.google.com/store/apps/details?hl=en': '&id=org.wikipedia',
+      'https://forms.office.com/Pages/ResponsePage.aspx': '?id=school',
+    };
+    await list(Object.keys(others));
+    for (const [listed, more] of Object.entries(others)) {
+      await assertListings({ [listed]: 'on-blocklist', [listed + more]: null });
+    }
+  });
+
+  test('an Adblock list blocks what it stops, and not the sites that it tidies', async () => {
+    const rules = ['news.example##.ad', 'a.example,b.example##.ad', '@@||good.example^'];
+    const { added, skipped } = await list(['[Adblock Plus 2.0]', '||bad.example^', ...rules]);
+    assert.deepEqual([added, skipped], [1, 3]);
+    await assertListings({
+      'https://www.bad.example/x': 'on-blocklist',
+      'https://news.example/': null,
+      'https://a.example/': null,
+      'https://good.example/': null,
+    });
+  });
+
+  test('an address that holds the delimiter is found whole', async () => {
+    await list(['Website,Brand', 'https://cafe.example/a,b,Paytm', 'https://x.example/,SBI']);
+    await assertListings({ 'https://cafe.example/a,b': 'on-blocklist' });
+  });
+
+  test('importing a list again replaces it, and removing it spares the others', async () => {
+    await list(['https://false.example/page', 'both.example', 'old.example'], { name: 'daily' });
+    await list(['both.example'], { name: 'ours' });
+    const again = await list(['both.example', 'old.example', 'new.example'], { name: 'daily' });
+    assert.deepEqual([again.added, again.alreadyListed, again.removed], [1, 2, 1]);
+    await assertListings({
+      'https://false.example/page': null,
+      'https://new.example/': 'on-blocklist',
+    });
+
+    const [daily, ours] = await findLists(db);
+    assert.deepEqual([daily.name, daily.size, ours.size], ['daily', 3, 1]);
+    assert.ok(daily.importedAt > ours.importedAt);
+    await removeList(db, daily);
+    await assertListings({ 'https://old.example/': null, 'https://both.example/': 'on-blocklist' });
+    assert.deepEqual(await findLists(db), [ours]);
   });
 
   test('a listed page condemns no shared or familiar host', async () => {
@@ -115,7 +183,7 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
     ];
     const elsewhere = await openDatabase(location);
     const before = await Promise.all(others.map(check));
-    await list([QUIET_HOST], elsewhere);
+    await list([QUIET_HOST], { into: elsewhere });
     assert.equal((await check(SITE)).phishingScore, 100);
     assert.deepEqual(await Promise.all(others.map(check)), before);
     await elsewhere.destroy();
@@ -125,6 +193,8 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
     const many = Array.from({ length: 6000 }, (_, index) => `https://bad.example/${index}`);
     await list(many.slice(0, 10));
     assert.deepEqual(await list(['# Comment', 'Not an address', ...many, many.at(-1)]), {
+      name: 'list.txt',
+      removed: 0,
       added: 5990,
       alreadyListed: 11,
       skipped: 1,
@@ -137,11 +207,20 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
       [[], /holds no web addresses/],
       [['<html>', '<h1>Too many requests</h1>', 'bad.example', '</html>'], /most of its lines/],
       [['bad.example', 'PK\x03\x04\0\0'], /not text/],
+      [['[', '  "http://bad.example/"', ']'], /save it as CSV/],
+      [
+        ['Site,Other site', 'a.example,b.example', 'c.example,d.example'],
+        /"Site" and "Other site"/,
+      ],
+      [['http://a.example/,b.example', 'http://c.example/,d.example'], /columns 1 and 2/],
+      [['Brand,Official site', 'SBI,sbi.bank.in'], /under "Official site"/],
+      [['news.example##.ad'], /holds no web addresses/],
       [['id,url', '1,http://bad.example/', '2,"http://cut.exa'], /Quote Not Closed.*line 3/],
     ];
     for (const [lines, message] of files) await assert.rejects(list(lines), message);
-    await assert.rejects(importBlocklist(db, join(scratchFolder(), 'none')), /no such file/);
-    await assert.rejects(importBlocklist(db, scratchFolder()), /it is a folder/);
+    await assert.rejects(importList(db, join(scratchFolder(), 'none')), /no such file/);
+    await assert.rejects(importList(db, scratchFolder()), /it is a folder/);
+    assert.deepEqual(await findLists(db), []);
     assert.deepEqual(await db.selectFrom('blocklistEntries').selectAll().execute(), []);
   });
 });

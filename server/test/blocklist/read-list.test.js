@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
@@ -10,15 +9,17 @@ import { scratchFolder } from '../support/databases.js';
 
 const folder = scratchFolder();
 
-function textsIn(content, name = 'list') {
+async function textsIn(content, name = 'list', textOf = ({ text }) => text) {
   writeFileSync(join(folder, name), content);
-  return Readable.from(readList(join(folder, name)))
-    .map(({ text }) => text)
-    .toArray();
+  const read = [...(await readList(join(folder, name)))];
+  return read.filter(({ isOtherRule }) => !isOtherRule).map(textOf);
 }
 
 const HOSTS = ['one.example', 'two.example', 'three.example'];
 const URLS = ['http://one.example/a,b', 'https://two.example/?x=1;y=2'];
+
+const PAGES = ['http://one.example/login?a=1&b=2', 'https://two.example/kit/'];
+const rowsOf = (row, addresses = PAGES) => addresses.map(row).join('\n');
 
 const URLHAUS_ROWS = URLS.map(
   (url, id) => `"${id}","2026-01-02 03:04:05","${url}","online","https://feed.example/${id}/"`,
@@ -50,6 +51,26 @@ const FORMATS = {
     `sep=;\nFrom feed.example;;\n\nphish_detail_url;Host; URL\nhttp://feed.example/1;x;${URLS[0]}\n;;\nhttp://feed.example/2;x;"${URLS[1]}"\n`,
     URLS,
   ],
+  'a table headed "Phishing URL"': [`Phishing URL,Brand\n${rowsOf((it) => `${it},SBI`)}`, PAGES],
+  'a table headed "Website"': [`Website,Brand\n${rowsOf((it) => `${it},Paytm.com`, HOSTS)}`, HOSTS],
+  'a table headed in Hindi': [`ब्रांड,पता\n${rowsOf((it) => `पेटीएम,${it}`)}\n`, ['पता', ...PAGES]],
+  'a table with no header': [rowsOf((it) => `${it},paytm,2026-01-02`), PAGES],
+  'a table with no header and the address last': [rowsOf((it) => `setup.exe|SBI|${it}`), PAGES],
+  'a table that gives the real site first': [
+    `Real site,IP,Fake link\n${rowsOf((it) => `https://sbi.bank.in/,192.0.2.1,${it}`)}`,
+    PAGES,
+  ],
+  'a table made from a web page': [rowsOf((it) => `${it.replace('&', '&amp;')};SBI`), PAGES],
+  'a log with spaces': [rowsOf((it) => `2026-01-02 03:04 ${it} fake bank`), PAGES],
+  'a list with one note': [
+    `${PAGES.join('\n')}\n${PAGES[1]}x,Fake bank`,
+    [...PAGES, `${PAGES[1]}x`],
+  ],
+  'an Adblock list': [
+    `[Adblock Plus 2.0]\n! Title: feed.example\n||one.example^\n||two.example^$all\nthree.example\n` +
+      `news.example##.ad\nnews.example#@#.ad\n||cdn.example^$script,third-party\n/ads/*\n`,
+    HOSTS,
+  ],
   'a table with tabs': [`id\turl\n1\t${URLS[0]}\n2\t${URLS[1]}`, URLS],
 };
 
@@ -76,10 +97,11 @@ test('gives no address for a row that a broken download cut short', async () => 
 
 test('any list of addresses comes back as it was written', async () => {
   const urls = fc.array(fc.webUrl({ withQueryParameters: true }).map((url) => `${url}/`));
+  const longest = ({ text, orElse }) => orElse ?? text;
   const property = fc.asyncProperty(urls, async (written) => {
-    assert.deepEqual(await textsIn(written.join('\n')), written);
+    assert.deepEqual(await textsIn(written.join('\n'), 'list', longest), written);
     const rows = written.map((url, id) => `${id},"${url}",x`);
     assert.deepEqual(await textsIn(['id,url,target', ...rows].join('\n')), written);
   });
-  await fc.assert(property, { seed: 1, numRuns: 50 });
+  await fc.assert(property, { seed: 1, numRuns: 100 });
 });

@@ -103,12 +103,17 @@ test('control characters in the input never reach the terminal', async () => {
   assert.equal(JSON.parse(json.stdout).input, input);
 });
 
-test('an imported blocklist applies to check as well', async () => {
+test('a blocklist applies to check from its import to its removal', async () => {
   const location = { dataDir: scratchFolder() };
   const file = join(scratchFolder(), 'list.txt');
   writeFileSync(file, 'https://example.org/listed\nexample.net\nnot an address\n');
-  const { stdout } = await runCommand(['blocklist', 'import', file], { location });
+  const blocklist = (...args) => runCommand(['blocklist', ...args], { location });
+  const { stdout, stderr } = await blocklist('import', file);
+  assert.match(stderr, /^Starting a new database in /);
   assert.equal(stdout, 'Added: 2. Already listed: 0.\nSkipped: 1, the first on line 3.\n');
   const [{ verdict }] = await checkJson(['example.org/listed'], { location });
   assert.equal(verdict, 'risky');
+  assert.match((await blocklist('list')).stdout, /^list\.txt {2}entries: 2, imported \d{4}-/);
+  assert.equal((await blocklist('remove', 'list.txt')).stdout, 'Removed the list "list.txt".\n');
+  assert.equal((await blocklist('remove', 'list.txt')).exitCode, 1);
 });

@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { it } from 'node:test';
 import Database from 'better-sqlite3';
 import pg from 'pg';
+import { findLists, removeList } from '../../blocklist/lists.js';
 import { sqliteFile } from '../../database/location.js';
 import { apiClient } from '../support/api.js';
 import { describeOnBothDatabases } from '../support/databases.js';
@@ -37,8 +38,8 @@ describeOnBothDatabases('a database of 0.1.0', (newLocation) => {
   async function openReleased(t) {
     const location = await newLocation();
     const users = await restore(location);
-    const { url } = await startServer(t, { location });
-    return users.map(({ token, replies }) => ({ ...apiClient(url, token), replies }));
+    const { url, db } = await startServer(t, { location });
+    return users.map(({ token, replies }) => ({ ...apiClient(url, token), replies, db }));
   }
 
   it('keeps its sessions, settings, scans, deletions, cursors and announcements', async (t) => {
@@ -49,6 +50,14 @@ describeOnBothDatabases('a database of 0.1.0', (newLocation) => {
         assert.deepEqual(cutTo(old, body), old, path);
       }
     }
+  });
+
+  it('has its blocklist under a name by which it can be removed', async (t) => {
+    const [{ check, db }] = await openReleased(t);
+    const [list] = await findLists(db);
+    assert.equal(list.name, '0.1.0');
+    await removeList(db, list);
+    assert.notEqual((await check('listed-host.example')).body.reasonKey, 'on-blocklist');
   });
 
   it('keeps its blocklist, and takes new scans after the old ones', async (t) => {

@@ -10,10 +10,10 @@ export const BIN = fileURLToPath(new URL('../../bin.js', import.meta.url));
 /** Sees only the given settings, never those of whoever runs the tests. */
 export function spawnCommand(
   args,
-  { location = { dataDir: scratchFolder() }, env, bin = BIN } = {},
+  { location = { dataDir: scratchFolder() }, env, cwd, bin = BIN } = {},
 ) {
   const settings = { DATA_DIR: location.dataDir, DATABASE_URL: location.databaseUrl, OFFLINE: '1' };
-  return spawn(process.execPath, [bin, ...args], { env: { ...settings, ...env } });
+  return spawn(process.execPath, [bin, ...args], { cwd, env: { ...settings, ...env } });
 }
 
 async function outcomeOf(child) {
