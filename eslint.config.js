@@ -64,7 +64,8 @@ export default defineConfig([
     ignores: ['{engine,locales}/**', 'mobile/{app,src}/**'],
     languageOptions: { globals: globals.node },
   },
-  // The engine gets no platform globals, so that it cannot come to depend on Node or a browser.
+  // The engine gets only a global that every platform has, so that it cannot come to depend on Node or a browser.
+  { files: ['engine/**'], languageOptions: { globals: { atob: 'readonly' } } },
   { files: ['{engine,locales}/test/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {

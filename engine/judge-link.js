@@ -1,16 +1,14 @@
 import { displayHost } from './address/display-host.js';
 import { parseAddress } from './address/parse-address.js';
 import { MODEL_VERSION, modelScore } from './model/model.js';
-import { whyFamiliar } from './signals/familiar-site.js';
+import { whyLinkIsFamiliar } from './signals/familiar-site.js';
 import { findingsOf, subjectFor, weigh } from './signals/findings.js';
 import { FAMILIAR_LINK_SIGNALS, LINK_SIGNALS } from './signals/registry.js';
 import { carriedAddresses } from './sites/carried-addresses.js';
-import { unwrap } from './sites/unwrap.js';
+import { wrapperLayers } from './sites/unwrap.js';
 import { UNKNOWN_FROM } from './verdict.js';
 
 const MODELS_REASONS = { safe: 'nothing-suspicious', unknown: 'unclear', risky: 'scam-pattern' };
-// A sign-in page's return address is carried the same way as a scam's, so the depth is small.
-const DEEPEST_CARRIED = 2;
 
 const judgementOf = (address, { phishingScore, signals, reasonKey, values }) => ({
   phishingScore,
@@ -22,7 +20,7 @@ const judgementOf = (address, { phishingScore, signals, reasonKey, values }) => 
 });
 
 function judgeFamiliar(subject) {
-  const familiar = whyFamiliar(subject.site);
+  const familiar = whyLinkIsFamiliar(subject);
   const weighed = weigh(findingsOf(FAMILIAR_LINK_SIGNALS, subject), familiar.score);
   if (weighed.verdict === 'safe') {
     weighed.signals.unshift(familiar.signal);
@@ -39,7 +37,7 @@ function judgeUnfamiliar(subject, score) {
   return judgementOf(subject.address, weighed);
 }
 
-/** A familiar site's good name does not pass to an address that it may redirect to. */
+/** A site's good name does not pass to an address that it may redirect to. */
 function withCarried(own, carried) {
   if (carried.phishingScore < Math.max(UNKNOWN_FROM, own.phishingScore + 1)) return own;
   const isDoubtOnly = carried.reasonKey === MODELS_REASONS.unknown;
@@ -53,23 +51,28 @@ function withCarried(own, carried) {
 
 /** Makes a judgeLink around `scoreAddress`, so that training can try a model not yet shipped. */
 export function createLinkJudge(scoreAddress) {
-  function judge(address, depth) {
-    const inner = unwrap(address);
-    if (inner !== null) {
-      const judgement = judge(inner, depth);
-      if (!judgement.signals.includes('wrapped-link')) judgement.signals.push('wrapped-link');
-      return judgement;
-    }
-    const subject = subjectFor(address);
-    if (!subject.site.isFamiliar) return judgeUnfamiliar(subject, scoreAddress(address));
-    const carried = depth < DEEPEST_CARRIED ? carriedAddresses(address) : [];
-    return carried.map((one) => judge(one, depth + 1)).reduce(withCarried, judgeFamiliar(subject));
+  function judgeAlone(subject) {
+    const { address, site } = subject;
+    if (site.isFamiliar) return judgeFamiliar(subject);
+    return judgeUnfamiliar(subject, scoreAddress(address, site.tenant));
+  }
+
+  function judge(address) {
+    const layers = wrapperLayers(address);
+    const subject = subjectFor(layers.pop());
+    const judgement = carriedAddresses(subject.address)
+      .map((carried) => subjectFor(wrapperLayers(carried).pop()))
+      .filter(({ site }) => site.id !== subject.site.id)
+      .map(judgeAlone)
+      .reduce(withCarried, judgeAlone(subject));
+    if (layers.length > 0) judgement.signals.push('wrapped-link');
+    return judgement;
   }
 
   return (href) => {
     const address = parseAddress(href);
     if (address === null) throw new TypeError('judgeLink needs an http or https address');
-    return judge(address, 0);
+    return judge(address);
   };
 }
 

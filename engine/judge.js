@@ -2,11 +2,11 @@
 
 export { brandOwning, brandsNamedIn } from './brands/brands.js';
 export { judgeEmail } from './judge-email.js';
-export { judgeJourney } from './judge-journey.js';
+export { judgeJourney, reasonNotToRequest } from './judge-journey.js';
 export { judgeLink } from './judge-link.js';
 export { judgePage } from './judge-page.js';
 export { MODEL_VERSION } from './model/model.js';
+export { carriedAddresses } from './sites/carried-addresses.js';
 export { isShortener } from './sites/shorteners.js';
-export { looksSingleUse } from './sites/single-use.js';
 export { siteOf } from './sites/site-of.js';
-export { unwrap } from './sites/unwrap.js';
+export { wrapperLayers } from './sites/unwrap.js';

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'd179822a';
+export const RULES_VERSION = 'fee0628f';

@@ -16,12 +16,27 @@ const PAGES = `
   /products/cotton-kurta?variant={9} /collections/sale?utm_source=whatsapp&utm_medium=social /offers
   /menu?table={9} /booking/{t} /ticket/{u} /appointment /results.php?rollno={9} /reports/{h}
   /form/{t} /feedback?id={t} /apply /survey/{9} /kyc /support/ticket/{9} /index.php /index.html
+  /?p={9} /?s={t} /?id={u} /?ref={t} /?session={h} /view?doc={t}&lang=en /page.php?id={9}&sid={h}
+  /order-status?key={t} /my-account/view-order/{9} /checkout/order-pay/{9}/?pay_for_order=true&key={t}
+  /{9}/orders/{h}?key={h} /thank-you?order_id={9}&signature={h} /download?file={t}&expires={9}
 `
   .trim()
   .split(/\s+/);
+// The doors of software that ordinary firms run, each with the subdomains that it is usually on.
+// prettier-ignore
+const STOCK_SOFTWARE = [
+  ['www blog', '/wp-login.php /wp-login.php?redirect_to={t}&reauth=1 /wp-login.php?action=lostpassword'],
+  ['www shop', '/wp-admin/ /wp-admin/admin.php?page={t} /administrator/index.php /customer/account/login'],
+  ['mail webmail email owa exchange', '/owa/ /owa/auth/logon.aspx /owa/auth/logon.aspx?replaceCurrent=1&url={t}'],
+  ['mail webmail cpanel', '/ /webmail /roundcube/?_task=login /zimbra /SOGo/ /login/?login_only=1'],
+  ['sso adfs login auth', '/adfs/ls/?client-request-id={u} /cas/login?service={t} /idp/profile/SAML2/Redirect/SSO'],
+  ['login accounts account auth id signin', '/ /login /signin /u/login?state={t} /oauth2/authorize?client_id={h}&response_type=code'],
+  ['lms moodle erp vpn hrms', '/login/index.php /web/login /remote/login?lang=en /app/login'],
+].map((row) => row.map((list) => list.split(' ')));
 const SUBDOMAINS = 'app pay portal my shop track erp fees online secure account order'.split(' ');
 
-const SHARE_OF_HOSTS = 0.12;
+const SHARE_OF_HOSTS = 0.15;
+const SHARE_WITH_STOCK_SOFTWARE = 0.18;
 const SHARE_WITH_SUBDOMAIN = 0.25;
 const HEX = '0123456789abcdef';
 const MIXED = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
@@ -37,15 +52,20 @@ function fillIn(template, random) {
   return template.replace(/\{(.)\}/g, (_, kind) => makers[kind]());
 }
 
+function placeOn({ host, domain }, random) {
+  if (random.fraction() < SHARE_WITH_STOCK_SOFTWARE) {
+    const [subdomains, pages] = random.pick(STOCK_SOFTWARE);
+    return `${random.pick(subdomains)}.${domain}${random.pick(pages)}`;
+  }
+  const hasOwnHost = random.fraction() < SHARE_WITH_SUBDOMAIN;
+  return (hasOwnHost ? `${random.pick(SUBDOMAINS)}.${domain}` : host) + random.pick(PAGES);
+}
+
 /** Invented benign rows on a seeded sample of the sites in `examples` that are benign. */
 export function everydayRows(examples) {
   const random = createRandom(2);
   const honest = examples.filter(({ label, parts }) => label === 0 && !parts.isTenant);
   return [...new Map(honest.map(({ parts }) => [parts.domain, parts])).values()]
     .filter(({ name }) => name !== '' && random.fraction() < SHARE_OF_HOSTS)
-    .map(({ host, domain }) => {
-      const hasOwnHost = random.fraction() < SHARE_WITH_SUBDOMAIN;
-      const site = hasOwnHost ? `${random.pick(SUBDOMAINS)}.${domain}` : host;
-      return { url: `https://${site}${fillIn(random.pick(PAGES), random)}`, kind: 'benign' };
-    });
+    .map((parts) => ({ url: `https://${fillIn(placeOn(parts, random), random)}`, kind: 'benign' }));
 }

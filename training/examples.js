@@ -1,4 +1,5 @@
 import { parseAddress } from '../engine/address/parse-address.js';
+import { tenantOf } from '../engine/facts/tenancy.js';
 import { scramble } from '../engine/model/packing.js';
 import { partsOf } from '../engine/model/parts.js';
 
@@ -32,7 +33,7 @@ export function labelledExamples(rows, knownNames) {
     const url = row.url.replace(PLACEHOLDER_MAIL, `$1${MAIL_DOMAINS[at % MAIL_DOMAINS.length]}`);
     const address = parseAddress(url);
     if (!address) return [];
-    const parts = partsOf(address, knownNames);
+    const parts = partsOf(address, tenantOf(address, knownNames));
     const hash = siteHashOf(parts);
     const label = row.kind === 'benign' ? 0 : 1;
     const weight = label === 0 && parts.isTenant ? HONEST_TENANT_WEIGHT : 1;
@@ -43,7 +44,7 @@ export function labelledExamples(rows, knownNames) {
 /** Popular hosts belong to no fold: the shipped model has seen them all, whatever it is asked. */
 export function popularExamples(popular, knownNames) {
   return popular.map(({ address }) => ({
-    parts: partsOf(address, knownNames),
+    parts: partsOf(address, tenantOf(address, knownNames)),
     label: 0,
     weight: POPULAR_HOST_WEIGHT,
     fold: null,

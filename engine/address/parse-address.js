@@ -1,8 +1,13 @@
 import { parse as splitHost } from 'tldts';
 import { URL } from 'whatwg-url-minimum';
+import { withoutTracking } from './tracking.js';
 
 // Without private suffixes, every tenant of pages.dev would be one site.
 const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, validateHostname: false };
+
+// .example stands for a real ending in documents and tests.
+const isKnownEnding = ({ isIcann, isPrivate, publicSuffix }) =>
+  isIcann === true || isPrivate === true || publicSuffix === 'example';
 
 function split(href, base) {
   const url = URL.parse(href, base);
@@ -10,7 +15,7 @@ function split(href, base) {
   const scheme = url.protocol.slice(0, -1);
   if (scheme !== 'https' && scheme !== 'http') return null;
 
-  const { href: whole, hostname, username, password } = url;
+  const { href: whole, hostname, username, password, search: query } = url;
   const host = hostname.endsWith('.') ? hostname.slice(0, -1) : hostname;
   if (host === '') return null;
 
@@ -23,7 +28,8 @@ function split(href, base) {
     host,
     port: url.port,
     path: url.pathname,
-    query: url.search,
+    query,
+    ownQuery: withoutTracking(query),
     fragment: fragmentAt === -1 ? '' : whole.slice(fragmentAt),
     isIp: parts.isIp === true,
     suffix: parts.publicSuffix ?? '',
@@ -31,6 +37,7 @@ function split(href, base) {
     name: parts.domainWithoutSuffix ?? host,
     subdomain: parts.subdomain ?? '',
     isPrivateSuffix: parts.isPrivate === true,
+    isKnownSuffix: isKnownEnding(parts),
   };
 }
 
@@ -40,6 +47,7 @@ let latest = null;
 /**
  * Splits a web address into the parts that every check reads; null unless it is http(s).
  * `href` has no fragment, `host` is ASCII with no root dot, and absent parts are ''.
+ * Judgements read `ownQuery`, which lacks tracking parameters, and requests send `query`.
  * The result may be shared between callers, so it must not be changed.
  */
 export function parseAddress(href, base) {
@@ -49,10 +57,7 @@ export function parseAddress(href, base) {
 }
 
 /** Whether the host ends in a top-level domain that exists. */
-export function hasKnownSuffix(host) {
-  const { isIcann, isPrivate } = splitHost(host, HOST_OPTIONS);
-  return isIcann === true || isPrivate === true;
-}
+export const hasKnownSuffix = (host) => isKnownEnding(splitHost(host, HOST_OPTIONS));
 
 const ESCAPE_RUN = /(?:%[0-9a-f]{2})+/gi;
 

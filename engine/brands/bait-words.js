@@ -15,12 +15,12 @@ const STRONG = words(`
 
 /** Telling only beside a name that nobody else has a reason to use: "hdfc-care". */
 const WEAK = words(`
-  online support help care customer service services official officer manager team admin desk
+  online support help care cares customer service services official officer manager team admin desk
   portal card cards credit debit limit loan loans pay payment payments bill bills upi app apk
   mobile net web id user client access reset notice notification noreply info center centre track
   delivery package order orders shipping status apply sale deal deals promo win spin draw claims
   job jobs hr career careers recruitment franchise dealership tower complaint dept department
-  office mail gov govt india
+  office mail gov govt india number tollfree
 `);
 
 /** They say nothing, but may be glued to a name without hiding it: "mysbi". */

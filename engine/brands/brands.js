@@ -1,5 +1,6 @@
 import { asLatin } from '../address/scripts.js';
 import { tenantOf } from '../facts/tenancy.js';
+import { knownNames } from '../model/model.js';
 import { baitSpelling } from './bait-words.js';
 import { brandRegistering } from './brand-table.js';
 import { findKeywords } from './find-keywords.js';
@@ -10,7 +11,7 @@ const GREETINGS = /\b(?:sign|log) ?(?:in|on)\b|\b(?:welcome|to|with|home|page|in
 
 /** The brand whose own page this is, or null. A tenant's page is never its host's. */
 export function brandOwning(address) {
-  return tenantOf(address) === null ? brandRegistering(address) : null;
+  return tenantOf(address, knownNames) === null ? brandRegistering(address) : null;
 }
 
 /** "Apple account" names the brand; "Apple Valley School" does not. */

@@ -23,11 +23,16 @@ for (const keyword of KEYWORDS.filter(({ text }) => text.length >= SHORTEST_KEYW
 
 const LETTER_PAIRS_LIKE = { m: ['rn', 'nn'], w: ['vv'], d: ['cl'] };
 
+const DIGIT_LIKE = { i: '1', l: '1', o: '0', s: '5', e: '3', a: '4' };
+
 /** 'sly' for a slip that the eye skips, 'plain' for any other single slip, else null. */
-function slipBetween(word, real) {
+export function slipBetween(word, real) {
   if (Math.abs(word.length - real.length) > 1 || word === real) return null;
   let at = 0;
   while (word[at] === real[at]) at += 1;
+  // Most pairs differ again three letters on, which costs less to see than what follows.
+  const shift = word.length - real.length;
+  if (at + 3 < real.length && word[at + 3 + shift] !== real[at + 3]) return null;
   const agreeAfter = (inWord, inReal) => word.slice(at + inWord) === real.slice(at + inReal);
 
   if (word.length > real.length) {
@@ -39,15 +44,24 @@ function slipBetween(word, real) {
     if (!agreeAfter(0, 1)) return null;
     return real[at] === real[at - 1] ? 'sly' : 'plain';
   }
-  if (agreeAfter(1, 1)) return 'plain';
+  if (agreeAfter(1, 1)) return word[at] === DIGIT_LIKE[real[at]] ? 'sly' : 'plain';
   return word[at] === real[at + 1] && word[at + 1] === real[at] && agreeAfter(2, 2) ? 'sly' : null;
+}
+
+// "air" in "airindia": another firm's initials before the same everyday word are no misspelling.
+const INITIALS_AND_WORD = /^[a-z]{2,3}(india|bank)$/;
+
+function hasOtherInitials(word, real) {
+  const everydayWord = INITIALS_AND_WORD.exec(real)?.[1];
+  return everydayWord !== undefined && word.endsWith(everydayWord);
 }
 
 function closestOf(keywords, word) {
   if (keywords === undefined) return null;
   for (const keyword of keywords) {
     const slip = slipBetween(word, keyword.text);
-    if (slip !== null && !NOT_TYPOS.has(word)) return { keyword, isSly: slip === 'sly' };
+    if (slip === null || (slip === 'plain' && hasOtherInitials(word, keyword.text))) continue;
+    if (!NOT_TYPOS.has(word)) return { keyword, isSly: slip === 'sly' };
   }
   return null;
 }

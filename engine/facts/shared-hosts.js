@@ -18,11 +18,11 @@ export const SUBDOMAIN_HOSTS = new Set(
 
 /**
  * What a tenant's address can tell. A `named` one (github.com/priya) is judged like any site. A
- * `file` says nothing of who is behind it, so it is never Safe. Nor is an `everyday` form, chat or
- * payment page, and as most of those are honest, the model alone may not call one Risky either.
+ * `file` says nothing of who is behind it, so it is never Safe. Nor is an `everyday` form or payment
+ * page or a `chat`, and as most of those are honest, the model alone may not call one Risky either.
  */
-export const TENANCY = { named: 'named', file: 'file', everyday: 'everyday' };
-const { named, file, everyday } = TENANCY;
+export const TENANCY = { named: 'named', file: 'file', everyday: 'everyday', chat: 'chat' };
+const { named, file, everyday, chat } = TENANCY;
 
 // [kind, path segments that name one tenant, hosts, the paths that are let out if not all are]
 // prettier-ignore
@@ -39,10 +39,12 @@ const PATH_HOST_GROUPS = [
   [file, 5, 'acrobat.adobe.com express.adobe.com new.express.adobe.com indd.adobe.com'],
   [file, 2, 'heyzine.com online.fliphtml5.com'],
   [file, 3, 'amazon.com', /^\/(?:clouddrive|photos\/share)\//],
-  [everyday, 1, 'wa.me api.whatsapp.com chat.whatsapp.com t.me telegram.me telegram.dog'],
+  [chat, 1, 'wa.me api.whatsapp.com chat.whatsapp.com t.me telegram.me telegram.dog m.me'],
+  [chat, 1, 'whatsapp.com web.whatsapp.com', /^\/send\/?$/],
+  [everyday, 3, 'objects.githubusercontent.com release-assets.githubusercontent.com'],
   [everyday, 5, 'docs.google.com drive.google.com drive.usercontent.google.com forms.gle tally.so'],
   [everyday, 5, 'forms.office.com forms.microsoft.com forms.cloud.microsoft onedrive.live.com'],
-  [everyday, 5, '1drv.ms forms.zohopublic.in forms.zohopublic.com'],
+  [everyday, 5, '1drv.ms form.typeform.com forms.zohopublic.in forms.zohopublic.com'],
   [everyday, 3, 'paypal.me razorpay.me pages.razorpay.com rzp.io p.paytm.me payments.cashfree.com'],
   [everyday, 4, 'dropbox.com', /^\/(?:s|sh|scl|t|l)\//],
   [everyday, 2, 'canva.com', /^\/design\//],

@@ -22,13 +22,19 @@ export const withoutWww = (host) => (host.startsWith('www.') ? host.slice(4) : h
 
 /** Reads what the reference lists say about a name from the tables that training packed. */
 export function createKnownNames({ exact, facts, rough }) {
-  const factsOf = (host) => facts[lookUp(exact, withoutWww(host), SPACES.host)];
+  // One check asks several things of the same host in a row.
+  let latestHost, latestFacts;
+  function factsOf(host) {
+    if (host !== latestHost) latestFacts = facts[lookUp(exact, withoutWww(host), SPACES.host)];
+    latestHost = host;
+    return latestFacts;
+  }
   return {
     /** The rank bucket of this very host, or 0. A popular tenant does not lift its parent. */
     popularityOf: (host) =>
       factsOf(host).rank || (lookUp(rough, withoutWww(host), SPACES.host) === 1 ? TAIL_RANK : 0),
-    /** The lists that hold this very host, as a sum of LIST_BIT values. */
-    listsOf: (host) => factsOf(host).lists,
+    /** Whether the reference list of this kind (see LIST_KINDS) holds this very host. */
+    isListedAs: (kind, host) => (factsOf(host).lists & LIST_BIT[kind]) !== 0,
     /** 1 to 3 where some host of the site is more popular than the domain itself, else 0. */
     subdomainFameOf: (domain) => lookUp(rough, domain, SPACES.site),
     /** 2 or 3 where a popular site has this name under any suffix, else 0. */

@@ -1,3 +1,4 @@
+import { tenantOf } from '../facts/tenancy.js';
 import { RISKY_FROM, UNKNOWN_FROM } from '../verdict.js';
 import { marginOf } from './forest.js';
 import { measure } from './measure.js';
@@ -8,7 +9,8 @@ import { createSuffixes } from './suffixes.js';
 export function createScorer({ suffixes, weights, forest }, knownNames) {
   const tables = { knownNames, suffixOf: createSuffixes(suffixes), weights };
   const trees = { splits: Int32Array.from(forest.splits), leaves: Int32Array.from(forest.leaves) };
-  return (address) => marginOf(trees, measure(partsOf(address, knownNames), tables));
+  return (address, tenant = tenantOf(address, knownNames)) =>
+    marginOf(trees, measure(partsOf(address, tenant), tables));
 }
 
 /** Maps a margin to 0–100, so that the two thresholds fall on the edges of the verdict bands. */

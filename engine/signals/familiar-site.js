@@ -1,3 +1,4 @@
+import { socialHandleOf } from '../sites/social.js';
 import { brandValues } from './findings.js';
 
 const REGISTRY_REASONS = { bank: 'registered-bank', government: 'government-site' };
@@ -16,4 +17,10 @@ export function whyFamiliar({ brand, registry }) {
     return { signal: 'closed-registry', score: 3, reasonKey: REGISTRY_REASONS[registry] };
   }
   return { signal: 'well-known-site', score: 8, reasonKey: 'well-known-site' };
+}
+
+/** The same for a link, where a social site vouches for itself and not for what is posted. */
+export function whyLinkIsFamiliar({ address, site }) {
+  if (socialHandleOf(address) === null) return whyFamiliar(site);
+  return { signal: 'well-known-site', score: 12, reasonKey: 'social-post' };
 }

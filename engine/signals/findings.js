@@ -28,7 +28,7 @@ export function subjectFor(address) {
   const { name, subdomain } = address;
   const site = siteOf(address);
   const stem = site.tenant?.label ?? (subdomain ? `${subdomain}.${name}` : name);
-  return { address, site, stem: site.isShortener ? '' : stem };
+  return { address, site, stem: site.isShortener || site.isUnconfirmed ? '' : stem };
 }
 
 /** Adds what the signals find to `findings`: strongest first, and among equals in their order. */

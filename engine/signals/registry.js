@@ -1,9 +1,16 @@
 // Every signal, by what it reads. findings.js says what one is.
 
-import { brandInPath, impersonation, textBeforeHost } from './address/brand.js';
-import { ipHost, noTls, sharedHost, shortened } from './address/host.js';
+import { brandInHandle, brandInPath, impersonation, textBeforeHost } from './address/brand.js';
+import {
+  ipHost,
+  noSuchEnding,
+  noTls,
+  sharedHost,
+  shortened,
+  unconfirmedOwner,
+} from './address/host.js';
 import { disguisedLetters, fakeOfficialEnding, lureWords, manySubdomains } from './address/name.js';
-import { credentialPath, download } from './address/path.js';
+import { credentialPath, download, endlessWrapper } from './address/path.js';
 import {
   askingTheUnaskable,
   backTrap,
@@ -21,7 +28,9 @@ import {
 import {
   blocklisted,
   newDomain,
+  prefersApp,
   riskyHop,
+  riskyLead,
   sentFile,
   unfamiliarRedirect,
   unseenEnd,
@@ -34,7 +43,7 @@ import {
   takesNoMail,
 } from './sender.js';
 
-export const FAMILIAR_LINK_SIGNALS = [textBeforeHost, noTls];
+export const FAMILIAR_LINK_SIGNALS = [textBeforeHost, brandInHandle, endlessWrapper, noTls];
 
 export const LINK_SIGNALS = [
   impersonation,
@@ -43,7 +52,9 @@ export const LINK_SIGNALS = [
   brandInPath,
   download,
   ipHost,
+  noSuchEnding,
   shortened,
+  unconfirmedOwner,
   lureWords,
   sharedHost,
   manySubdomains,
@@ -52,7 +63,7 @@ export const LINK_SIGNALS = [
 ];
 
 /** One stop of a journey: `{ address, site, name, judgement, isFirst, isLast }` and its evidence. */
-export const STOP_SIGNALS = [blocklisted, sentFile, riskyHop];
+export const STOP_SIGNALS = [blocklisted, riskyHop, riskyLead, prefersApp];
 
 /** Likewise, for the stop's `page`. */
 export const PAGE_SIGNALS = [
@@ -71,7 +82,7 @@ export const PAGE_SIGNALS = [
 ];
 
 /** The whole journey: `{ stops, ending, domainAgeDays }`. */
-export const ROUTE_SIGNALS = [newDomain, unseenEnd, unfamiliarRedirect];
+export const ROUTE_SIGNALS = [sentFile, newDomain, unseenEnd, unfamiliarRedirect];
 
 export const FAMILIAR_SENDER_SIGNALS = [takesNoMail];
 

@@ -5,7 +5,9 @@ const FREE_PROVIDERS = new Set(
   `gmail.com googlemail.com googlegroups.com outlook.com outlook.in hotmail.com live.com live.in
   msn.com yahoo.com yahoo.in yahoo.co.in yahoo.co.jp ymail.com rediffmail.com rediff.com icloud.com
   me.com aol.com proton.me protonmail.com zohomail.in zohomail.com zoho.com mail.com gmx.com
-  yandex.com`.split(/\s+/),
+  yandex.com bsnl.in dataone.in sancharnet.in airtelmail.in vsnl.com vsnl.net sify.com`.split(
+    /\s+/,
+  ),
 );
 
 /** 'free' or 'disposable' where anyone can get an address at this host, else null. */

@@ -1,6 +1,7 @@
 import { brandRegistering } from '../brands/brand-table.js';
 import { tenantOf } from '../facts/tenancy.js';
-import { isListedAs, ranksWithin } from '../model/model.js';
+import { isListedAs, knownNames, ranksWithin } from '../model/model.js';
+import { isUnconfirmedBusiness } from './business-hosts.js';
 import { isShortener } from './shorteners.js';
 
 // A host vouches for itself from further down the ranking than a domain does for its subdomains.
@@ -16,10 +17,11 @@ const isListed = ({ domain }) => ranksWithin(domain, Infinity) || isListedAs('ba
  * What is known of the site that an address belongs to. `id` differs between sites and between
  * tenants of one host. A familiar site is a `brand`'s own, under a closed `registry`, or among the
  * most popular; an established one is anywhere in the popularity list, or in the list of banks.
+ * An unconfirmed one is used in honest text messages, by an owner whom we do not know.
  */
 export function siteOf(address) {
   const registry = closedRegistryOf(address);
-  const tenant = registry === null ? tenantOf(address) : null;
+  const tenant = registry === null ? tenantOf(address, knownNames) : null;
   const isShort = registry === null && isShortener(address);
   const isOwn = tenant === null && !isShort;
   const brand = isOwn ? brandRegistering(address) : null;
@@ -29,6 +31,7 @@ export function siteOf(address) {
     isFamiliar: isOwn && (brand !== null || registry !== null || isPopular(address)),
     isEstablished: ranksWithin(address.host, Infinity) || (isOwn && isListed(address)),
     isShortener: isShort,
+    isUnconfirmed: isUnconfirmedBusiness(address),
     tenant,
     brand,
     registry,

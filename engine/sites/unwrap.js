@@ -85,3 +85,15 @@ export function unwrap(address) {
   const inner = readerFor(address)?.(address);
   return inner ? parseAddress(inner) : null;
 }
+
+// Mail filters and forwarding add a few layers. Each costs a parse of the whole link.
+const MOST_LAYERS = 10;
+
+/** The address, then each one wrapped inside it. The last is still a wrapper if there were too many. */
+export function wrapperLayers(address) {
+  const layers = [address];
+  for (let inner = unwrap(address); inner && layers.length <= MOST_LAYERS; inner = unwrap(inner)) {
+    layers.push(inner);
+  }
+  return layers;
+}

@@ -11,12 +11,13 @@ const OTHER = `https://${OTHER_QUIET_HOST}/`;
 const FAMILIAR = 'https://www.wikipedia.org/';
 const SHORT = 'https://bit.ly/k3q';
 const SCAM = 'https://hdfcbank-kyc-update.example/login';
+const PLAIN_PAGE = { text: 'Open from nine to five.', textLength: 23 };
 const UNSEEN = [
   'unreachable',
   'not-public',
   'unusual-port',
   'too-large',
-  'busy',
+  'page-withheld',
   'single-use',
   'opens-app',
 ];
@@ -24,7 +25,7 @@ const UNDECIDED = ['too-many-redirects', 'opens-payment', 'bad-certificate'];
 
 /** Also proves that whatever is judged can be worded in every language. */
 function judge(hops, ending = 'arrived', domainAgeDays) {
-  const toHop = (hop) => (typeof hop === 'string' ? { href: hop } : hop);
+  const toHop = (hop) => (typeof hop === 'string' ? { href: hop, page: PLAIN_PAGE } : hop);
   return worded(judgeJourney({ hops: hops.map(toHop), ending, domainAgeDays }));
 }
 
@@ -40,14 +41,14 @@ const withForm = (href, title, asksFor = 'password', action = href) => ({
 
 test('a link that was not followed keeps the judgement of its address', () => {
   for (const href of [SITE, FAMILIAR, SHORT, SCAM]) {
-    assert.deepEqual(judge([href], 'not-followed'), judgeLink(href));
+    assert.deepEqual(judge([href], 'not-followed'), { ...judgeLink(href), openUrl: href });
   }
 });
 
 test('a page that was not seen leaves an unfamiliar site Unknown and a familiar one Safe', () => {
   for (const ending of UNSEEN) {
     assert.equal(outcome([SITE], ending), `unknown: ${ending}`);
-    assert.deepEqual(judge([FAMILIAR], ending), judgeLink(FAMILIAR));
+    assert.deepEqual(judge([FAMILIAR], ending), { ...judgeLink(FAMILIAR), openUrl: FAMILIAR });
   }
 });
 

@@ -3,9 +3,11 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { parseAddress } from '../address/parse-address.js';
 import { BRANDS } from '../brands/brand-table.js';
 import { readInput } from '../input/read-input.js';
 import { createLinkJudge, judgeLink } from '../judge-link.js';
+import { siteOf } from '../sites/site-of.js';
 import { verdictFor } from '../verdict.js';
 import { BRAND_SCAMS, HONEST_LINKS, OTHER_SCAMS } from './support/addresses.js';
 import { awkwardText, holdsFor } from './support/properties.js';
@@ -195,4 +197,116 @@ test('any link gets a whole score from 0 to 100 that never falls as the model’
       [0, ...scores, 100].sort((a, b) => a - b),
     );
   });
+});
+
+test('tracking parameters change no judgement', () => {
+  const tags = [
+    'fbclid=IwAR0x9',
+    'gclid=Cj0KCQ&gad_source=1',
+    'utm_source=https://kalpit.top/',
+    'ttclid=E.C.P',
+    'mc_eid=8a1',
+  ];
+  const judged = (link) => ({ ...shipped(link), finalUrl: undefined });
+  for (const link of [...HONEST_LINKS, ...OTHER_SCAMS, 'bit.ly/']) {
+    const { target } = readInput(link, 'link');
+    // In a wrapper, the tag would be the inner link's.
+    if (judged(target).signals.includes('wrapped-link')) continue;
+    for (const tag of tags) {
+      assert.deepEqual(
+        judged(`${target}${target.includes('?') ? '&' : '?'}${tag}`),
+        judged(target),
+        link,
+      );
+    }
+  }
+});
+
+test('order keys and the doors of stock software are not signs of a scam', () => {
+  const names = [
+    'nairtextiles.in',
+    'deccanprinters.com',
+    'sundaramhardware.co.in',
+    'patelagro.com',
+  ];
+  const places = (name) => [
+    `${name}/wp-login.php`,
+    `mail.${name}/owa/`,
+    `webmail.${name}/owa/auth/logon.aspx?replaceCurrent=1`,
+    `${name}/checkout/order-received/4821/?key=wc_order_Hk3Zq8LmP0aTy`,
+  ];
+  assert.deepEqual(
+    names.flatMap(places).filter((link) => shipped(link).verdict === 'risky'),
+    [],
+  );
+});
+
+test('any site’s carried address counts, however it is written, except its own', () => {
+  const scam = 'paytm-kyc.example/login';
+  for (const carrier of ['search.app/?link=', 'kalpit.in/out?url=', 'paytm.com/go?to=']) {
+    for (const written of [scam, encodeURIComponent(`https://${scam}`), btoa(`https://${scam}`)]) {
+      assert.equal(trusting(carrier + written).verdict, 'risky', carrier + written);
+    }
+  }
+  for (const link of [
+    'kalpit.in/login?next=https://kalpit.in/a.apk',
+    'kalpit.in/view?url=index.php',
+  ]) {
+    assert.equal(trusting(link).verdict, 'safe', link);
+  }
+  for (const link of ['search.app/k3Qx', 'qr.io/r/k3Qx'])
+    assert.equal(trusting(link).verdict, 'unknown');
+});
+
+test('too many wrappers are left unopened, and are never Safe', () => {
+  const wrapped = (layers) => `https://${'www.google.com/amp/s/'.repeat(layers)}wikipedia.org/`;
+  assert.equal(trusting(wrapped(10)).verdict, 'safe');
+  assert.equal(trusting(wrapped(11)).reasonKey, 'too-many-redirects');
+});
+
+test('no one-slip copy of a bank’s address is Safe, and a disguised one is Risky', () => {
+  const banks = BRANDS.filter(({ domains }) => domains.some((each) => each.endsWith('.bank.in')));
+  for (const real of banks
+    .flatMap(({ domains }) => domains)
+    .filter((each) => each.indexOf('.') > 2)) {
+    for (let at = 0; at < real.indexOf('.'); at += 1) {
+      for (const slip of ['', 'q', real[at].repeat(2)]) {
+        const copy = `https://${real.slice(0, at)}${slip}${real.slice(at + 1)}/`;
+        const { isEstablished, isFamiliar } = siteOf(parseAddress(copy));
+        if (!isEstablished && !isFamiliar) assert.notEqual(trusting(copy).verdict, 'safe', copy);
+      }
+    }
+  }
+  assertNames('i0b.in', 'Indian Overseas Bank');
+  assertNames('kottak.com', 'Kotak Mahindra Bank');
+  assertNames('federalbanj.co.in', 'Federal Bank');
+  for (const link of ['adrindia.org', 'fairindia.org.in'])
+    assert.notEqual(trusting(link).verdict, 'risky');
+  assert.deepEqual(trusting('akrindia.org').signals, []);
+});
+
+test('India’s real addresses are not accused, and only a proven owner’s are Safe', () => {
+  for (const [link, verdict, reasonKey, brand] of [
+    ['hdfcbk.io/k/Zt41', 'safe', 'official-site', 'HDFC Bank'],
+    ['hdfcergo.com', 'safe', 'official-site', 'HDFC ERGO'],
+    ['icicibank-acs.wibmo.com/v1/auth', 'safe', 'official-site', 'Wibmo'],
+    ['yesbnk.in/a/Zt41', 'unknown', 'hidden-destination'],
+    ['icici.co', 'unknown', 'unconfirmed-owner'],
+    ['t.me/kalpit', 'unknown', 'opens-chat'],
+    ['x.com/PaytmKycHelp', 'unknown', 'brand-handle', 'Paytm'],
+    ['youtube.com/@airtel.9000000001', 'unknown', 'brand-handle', 'Airtel'],
+    ['x.com/kalpit/status/1', 'safe', 'social-post'],
+    ['facebook.com/flipkart', 'safe', 'social-post'],
+    ['facebook.com/login', 'safe', 'official-site', 'Facebook'],
+    ['https://kalpit.comm', 'unknown', 'no-such-ending'],
+  ]) {
+    for (const check of [trusting, alarmed]) {
+      const judged = check(link);
+      assert.deepEqual(
+        [judged.verdict, judged.reasonKey, judged.reasonValues.brand],
+        [verdict, reasonKey, brand],
+        link,
+      );
+    }
+  }
 });

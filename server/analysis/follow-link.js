@@ -1,16 +1,16 @@
 import { parseAddress, percentDecode, readUpi } from '../../engine/index.js';
-import { isShortener, looksSingleUse } from '../../engine/judge.js';
+import { reasonNotToRequest, wrapperLayers } from '../../engine/judge.js';
 import { createCookies } from './cookies.js';
 import { readReply } from './page/read-reply.js';
 import { resolveAddress } from './page/resolve-address.js';
-import { wrapperLayers } from './wrapper-layers.js';
 
 const MAX_REDIRECTS = 5;
 // A cookie bounce comes back once. Coming back again is a loop, however the cookies change.
 const MAX_VISITS = 2;
 const LATE_READ_BYTES = 16 * 1024;
 const APP_SCHEME = /^(?!https?:)[a-z][a-z0-9+.-]*:/i;
-const INTENT_FALLBACK = /^intent:.*;S\.browser_fallback_url=([^;]+)/i;
+// What sites answer to a visitor whom they take for a robot.
+const GATE_STATUSES = new Set([401, 403, 429, 503]);
 // Scam pages show themselves only to phones, and something harmless to whatever says it is a robot.
 const BROWSER_HEADERS = {
   'user-agent':
@@ -19,13 +19,32 @@ const BROWSER_HEADERS = {
   'accept-language': 'en-IN,en;q=0.9,hi;q=0.8',
 };
 
-/** `{ next }`, or the `ending` of a link that leads off the web. */
+/** Android opens an `intent:` link's own address, and its fallback only if no app takes that. */
+function readIntent(location) {
+  const [, data, extras] = /^intent:([^#]*)#Intent(;.*)$/is.exec(location) ?? [];
+  if (extras === undefined) return { href: location };
+  const extra = (name) => new RegExp(`;${name}=([^;]+)`, 'i').exec(extras)?.[1];
+  const scheme = extra('scheme');
+  if (/^https?$/i.test(scheme)) return { href: `${scheme}:${data}` };
+  const href = percentDecode(extra('S\\.browser_fallback_url') ?? location);
+  return { href, opensApp: Boolean(scheme ?? extra('package')) };
+}
+
+/** `{ next, opensApp }`, or the `ending` of a link that leads off the web. */
 function destinationOf(location, address) {
-  const fallback = INTENT_FALLBACK.exec(location)?.[1];
-  const next = resolveAddress(fallback ? percentDecode(fallback) : location, address);
-  if (next) return { next };
   if (readUpi(location)) return { ending: 'opens-payment' };
-  return { ending: APP_SCHEME.test(location) ? 'opens-app' : 'unreadable-redirect' };
+  const { href, opensApp } = readIntent(location);
+  const next = resolveAddress(href, address);
+  if (next) return { next, opensApp };
+  return { ending: APP_SCHEME.test(location) ? 'opens-app' : 'hidden-redirect' };
+}
+
+function endingOf({ status, failure }, { isHidden, isDocument }) {
+  if (isHidden) return 'hidden-redirect';
+  // Scam kits answer a checker with an error page, so one proves nothing about the real page.
+  if (status >= 300) return GATE_STATUSES.has(status) ? 'page-withheld' : 'unreachable';
+  // We read nothing in a document, so the rest of one would tell us no more than its start.
+  return failure && !isDocument ? failure : 'arrived';
 }
 
 /** Many large pages can end together at the deadline; reading them all would delay every answer. */
@@ -36,20 +55,23 @@ function cutIfLate(reply, deadline) {
 
 /**
  * Follows a link as far as it may be followed, and gives the journey that judgeJourney reads.
- * `onHop` hears of each address before it is requested, so that other look-ups can start.
+ * `listingsOf` gives what the blocklist says of a hop. `onHop` hears of each address before it is
+ * requested, so that other look-ups can start.
  */
-export async function followLink(target, { client, deadline, onHop }) {
+export async function followLink(target, { client, deadline, evidence, listingsOf, onHop }) {
   const cookies = createCookies();
   const visits = [];
   const hops = [];
 
-  function reasonToStopAt(address) {
+  function reasonToStopAt(address, hop) {
     const earlier = visits.filter(({ href }) => href === address.href);
     const isRepeat = earlier.some(({ cookieVersion }) => cookieVersion === cookies.version);
     if (isRepeat || earlier.length >= MAX_VISITS) return 'loop';
     if (visits.length > MAX_REDIRECTS) return 'too-many-redirects';
-    if (looksSingleUse(address) && !isShortener(address)) return 'single-use';
-    return undefined;
+    // The engine reads some names that browsers and the cookie jar refuse, such as broken punycode.
+    return (
+      reasonNotToRequest(hop, evidence) ?? (URL.canParse(address.href) ? undefined : 'not-public')
+    );
   }
 
   async function visit(address, hop) {
@@ -60,22 +82,23 @@ export async function followLink(target, { client, deadline, onHop }) {
     if (!reply.status) return { ending: reply.failure };
 
     cookies.keep(address, reply.headers['set-cookie']);
-    const { location, evidence } = readReply(reply, address);
-    Object.assign(hop, evidence);
-    if (location !== undefined) return destinationOf(location, address);
-    // Scam kits answer a checker with an error page, so one proves nothing about the real page.
-    return { ending: reply.failure ?? (reply.status < 300 ? 'arrived' : 'unreachable') };
+    const content = readReply(reply, address);
+    Object.assign(hop, content.evidence);
+    if (hop.leads?.length > 0) Object.assign(hop, await listingsOf(hop));
+    if (content.location === undefined) return { ending: endingOf(reply, content) };
+    return destinationOf(content.location, address);
   }
 
   let next = parseAddress(target);
   let ending;
   while (!ending) {
     const hop = { href: next.href };
+    Object.assign(hop, await listingsOf(hop));
     const address = wrapperLayers(next).at(-1);
     hops.push(hop);
     onHop(address);
-    ending = reasonToStopAt(address);
-    if (!ending) ({ next, ending } = await visit(address, hop));
+    ending = reasonToStopAt(address, hop);
+    if (!ending) ({ next, ending, opensApp: hop.opensApp } = await visit(address, hop));
   }
   return { hops, ending };
 }

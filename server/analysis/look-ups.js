@@ -1,4 +1,5 @@
 import { createDomainAge } from './domain-age.js';
+import { createFetchSlots } from './fetch-slots.js';
 import { followLink } from './follow-link.js';
 import { createResolver, takesMail } from './network/dns.js';
 import { createGuardedClient } from './network/guarded-client.js';
@@ -14,19 +15,23 @@ export function createLookUps({ domainAge, network = {} }) {
     resolver = createResolver(),
     timeLimitMs = TIME_LIMIT_MS,
     sideWaitMs = SIDE_LOOK_UP_WAIT_MS,
+    slots,
     ...clientOptions
   } = network;
   const client = createGuardedClient({ resolver, ...clientOptions });
+  const withSlot = createFetchSlots(slots);
   const ageInDays = domainAge ? createDomainAge(client) : async () => undefined;
 
   return {
     takesMail: (domain) => within(sideWaitMs, takesMail(domain, resolver)),
 
-    async follow(target) {
+    async follow(target, { userId, evidence, listingsOf }) {
       const deadline = performance.now() + timeLimitMs;
       let lastAge;
       const onHop = (address) => (lastAge = ageInDays(address));
-      const journey = await followLink(target, { client, deadline, onHop });
+      const journey = await withSlot(userId, () =>
+        followLink(target, { client, deadline, evidence, listingsOf, onHop }),
+      );
       const wait = Math.min(sideWaitMs, deadline - performance.now());
       return { ...journey, domainAgeDays: await within(wait, lastAge) };
     },

@@ -1,9 +1,11 @@
 import { percentDecode } from '../../address/parse-address.js';
 import { asLatin } from '../../address/scripts.js';
 import { BAIT, baitIn } from '../../brands/bait-words.js';
+import { nearBankAddress } from '../../brands/bank-addresses.js';
 import { brandSpeltIn } from '../../brands/brand-table.js';
 import { findKeywords } from '../../brands/find-keywords.js';
 import { imitationIn, USE } from '../../brands/imitation.js';
+import { socialHandleOf } from '../../sites/social.js';
 import { brandValues } from '../findings.js';
 import { asksForCredentials } from './path.js';
 
@@ -20,8 +22,7 @@ function isBareName({ keyword, before, after }, address, site) {
   return !(keyword.brand.isWorldwide && isCountrySite) || OPEN_COUNTRY_CODES.test(address.suffix);
 }
 
-/** A brand's name, or a near copy of it, in a host that is not the brand's. */
-export function impersonation({ address, site, stem }) {
+function borrowedName({ address, site, stem }) {
   const found = address.isIp ? null : imitationIn(stem);
   if (found === null) return null;
   const { brand, use, match } = found;
@@ -43,6 +44,41 @@ export function impersonation({ address, site, stem }) {
     risky: isLookalike ? 'lookalike' : 'borrowed-name',
     values: brandValues(brand),
   };
+}
+
+/** One slip from a bank's own address, such as sb1.co.in. */
+function bankLookalike({ address, site, stem }) {
+  const near = stem === '' || site.isEstablished || site.isTenant ? null : nearBankAddress(address);
+  if (near === null) return null;
+  return {
+    signal: 'lookalike-domain',
+    floor: near.isBlatant ? 88 : 50,
+    unknown: 'brand-mention',
+    risky: 'lookalike',
+    values: brandValues(near.brand),
+  };
+}
+
+/** A brand's name or a bank's address, or a near copy of one, in a host that is not theirs. */
+export function impersonation(subject) {
+  const byName = borrowedName(subject);
+  const byAddress = bankLookalike(subject);
+  return byAddress !== null && byAddress.floor > (byName?.floor ?? 0) ? byAddress : byName;
+}
+
+/** "sbi.customer.care": anyone can take such a name, though brands do run help accounts too. */
+export function brandInHandle({ address, site }) {
+  const handle =
+    socialHandleOf(address)
+      ?.replace(/([a-z])([A-Z])/g, '$1.$2')
+      .toLowerCase() ?? '';
+  const match = findKeywords(handle).find(({ keyword, before, after }) => {
+    const bait = baitIn(`${before} ${after}`);
+    return keyword.brand !== site.brand && (bait !== BAIT.none || /\d{10}/.test(handle));
+  });
+  if (match === undefined) return null;
+  const values = brandValues(match.keyword.brand);
+  return { signal: 'borrowed-brand-name', floor: 55, unknown: 'brand-handle', values };
 }
 
 function textToSearch(address, { tenant }) {

@@ -1,6 +1,7 @@
 import { percentDecode } from '../../address/parse-address.js';
 import { findKeywords } from '../../brands/find-keywords.js';
 import { fileKindOf } from '../../facts/file-kind.js';
+import { unwrap } from '../../sites/unwrap.js';
 
 const CREDENTIAL_WORDS =
   /log-?[io]n|sign-?in|passw(?:or)?d|netbanking|verif(?:y|ication)|(?:^|[^a-z])(?:e?kyc|otp)(?![a-z])/i;
@@ -31,4 +32,10 @@ export function download({ address }) {
   }
   const signal = `${kind}-download`;
   return { signal, floor: isApp ? 62 : 35, unknown: signal, risky: 'risky-download' };
+}
+
+/** What is still a wrapper after unwrapping had too many layers, and hides where it ends. */
+export function endlessWrapper({ address }) {
+  if (unwrap(address) === null) return null;
+  return { signal: 'too-many-redirects', floor: 60, unknown: 'too-many-redirects' };
 }

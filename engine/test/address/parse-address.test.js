@@ -12,6 +12,7 @@ test('splits an address into its parts', () => {
     port: '8080',
     path: '/x%20y',
     query: '?q=1',
+    ownQuery: '?q=1',
     fragment: '#top',
     isIp: false,
     suffix: 'co.in',
@@ -19,6 +20,7 @@ test('splits an address into its parts', () => {
     name: 'kalpit',
     subdomain: 'a.b',
     isPrivateSuffix: false,
+    isKnownSuffix: true,
   });
 });
 

@@ -1,22 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseAddress } from '../../address/parse-address.js';
-import { LIST_BIT } from '../../model/known-names.js';
 import { partsOf } from '../../model/parts.js';
+import { siteOf } from '../../sites/site-of.js';
 
-const knownNames = { listsOf: (host) => (host === 'rent.com' ? LIST_BIT['subdomain-host'] : 0) };
-const read = (href) => partsOf(parseAddress(href), knownNames);
+const read = (href) => partsOf(parseAddress(href), siteOf(parseAddress(href)).tenant);
 
 test('a host that rents out subdomains is the suffix of its tenants', () => {
-  const { subdomain, name, suffix, domain, isTenant } = read('https://a.meena.rent.com/');
+  const { subdomain, name, suffix, domain, isTenant } = read('https://a.meena.mydukaan.io/');
   assert.deepEqual(
     [subdomain, name, suffix, domain, isTenant],
-    ['a', 'meena', 'rent.com', 'meena.rent.com', true],
+    ['a', 'meena', 'mydukaan.io', 'meena.mydukaan.io', true],
   );
-  assert.equal(read('https://www.rent.com/').isTenant, false);
+  assert.equal(read('https://www.mydukaan.io/').isTenant, false);
 });
 
 test('only the Latin letters of an international name are read', () => {
   assert.equal(read('https://bücher.de/').name, 'bcher_');
   assert.equal(read('https://किताबघर.भारत/').name, '_');
+});
+
+test('of a query, the model sees the names and any email address, but no tracking', () => {
+  assert.equal(read('https://a.in/?fbclid=Iw1&key=wc_9x&to=a%40b.in&utm_id=2').query, '?key=&to=@');
 });

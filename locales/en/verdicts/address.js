@@ -30,7 +30,7 @@ export default {
     'text-before-host':
       'This link has extra text before an @ sign, which can hide where it goes. It really opens %{site}. Open it only if that is the site you expected.',
     'forwards-elsewhere':
-      'This link starts at a known website but may send you on to %{site}, which we do not know. Do not enter passwords, OTPs or card details there.',
+      'This link may send you on to another site, %{site}, and we cannot tell whether that one is honest. Do not enter passwords, OTPs or card details there.',
     'scam-pattern':
       'This link to %{site} looks like the links used in known scams. Do not open it. If you already entered a password or bank details, change the password and call your bank.',
     lookalike:
@@ -51,6 +51,16 @@ export default {
       '%{site} is made to look like a government or bank address, but it does not really end in .gov.in or .bank.in. Do not trust it, pay or share any details.',
     'disguised-letters':
       '%{site} uses letters from another alphabet that look like English ones. This trick makes a fake address look real. Do not trust it, pay or share any details.',
+    'social-post':
+      'This link really goes to %{site}. Anyone can post there, and we did not check who did or what they say. You can open it, but never pay or share an OTP because a post asks you to.',
+    'brand-handle':
+      'This account on %{site} uses the name of %{brand}, but anyone can take such a name. Fake helplines work this way. Do not call its numbers or share details; get help in their app or at %{realAddress}.',
+    'opens-chat':
+      'This link (%{site}) opens a chat with a number, an account or a group. We cannot tell who is behind it. Do not pay or share an OTP there unless you know them.',
+    'unconfirmed-owner':
+      'Real businesses have used %{site} in their messages, but we could not confirm who owns it. To pay or sign in, use the company’s own app or website.',
+    'no-such-ending':
+      'No website’s name ends the way %{site} does. The link may be mistyped or cut off. Check the whole link again, or ask the sender for it.',
   },
   closings: {
     address: 'Only the address was checked, not the page.',
@@ -78,5 +88,8 @@ export default {
     'disguised-file': 'Disguised app or program',
     'wrapped-link': 'Link inside another link',
     'forwards-elsewhere': 'May forward to another site',
+    'opens-chat': 'Opens a chat',
+    'unconfirmed-owner': 'Owner not confirmed',
+    'no-such-ending': 'Ending does not exist',
   },
 };

@@ -35,6 +35,12 @@ export default {
     unreachable:
       'The site %{site} did not show us the page. It may be down, slow or hiding from checks. Try again later, and do not enter passwords or pay there until then.',
     busy: 'We are checking too many links right now, so we did not open %{site} and could not see the page. Check it again in a minute, before you open it.',
+    'hidden-redirect':
+      '%{site} sends its visitors on to another address, and we could not see which. Check the address that opens before you enter anything or pay.',
+    'page-withheld':
+      '%{site} showed us an empty page, or one that appears only in a person’s browser, so we could not see what you would see. Do not enter passwords or pay there unless you know the site.',
+    'leads-to-scam':
+      'The page on %{site} shows a page from %{destination}, or can send you there, and that address looks like a scam. Do not open this link.',
   },
   signals: {
     'on-blocklist': 'Known scam or harmful address',
@@ -49,5 +55,6 @@ export default {
     'unfamiliar-redirect': 'Unknown site redirects elsewhere',
     'single-use': 'One-time link, not opened',
     'page-not-seen': 'Page could not be checked',
+    'leads-to-scam': 'Shows or leads to a risky site',
   },
 };

@@ -7,7 +7,6 @@ import { addressesOf } from './dns.js';
 import { readBody } from './read-body.js';
 import { within } from './within.js';
 
-const MAX_IN_FLIGHT = 64;
 const MAX_HEADER_BYTES = 64 * 1024;
 const PROTOCOLS = {
   http: { transport: http, defaultPort: 80 },
@@ -34,7 +33,6 @@ export function createGuardedClient({
   isAllowedAddress = isPublicAddress,
   portMap = {},
   ca,
-  maxInFlight = MAX_IN_FLIGHT,
 }) {
   const inFlight = new Set();
 
@@ -89,7 +87,6 @@ export function createGuardedClient({
   return {
     /** `deadline` is on the clock of `performance.now()`. */
     async get(address, { headers, deadline }) {
-      if (inFlight.size >= maxInFlight) return { failure: 'busy' };
       const controller = new AbortController();
       const timer = setTimeout(() => controller.abort(), Math.max(0, deadline - performance.now()));
       inFlight.add(controller);

@@ -4,14 +4,9 @@ import { walkHtml } from './walk-html.js';
 
 const MAX_ITEMS = 20;
 const MAX_SCRIPTS = 50;
-const MAX_SCRIPT_LENGTH = 20_000;
+const MAX_SCRIPT_LENGTH = 120_000;
 const RUNS = /^(?:|module|.*(?:java|ecma)script.*)$/i;
 const WRITES_CLIPBOARD = /clipboard\.writeText|execCommand\(\s{0,9}["']copy/;
-const SCRIPT_REDIRECT =
-  /\blocation(?:(?:\.href)?\s{0,9}=|\.(?:replace|assign)\()\s{0,9}(["'`])(https?:[^"'`\s]+)\1/;
-// A page that does nothing but pass the visitor on shows a line of text and runs a line of script.
-const MAX_FORWARDER_TEXT = 200;
-const MAX_FORWARDER_SCRIPT = 1000;
 
 function keep(items, item, limit = MAX_ITEMS) {
   if (items.length < limit) items.push(item);
@@ -34,12 +29,13 @@ function scriptsDoings(scripts) {
 export function readPage(html) {
   const page = { refreshes: [], scripts: [], frames: [], forms: [], externalScripts: 0 };
   const summariser = createSummariser();
+  const handlers = [];
   let script;
   let isInNoscript = false;
 
   function onOpen(tag, attributes) {
     summariser.onOpen(tag, attributes);
-    if (attributes.onload) keep(page.scripts, attributes.onload, MAX_SCRIPTS);
+    if (attributes.onload) keep(handlers, attributes.onload);
     if (tag === 'script') {
       if (attributes.src) page.externalScripts += 1;
       else if (RUNS.test(attributes.type ?? '')) script = '';
@@ -71,10 +67,8 @@ export function readPage(html) {
   }
 
   walkHtml(html, { onOpen, onClose, onText });
+  // They run last, when the functions that they call exist.
+  page.scripts.push(...handlers);
   const summary = { ...summariser.finish(), ...scriptsDoings(page.scripts) };
-  const scriptRedirect = page.scripts
-    .filter(({ length }) => length <= MAX_FORWARDER_SCRIPT)
-    .map((code) => SCRIPT_REDIRECT.exec(code)?.[2].replaceAll('\\/', '/'))
-    .find((target) => target && summary.textLength <= MAX_FORWARDER_TEXT);
-  return { ...page, summary, scriptRedirect };
+  return { ...page, summary };
 }

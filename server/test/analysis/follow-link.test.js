@@ -11,7 +11,10 @@ const SHORT = 'https://bit.ly/k3q';
 const FAMILIAR = 'https://www.wikipedia.org/';
 const SCAM = 'https://hdfcbank-kyc-update.example/login';
 const SINGLE_USE = `${SITE}reset?token=9f8e7d6c5b4a39281706f5e4d3c2b1a0`;
-const HELLO = html('<title>Hello</title>');
+const HELLO = html('<title>Hello</title><p>We are open from nine to five.</p>');
+
+const intent = (data, scheme, fallback) =>
+  `intent://${data}#Intent;scheme=${scheme};S.browser_fallback_url=${encodeURIComponent(fallback)};end`;
 
 function chain(...hrefs) {
   hrefs.forEach((href, index) => {
@@ -119,6 +122,7 @@ test('a short link is expanded even if it looks single-use', async () => {
 test('a redirect off the web says where it leads', async () => {
   const endings = {
     'upi://pay?pa=stall@examplebank&am=500': 'opens-payment',
+    [intent('pay?pa=stall@examplebank', 'upi', FAMILIAR)]: 'opens-payment',
     'whatsapp://send?text=hi': 'opens-app',
   };
   for (const [location, expected] of Object.entries(endings)) {
@@ -139,7 +143,7 @@ test('a redirect that cannot be read is Unknown, even from a familiar site', asy
   for (const reply of replies) {
     used.internet.sites[FAMILIAR] = reply;
     const { verdict, reasonKey, finalUrl } = await used.check(FAMILIAR);
-    assert.deepEqual([verdict, reasonKey, finalUrl], ['unknown', 'unreachable', FAMILIAR]);
+    assert.deepEqual([verdict, reasonKey, finalUrl], ['unknown', 'hidden-redirect', FAMILIAR]);
   }
 });
 
@@ -166,4 +170,86 @@ test('the API answers with the followed link, in the language asked for', async 
   const { body } = await phone.check(SHORT, { language: 'ta' });
   assert.deepEqual([body.verdict, body.finalUrl], ['safe', SITE]);
   assert.equal(body.reason, reasonText('page-clear', { site: QUIET_HOST }, 'ta'));
+});
+
+test('an app link is judged by what Android would open, not only by its fallback', async () => {
+  chain(FAMILIAR);
+  for (const [location, expected] of [
+    [intent(SCAM.slice('https://'.length), 'https', FAMILIAR), 'risky'],
+    [intent('send?phone=910000000000', 'whatsapp', FAMILIAR), 'unknown'],
+  ]) {
+    used.internet.sites[SHORT] = redirect(location);
+    assert.equal((await used.check(SHORT)).verdict, expected, location);
+  }
+});
+
+test('an address that is already Risky is never requested', async () => {
+  const scam = `${SCAM}?phone=9000000001`;
+  chain(SHORT, scam);
+  for (const target of [scam, SHORT]) {
+    const { verdict, finalUrl } = await used.check(target);
+    assert.deepEqual([verdict, finalUrl], ['risky', scam]);
+  }
+  assert.deepEqual(used.internet.requested(), [SHORT]);
+});
+
+test('a token added to a familiar site’s link does not make it Safe unseen', async () => {
+  const token = '9f8e7d6c5b4a39281706';
+  for (const [place, expected] of [
+    [`story/12?verify=${token}`, 'unknown'],
+    [`out/12/verify/${token}`, 'unknown'],
+    [`reset-password?token=${token}`, 'safe'],
+  ]) {
+    assert.equal((await used.check(FAMILIAR + place)).verdict, expected, place);
+  }
+  assert.deepEqual(used.internet.requested(), []);
+});
+
+test('a link opens at its first secure hop on the judged site, which sets the cookies', async () => {
+  const [start, end] = [`${SITE}about`, `${SITE}news`];
+  chain(SHORT, start.replace('https', 'http'), start, end);
+  const { openUrl, finalUrl } = await used.check(SHORT);
+  assert.deepEqual([openUrl, finalUrl], [start, end]);
+});
+
+test('a large document keeps its address’s verdict, and is not said to have been read', async () => {
+  const large = (type) => ({
+    status: 200,
+    headers: { 'content-type': type },
+    body: Buffer.alloc(3e6),
+  });
+  for (const [type, expected] of [
+    ['application/pdf', ['safe', 'address']],
+    ['image/jpeg', ['safe', 'address']],
+    ['application/zip', ['unknown', undefined]],
+  ]) {
+    used.internet.sites[SITE] = large(type);
+    const { verdict, reasonValues } = await used.check(SITE);
+    assert.deepEqual([verdict, reasonValues.checked], expected, type);
+  }
+});
+
+test('an app that its link names is no hidden app, wherever it is stored', async () => {
+  const release = 'https://github.com/kalpit/notes/releases/download/v2/notes.apk';
+  const stored = 'https://release-assets.githubusercontent.com/asset/81/5e0c?sp=r';
+  const headers = { 'content-type': 'application/vnd.android.package-archive' };
+  used.internet.sites = { [release]: redirect(stored), [stored]: { status: 200, headers } };
+  const { verdict, reasonKey, reasonValues } = await used.check(release);
+  assert.deepEqual([verdict, reasonKey, reasonValues.site], ['unknown', 'sends-app', 'github.com']);
+});
+
+test('a known service that redirects is not called a site that we do not know', async () => {
+  for (const [expected, ...hrefs] of [
+    ['shared-host', 'https://docs.google.com/forms/d/e/1FA/edit', 'https://accounts.google.com/'],
+    ['shared-host', 'https://forms.gle/k3q', 'https://docs.google.com/forms/d/e/1FA/viewform'],
+    [
+      'opens-chat',
+      'https://wa.me/910000000000',
+      'https://api.whatsapp.com/send/?phone=910000000000',
+    ],
+  ]) {
+    chain(...hrefs);
+    const { verdict, reasonKey } = await used.check(hrefs[0]);
+    assert.deepEqual([verdict, reasonKey], ['unknown', expected], hrefs[0]);
+  }
 });

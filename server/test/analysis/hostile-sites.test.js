@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { QUIET_HOST } from '../../../engine/test/support/quiet-hosts.js';
+import { startServer } from '../support/server.js';
 import { BROKEN_SITES, REFUSED_REDIRECTS, SLOW_SITES } from './support/hostile-sites.js';
 import { redirect, useInternet } from './support/loopback-internet.js';
 
@@ -44,7 +45,36 @@ test('a name server that never answers makes an unfamiliar site Unknown', async 
   assert.equal((await used.check(SITE, HURRIED)).reasonKey, 'unreachable');
 });
 
-test('a server with no room for another fetch says so', async () => {
-  const { verdict, reasonKey } = await used.check(SITE, { network: { maxInFlight: 0 } });
-  assert.deepEqual([verdict, reasonKey], ['unknown', 'busy']);
+test('one account cannot take every fetch, and overload is a 503, never a verdict', async (t) => {
+  const held = [];
+  const slowLink = () =>
+    new Promise((resolve) => {
+      used.internet.sites[SITE] = (_request, response) => resolve(held.push(response));
+    });
+  const analyser = used.analyser({ network: { slots: { total: 2, share: 1, waitMs: 0 } } });
+  const server = await startServer(t, { analyser });
+  const [asha, ravi, meena] = await Promise.all(
+    ['asha', 'ravi', 'meena'].map((name) => server.signIn(`${name}@example.com`)),
+  );
+  const checks = [];
+  const hold = (phone) => Promise.all([slowLink(), checks.push(phone.check(SITE))]);
+  const refusalOf = async (phone) => {
+    const { status, body } = await phone.check(FAMILIAR);
+    return [status, body.error];
+  };
+
+  await hold(asha);
+  assert.deepEqual(await refusalOf(asha), [503, 'busy']);
+  await hold(ravi);
+  assert.deepEqual(await refusalOf(meena), [503, 'busy']);
+  for (const response of held) response.end();
+  await Promise.all(checks);
+  assert.deepEqual(await refusalOf(asha), [200, undefined]);
+});
+
+test('checks past a share wait for their turn, if it comes soon', async () => {
+  const analyser = used.analyser({ network: { slots: { share: 1, waitMs: 60_000 } } });
+  const check = () => analyser.analyse({ type: 'url', target: FAMILIAR, userId: 'asha' });
+  await Promise.all([check(), check(), check()]);
+  assert.equal(used.internet.requests.length, 3);
 });

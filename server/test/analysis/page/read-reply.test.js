@@ -43,11 +43,11 @@ test('a reload, a session timer, a no-script version or quoted markup is no redi
   assert.equal(read(meta(`0;url=${THERE}`), { 'content-type': 'text/plain' }).location, undefined);
 });
 
-test('a script counts as a redirect only on a page that does nothing else', () => {
-  for (const code of [`window.location.href = "${THERE}"`, `location.replace('${THERE}')`]) {
-    assert.equal(read(`Please wait<script>${code}</script>`).location, THERE);
-    assert.equal(read(`${'An article. '.repeat(30)}<script>${code}</script>`).location, undefined);
-  }
+test('a jump under a condition is taken only on a page that does nothing else', () => {
+  const script = `<script>if (navigator.maxTouchPoints) location.replace('${THERE}')</script>`;
+  assert.equal(read(`Please wait${script}`).location, THERE);
+  const { location, evidence } = read('An article. '.repeat(30) + script);
+  assert.deepEqual([location, evidence.leads], [undefined, [THERE]]);
 });
 
 test('gives the title, the headings and where each field is sent', () => {

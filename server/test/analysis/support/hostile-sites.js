@@ -34,7 +34,7 @@ export const SLOW_SITES = {
 
 export const BROKEN_SITES = {
   'sends an endless page': endless(PAGE, '<div>'.repeat(10_000)),
-  'sends an endless file': endless({ 'content-type': 'image/png' }, Buffer.alloc(65_536)),
+  'sends an endless file': endless({ 'content-type': 'application/zip' }, Buffer.alloc(65_536)),
   'sends a compression bomb': endless(GZIP, gzipSync(Buffer.alloc(10_000_000))),
   'sends endless compressed nothing': endless(GZIP, Buffer.concat(Array(3000).fill(gzipSync('')))),
   'sends broken compression': { status: 200, headers: GZIP, body: 'not gzip' },
