@@ -3,6 +3,7 @@
 
 export { displayHost, readableAddress } from './address/display-host.js';
 export { parseAddress, percentDecode } from './address/parse-address.js';
+export { readDangerousCode } from './facts/dangerous-code.js';
 export { fileKindOf } from './facts/file-kind.js';
 export { readUpi } from './facts/payment-link.js';
 export { isPrivateAddress } from './facts/private-address.js';
@@ -18,6 +19,7 @@ export {
   SUMMARY_LIMITS,
   wholeSummary,
 } from './page/summary.js';
+export { isAlarm, warningText, warningTitle } from './message/warning.js';
 export * from './scan.js';
 export * from './verdict.js';
 export {

@@ -46,14 +46,17 @@ export function fill(template, values) {
 
 /**
  * What was found, what it means and what to do; undefined for a key that this release lacks, or
- * without the values that it needs. `reasonValues.checked` ('address' or 'sender') adds a last
- * sentence on how little was checked.
+ * without the values that it needs. `reasonValues.tactic` adds a first sentence on what the
+ * message does, and `reasonValues.checked` ('address' or 'sender') a last on how little was checked.
  */
 export function reasonText(reasonKey, reasonValues, language) {
   const template = templateOf('reasons', reasonKey, language);
   const reason = template && fill(template, reasonValues ?? {});
-  const closing = reason && templateOf('closings', reasonValues?.checked, language);
-  return closing ? `${reason} ${closing}` : reason;
+  if (!reason) return undefined;
+  const { tactic, checked } = reasonValues ?? {};
+  const opening = tactic && templateOf('tactics', tactic, language);
+  const closing = checked && templateOf('closings', checked, language);
+  return `${opening ? `${opening} ` : ''}${reason}${closing ? ` ${closing}` : ''}`;
 }
 
 /** A code from a newer server is shown as its own words. */

@@ -1,5 +1,8 @@
+import { hasKnownSuffix, parseAddress } from '../address/parse-address.js';
+import { mayBeMistypedEmail } from '../facts/payment-link.js';
+import { CERTAINTY } from './bare-name.js';
 import { refang, withoutInvisible } from './clean-text.js';
-import { findLink } from './find-link.js';
+import { findLinks } from './find-links.js';
 import { readEmail } from './read-email.js';
 import { hasWebScheme, readLink } from './read-link.js';
 import { readPrivateCode, searchableText } from './structured-code.js';
@@ -7,8 +10,10 @@ import { readPrivateCode, searchableText } from './structured-code.js';
 const LONGEST_MESSAGE = 20_000;
 // Printable ASCII with nothing defanged in its host: there is nothing to clean or search.
 const PLAIN_LINK = /^https?:\/\/[\w.:@%-]+(?:[/?#][!-~]*)?$/;
-// No address ends in a danda, a quote or an emoji, so a word that does is part of a sentence.
-const ONE_WORD = /^\S*[^\s"<>।॥\u2013-\u2027\u2190-\u2bff\ud800-\udfff]$/;
+// Nobody wrote a sentence around a link in a code, so even its invisible characters are its own.
+const CODED_LINK = /^https?:\/\/[\w.:@%-]+[/?#]\S*$/i;
+// No address ends in a danda or a quote, so a word that does is part of a sentence.
+const ONE_WORD = /^\S*[^\s"<>।॥\u2013-\u2027]$/;
 const CONTACT_SCHEME = /^(?:mailto|sms|tel|geo|intent|bitcoin):\S*$/i;
 // These hold a program or a document, so an address further on is not where they lead.
 const SCRIPT_SCHEME = /^(?:javascript|vbscript|blob|view-source|data(?=:[\w/+.;=-]*,)):/i;
@@ -23,13 +28,16 @@ const isSealed = (text) => SCRIPT_SCHEME.test(text) || CONTACT_SCHEME.test(text)
 
 /** One word that is wholly a link keeps its punctuation, as a browser would. */
 function readExactLink(word, entry) {
-  if (entry === 'share' || !ONE_WORD.test(word)) return null;
+  if (!ONE_WORD.test(word)) return null;
   if (hasWebScheme(word)) return readLink(word);
-  if (entry === 'qr' || OTHER_SCHEME.test(word) || /^[^a-z0-9[/\u00c0-\uffff]/i.test(word)) {
-    return null;
-  }
+  const isTyped = entry !== 'qr' && entry !== 'share';
+  if (!isTyped || OTHER_SCHEME.test(word) || /^[^a-z0-9[/\u00c0-\uffff]/i.test(word)) return null;
   if (word.includes('@') && !POSES_AS_SITE.test(word)) return null;
-  return readLink(word.replace(/[.,;!]$/, ''));
+  const link = readLink(word.replace(/[.,;!]$/, ''));
+  if (link.error) return link;
+  // "links.txt" is a file, and "www.bank.com.Thanks" a sentence.
+  const { host, isIp } = parseAddress(link.target);
+  return isIp || hasKnownSuffix(host) || /[/:]/.test(word) ? link : null;
 }
 
 function withoutLink(text, entry) {
@@ -46,43 +54,61 @@ function withoutLink(text, entry) {
 
 function readMessage(text, entry) {
   const exact = readExactLink(text, entry);
-  if (exact !== null && exact.error !== 'invalid-link') return exact;
-  const link = isSealed(text) ? null : findLink(searchableText(text));
-  if (link === null) return withoutLink(text, entry);
-  const found = readLink(link);
-  return entry === 'qr' && found.error ? { ...found, code: { kind: 'text' } } : found;
+  if (exact !== null && exact.error !== 'invalid-link') return { input: exact };
+  const message = isSealed(text) ? { links: [], prose: text } : findLinks(searchableText(text));
+  const surest = message.links.reduce(
+    (best, found) => (found.certainty > best.certainty ? found : best),
+    { certainty: CERTAINTY.guess },
+  );
+  if (surest.link === undefined) return { input: withoutLink(text, entry), message };
+  const input = readLink(surest.link);
+  if (entry === 'qr' && input.error) input.code = { kind: 'text' };
+  return { input, message };
 }
 
 function readCode(text, entry) {
   const code = readPrivateCode(text);
   if (code === null) return null;
-  if (entry === 'qr' || entry === 'share') return { error: 'no-link', code };
-  return OTHER_SCHEME.test(text) ? { error: 'not-web-link', code } : null;
+  if (entry === 'qr' || entry === 'share') return { input: { error: 'no-link', code } };
+  if (OTHER_SCHEME.test(text)) return { input: { error: 'not-web-link', code } };
+  return code.kind === 'upi' && !mayBeMistypedEmail(text)
+    ? { input: { error: 'no-link', code } }
+    : null;
 }
 
-function readSender(text, entry) {
-  if (entry === 'link' || entry === 'qr' || PATH_BEFORE_AT.test(text)) return null;
-  const sender = readEmail(text);
-  return sender.error ? null : sender;
+function readSender(text) {
+  const { senderName, ...input } = readEmail(text);
+  return { input, senderName };
 }
 
 /**
- * Turns whatever a person brings into the one thing to check. Never throws.
- * `entry` is where it arrived: 'link', 'email', 'qr', 'share', or undefined to tell by looking.
- * Gives `{ type, target, raw, opens? }` or `{ error, code? }`; see docs/verdicts.md.
+ * As `readInput`, under `input`, with what stood around it: the `message` (see `findLinks`) or
+ * the `senderName`. A link or a code that came alone has neither.
  */
-export function readInput(input, entry) {
-  const given = typeof input === 'string' ? input : '';
+export function readWhole(text, entry) {
+  const given = typeof text === 'string' ? text : '';
   if (given.length > LONGEST_MESSAGE) {
-    return { error: entry === 'email' ? 'invalid-email' : 'too-long' };
+    return { input: { error: entry === 'email' ? 'invalid-email' : 'too-long' } };
   }
-  if (entry !== 'email' && entry !== 'share' && PLAIN_LINK.test(given)) {
-    const link = readLink(given);
-    if (!link.error) return link;
+  if (entry !== 'email' && (PLAIN_LINK.test(given) || (entry === 'qr' && CODED_LINK.test(given)))) {
+    const input = readLink(given);
+    if (!input.error) return { input };
   }
 
   const visible = withoutInvisible(given);
-  const text = refang(visible);
-  if (entry === 'email') return readEmail(text);
-  return readCode(visible, entry) ?? readSender(text, entry) ?? readMessage(text, entry);
+  const plain = refang(visible);
+  if (entry === 'email') return readSender(plain);
+  const code = readCode(visible, entry);
+  const hasWordsAfter = code?.input.code.kind === 'upi' && /\s/.test(plain);
+  if (code !== null) return hasWordsAfter ? { ...code, message: findLinks(plain) } : code;
+  const mayBeSender = entry !== 'link' && entry !== 'qr' && !PATH_BEFORE_AT.test(plain);
+  const sender = mayBeSender ? readSender(plain) : null;
+  return sender?.input.type ? sender : readMessage(plain, entry);
 }
+
+/**
+ * Reads one link or sender, without judging it. Never throws.
+ * `entry` is where it arrived: 'link', 'email', 'qr', 'share', or undefined to tell by looking.
+ * Gives `{ type, target, raw, opens? }` or `{ error, code? }`; see docs/messages.md.
+ */
+export const readInput = (text, entry) => readWhole(text, entry).input;

@@ -1,5 +1,6 @@
 import address from './verdicts/address.js';
 import input from './verdicts/input.js';
+import message from './verdicts/message.js';
 import page from './verdicts/page.js';
 import route from './verdicts/route.js';
 import sender from './verdicts/sender.js';
@@ -8,4 +9,4 @@ export { default as pageCues } from './cues/page.js';
 export { default as server } from './server.js';
 
 export const about = { name: 'ಕನ್ನಡ', nameInEnglish: 'Kannada', script: 'Kannada', order: 5 };
-export const verdicts = [address, input, page, route, sender];
+export const verdicts = [address, input, message, page, route, sender];

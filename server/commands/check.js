@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { errorText, readInput, reasonText, verdictFor } from '../../engine/index.js';
+import { errorText, reasonText, verdictFor, warningText } from '../../engine/index.js';
+import { examine, withEvidence } from '../../engine/judge.js';
 import { createAnalyser } from '../analysis/analyser.js';
 import { hasDatabase } from '../database/location.js';
 import { EXIT_CODES, UsageError } from './exit-codes.js';
@@ -11,10 +12,12 @@ import { LONGEST_LINE, readLines } from './read-lines.js';
 const CHECKS_AT_ONCE = 8;
 
 async function checkOne(input, analyser, { as, language }) {
-  const { error, type, target } =
-    input.length > LONGEST_LINE ? { error: 'too-long' } : readInput(input, as);
+  const { error, warning, type, target, evidence } =
+    input.length > LONGEST_LINE ? { error: 'too-long' } : examine(input, as);
+  if (warning)
+    return { input, error, message: warningText(warning, language), warning: warning.kind };
   if (error) return { input, error, message: errorText(error, language) };
-  const judgement = await analyser.analyse({ type, target });
+  const judgement = withEvidence(await analyser.analyse({ type, target }), evidence);
   const { phishingScore, reasonKey, reasonValues, signals, finalUrl, modelVersion } = judgement;
   const verdict = verdictFor(phishingScore);
   const reason = reasonText(reasonKey, reasonValues, language);

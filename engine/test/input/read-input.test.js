@@ -30,7 +30,7 @@ const KINDS = {
     ['share', 'बिल भरें https://kalpit.in/bill। जल्दी', 'https://kalpit.in/bill'],
     ['share', 'చూడండి:https://kalpit.in/a?! or https://b.in', 'https://kalpit.in/a'],
     ['share', '(see https://kalpit.in/A_(b)).', 'https://kalpit.in/A_(b)'],
-    ['share', 'https://kalpit.in/a,https://b.in', 'https://kalpit.in/a'],
+    ['share', 'see https://kalpit.in/a,https://b.in', 'https://kalpit.in/a'],
     ['share', 'go https://kalpit.in/a🙏', 'https://kalpit.in/a'],
     ['link', 'https://kalpit.in,', 'https://kalpit.in/'],
   ],

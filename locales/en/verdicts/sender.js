@@ -5,7 +5,7 @@ export default {
     'known-sender':
       '%{site} is a known name. Even so, never share your OTP, PIN or password by email.',
     'unfamiliar-sender':
-      'We do not know %{site}, and found no brand that it imitates. If the email asks for money or details, first call the sender on a number you already have.',
+      'We do not know %{site}. If the email asks for money or details, first call the sender on a number you already have.',
     'free-mail':
       'Anyone can make an address at %{site}, so we cannot tell who owns this one. Banks and government offices do not write from such addresses. Trust it only if you know the person.',
     'disposable-mail':
@@ -20,14 +20,29 @@ export default {
       '%{site} is spelt to look like %{brand}, but their real address is %{realAddress}. Do not reply, pay or open its links.',
     'borrowed-name-sender':
       'This address uses the name of %{brand} but comes from %{site}. Their real website is %{realAddress}. Do not reply, pay or open its links.',
+    'name-claims-brand':
+      'The sender calls itself %{brand}, but the address is at %{site}, which we do not know as theirs. Anyone can type any name. Do not reply, pay or open its links. Their real website is %{realAddress}.',
+    'name-claims-authority':
+      'The sender uses the name of the police, a court or a government office, but %{site} is not a government address. Real officers do not threaten people by email. Do not reply, pay or open its links.',
+    'name-claims-address':
+      'The sender’s name shows one address, but the email comes from another, at %{site}. This is done to fool you. Do not reply, pay or open its links.',
+    'name-claims-service':
+      'The sender’s name poses as your mail service or a bank’s or security desk, but the address is at %{site}, which we do not know as one. Such emails steal passwords. Do not reply or open its links.',
+    'name-mentions-brand':
+      'The sender’s name mentions %{brand}, but %{site} is not known to be theirs. Before you reply, ask them through their app or %{realAddress}.',
   },
   closings: {
-    sender: 'Only the address was checked, and a sender’s address can be forged.',
+    sender: 'Only the address was checked, and it can be forged, so check the email’s links too.',
   },
   signals: {
     'free-mail': 'Free email address',
     'brand-on-free-mail': 'Brand name on free email',
     'disposable-mail': 'Throwaway email address',
     'takes-no-mail': 'Cannot receive email',
+    'name-claims-brand': 'Name claims to be a company',
+    'name-claims-authority': 'Claims to be an authority',
+    'name-claims-address': 'Name shows another address',
+    'name-claims-service': 'Name poses as a help desk',
+    'name-mentions-brand': 'Name mentions a company',
   },
 };

@@ -37,7 +37,7 @@ test('--json gives one line for each input, and creates no database', async () =
 
 test('--as says how to read the input', async () => {
   const [[email], [shared]] = await Promise.all([
-    checkJson(['--as', 'email', 'example.org']),
+    checkJson(['--as', 'email', 'example']),
     checkJson(['--as', 'share', 'Pay now: https://example.org/bill, thanks']),
   ]);
   assert.equal(email.error, 'invalid-email');

@@ -1,0 +1,101 @@
+// Reads everything that a person brought, where it is: the words never leave this function.
+
+import { readDangerousCode } from './facts/dangerous-code.js';
+import { findPayment } from './facts/payment-link.js';
+import { withoutInvisible } from './input/clean-text.js';
+import { readWhole } from './input/read-input.js';
+import { DANGER, weighLink, weighLinks } from './message/links.js';
+import { codeWarning, isAlarm, paymentWarning } from './message/warning.js';
+import { toEvidence } from './signals/evidence.js';
+
+// More would not fit a screen. The rest are the least dangerous, and still count for the verdict.
+const MOST_OTHER_LINKS = 10;
+const OTHER_ENTRY = { link: 'email', email: 'link' };
+
+const toCheck = (input, otherLinks = [], evidence) => ({
+  ...input,
+  otherLinks,
+  ...(evidence && { evidence }),
+});
+
+const asOtherLink = ({ input, danger }) => ({ ...input, isDoubtful: danger >= DANGER.unknown });
+
+function withWarning(input, entry, warning, code = input.code) {
+  const error = input.error === 'not-web-link' ? input.error : 'no-link';
+  const kept = code ?? (entry === 'qr' ? { kind: 'text' } : undefined);
+  return { error, ...(kept && { code: kept }), warning };
+}
+
+function examineMessage({ input, message }, entry, text) {
+  const { links, hasUnread } = weighLinks(message.links);
+  const payment = input.code?.kind === 'upi' ? input.code : findPayment(message.prose);
+  const linking = readDangerousCode(text);
+  const code = linking?.kind === 'device-link' ? linking : readDangerousCode(message.prose);
+
+  if (links.length === 0 || code?.kind === 'device-link') {
+    if (code) return withWarning(input, entry, codeWarning(code));
+    if (payment) return withWarning(input, entry, paymentWarning(payment, false), payment);
+    const isProse = input.error === 'invalid-link' && /\s\S+\s/.test(message.prose.trim());
+    return isProse ? { error: 'no-link' } : input;
+  }
+
+  const [first, ...rest] = links;
+  const otherLinks = rest.map(asOtherLink);
+  const findings = [
+    code?.kind,
+    payment && 'asks-payment',
+    links.some(({ isUnclear }) => isUnclear) && 'unclear-link',
+    (hasUnread || otherLinks.some(({ isDoubtful }) => isDoubtful)) && 'other-link-doubtful',
+  ].filter(Boolean);
+  return toCheck(first.input, otherLinks.slice(0, MOST_OTHER_LINKS), toEvidence(findings));
+}
+
+function examineAs(text, entry) {
+  const whole = readWhole(text, entry);
+  const { input, message } = whole;
+  if (message) return examineMessage(whole, entry, withoutInvisible(text));
+  if (input.code?.kind === 'upi') return { ...input, warning: paymentWarning(input.code, false) };
+  if (input.error) return input;
+  if (input.type === 'email') return toCheck(input);
+  const code = readDangerousCode(input.opens);
+  return code ? withWarning(input, entry, codeWarning(code)) : toCheck(input);
+}
+
+/**
+ * Turns whatever a person brings into the one thing to check, or into a warning. Never throws.
+ * Gives what `readInput` does, with `otherLinks` and `evidence?`, or with `warning?`.
+ */
+export function examine(text, entry) {
+  const examined = examineAs(text, entry);
+  if (!examined.error || examined.warning || !(entry in OTHER_ENTRY)) return examined;
+  const otherwise = examineAs(text, OTHER_ENTRY[entry]);
+  return otherwise.error && !otherwise.warning ? examined : otherwise;
+}
+
+function dangerOf(examined) {
+  if (examined.warning) return isAlarm(examined.warning) ? DANGER.risky + 1 : DANGER.unknown + 0.5;
+  if (examined.type !== 'url') return -1;
+  const { danger } = weighLink(examined);
+  return examined.evidence ? Math.max(danger, DANGER.unknown) : danger;
+}
+
+/** Examines every code of one picture, and gives the most dangerous with its `text`. */
+export function examineCodes(texts) {
+  const [first, ...rest] = [...new Set(texts)]
+    .map((text, at) => {
+      const examined = examine(text, 'qr');
+      return { text, at, examined, danger: dangerOf(examined) };
+    })
+    .sort((one, other) => other.danger - one.danger || one.at - other.at);
+  const { text, examined } = first;
+  if (examined.error) return { ...examined, text };
+
+  const others = rest
+    .filter((other) => other.examined.type === 'url' && other.examined.target !== examined.target)
+    .flatMap(({ examined: { otherLinks, evidence, ...input }, danger }) => [
+      asOtherLink({ input, danger }),
+      ...otherLinks,
+    ]);
+  const otherLinks = [...examined.otherLinks, ...others].slice(0, MOST_OTHER_LINKS);
+  return { ...examined, otherLinks, text };
+}

@@ -1,0 +1,17 @@
+export const TACTIC_CODES = [
+  'police-threat',
+  'remote-control',
+  'otp-request',
+  'power-threat',
+  'kyc-demand',
+  'account-threat',
+  'fine-threat',
+  'parcel-fee',
+  'refund-lure',
+  'prize-lure',
+  'investment-lure',
+  'job-lure',
+  'loan-lure',
+  'relative-in-need',
+  'scam-wording',
+];
