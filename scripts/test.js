@@ -1,64 +1,75 @@
-// Runs lint and every suite, or only the ones named as arguments.
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
+// Runs lint and every suite, side by side. Arguments name the suites to run; `quick` names those
+// that need no browser, install or bundle.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 
-import { installPackages, MOBILE, ROOT, run } from './install.js';
+import { installPackages, MOBILE, ROOT } from './install.js';
 
 installPackages(ROOT, MOBILE);
+const { SUITES } = await import('./test-suites.js');
 const { installChromium, installPostgres } = await import('./test-tools.js');
 const { exportWebBuild } = await import('../e2e/support/web-build.js');
 
-const node = (args, options) => run(process.execPath, args, options);
-const jest = (...args) => node(['node_modules/jest/bin/jest.js', ...args], { cwd: MOBILE });
-
-function nodeTests(folder) {
-  const files = readdirSync(path.join(ROOT, folder), { recursive: true })
-    .filter((file) => file.endsWith('.test.js'))
-    .map((file) => path.join(folder, file));
-  return node(['--test', '--test-reporter=spec', ...files]);
-}
-
-let isWebBuilt = false;
-function inChromium(folder) {
-  installChromium();
-  if (!isWebBuilt) exportWebBuild();
-  isWebBuilt = true;
-  return nodeTests(folder);
-}
-
-const SUITES = {
-  lint: () =>
-    node(['node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.']) &&
-    node(['node_modules/prettier/bin/prettier.cjs', '--log-level=warn', '--check', '.']) &&
-    node(['scripts/generate.js', '--check']),
-  engine: () => nodeTests('engine/test') && nodeTests('locales/test'),
-  training: () => nodeTests('training/test'),
-  server() {
-    installPostgres();
-    return node(['server/test/run.js']);
-  },
-  app: () => jest('--testPathIgnorePatterns=test/acceptance'),
-  // Checks 7 and 8 need a phone's entry points, which the web build lacks.
-  acceptance: () => [inChromium('e2e/acceptance'), jest('test/acceptance')].every(Boolean),
-  screens: () => inChromium('e2e/app'),
-  'secure-browser'() {
-    installChromium();
-    return jest('--config', path.join(ROOT, 'e2e/secure-browser/jest.config.js'));
-  },
-  native: () => nodeTests('e2e/native'),
-  package: () => node(['--test', '--test-reporter=spec', 'server/test/package/installs.js']),
+const PREPARE = {
+  chromium: installChromium,
+  postgres: installPostgres,
+  'web-build': exportWebBuild,
 };
+const CORES = availableParallelism();
+// A suite spends part of its time waiting for a page, a server or a database.
+const MOST_WORKERS = Math.ceil(1.5 * CORES);
 
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
-if (!names.every((name) => Object.hasOwn(SUITES, name))) {
-  console.error(`The suites are: ${Object.keys(SUITES).join(', ')}.`);
-  process.exit(2);
+function chosenSuites(args) {
+  const unknown = args.find((name) => name !== 'quick' && !Object.hasOwn(SUITES, name));
+  if (unknown) {
+    console.error(`The suites are: ${Object.keys(SUITES).join(', ')}, and "quick" for several.`);
+    process.exit(2);
+  }
+  const isChosen = ([name, { isQuick }]) =>
+    args.length === 0 || args.includes(name) || (isQuick && args.includes('quick'));
+  return Object.entries(SUITES).filter(isChosen);
 }
 
-const failed = names.filter((name) => {
-  console.log(`\n=== ${name} ===`);
-  return !SUITES[name]();
-});
-if (failed.length > 0) console.log(`\nFailed: ${failed.join(', ')}`);
-console.log(`\nsuites: ${names.length - failed.length} passed, ${failed.length} failed`);
+const suites = chosenSuites(process.argv.slice(2));
+const isAlone = suites.length === 1;
+
+/** Side by side, each suite's output is held back until it ends, so that it reads as one piece. */
+async function runSuite(name, steps) {
+  const startedAt = Date.now();
+  const output = [];
+  let hasPassed = true;
+  for (const { args, cwd } of steps) {
+    const child = spawn(process.execPath, args, { cwd, stdio: isAlone ? 'inherit' : 'pipe' });
+    for (const stream of [child.stdout, child.stderr])
+      stream?.on('data', (data) => output.push(data));
+    const [exitCode] = await once(child, 'close');
+    hasPassed &&= exitCode === 0;
+  }
+  process.stdout.write(Buffer.concat(output));
+  const seconds = Math.round((Date.now() - startedAt) / 1000);
+  console.log(`=== ${name} ${hasPassed ? 'passed' : 'FAILED'} in ${seconds} s ===\n`);
+  return hasPassed;
+}
+
+for (const need of new Set(suites.flatMap(([, { needs = [] }]) => needs))) PREPARE[need]();
+
+const failed = [];
+const running = new Set();
+let busyWorkers = 0;
+for (const [name, suite] of suites) {
+  const workers = isAlone ? CORES : Math.min(suite.workers, CORES);
+  while (busyWorkers + workers > MOST_WORKERS) await Promise.race(running);
+  busyWorkers += workers;
+  const done = runSuite(name, suite.steps(workers)).then((hasPassed) => {
+    if (!hasPassed) failed.push(name);
+    busyWorkers -= workers;
+    running.delete(done);
+  });
+  running.add(done);
+}
+await Promise.all(running);
+
+if (failed.length > 0) console.log(`Failed: ${failed.join(', ')}\n`);
+console.log(`suites: ${suites.length - failed.length} passed, ${failed.length} failed`);
 process.exitCode = failed.length > 0 ? 1 : 0;

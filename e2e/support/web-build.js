@@ -1,4 +1,6 @@
 import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -10,8 +12,28 @@ export const WEB_BUILD = process.env.WEB_BUILD ?? path.join(ROOT, '.cache/web');
 export const APP_HOST = 'localhost:8081';
 export const SERVER_HOST = 'localhost:4000';
 
-/** Exports the release build of the app for the web. */
+const NOT_BUNDLED = /^(?:\..*|node_modules|test|android|ios|dist)$/;
+
+function filesUnder(file) {
+  if (!statSync(file).isDirectory()) return [file];
+  const names = readdirSync(file).filter((name) => !NOT_BUNDLED.test(name));
+  return names.sort().flatMap((name) => filesUnder(path.join(file, name)));
+}
+
+function fingerprintOfSources() {
+  const hash = createHash('sha256').update(SERVER_HOST);
+  const sources = ['mobile', 'engine', 'locales', 'package-lock.json'];
+  for (const file of sources.flatMap((name) => filesUnder(path.join(ROOT, name)))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** Exports the release build of the app for the web, unless its sources are as they were. */
 export function exportWebBuild() {
+  const stamp = path.join(WEB_BUILD, '.exported-from');
+  const fingerprint = fingerprintOfSources();
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
   const expo = path.join(ROOT, 'mobile/node_modules/expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', WEB_BUILD], {
     cwd: path.join(ROOT, 'mobile'),
@@ -24,4 +46,5 @@ export function exportWebBuild() {
       EXPO_PUBLIC_API_URL: `http://${SERVER_HOST}`,
     },
   });
+  writeFileSync(stamp, fingerprint);
 }

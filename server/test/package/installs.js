@@ -1,7 +1,7 @@
-// Not named *.test.js: it needs the npm registry and may compile SQLite twice, which takes minutes.
+// Not named *.test.js: it needs the npm registry.
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -17,6 +17,17 @@ const SCAM = 'http://sbi.co.in.kyc-update.example/login';
 
 const run = async (cwd, file, ...args) => (await promisify(execFile)(file, args, { cwd })).stdout;
 
+// Compiling SQLite takes minutes, so each install gets this checkout's version and its binary.
+const SQLITE = 'node_modules/better-sqlite3';
+const SQLITE_BINARY = `${SQLITE}/build/Release/better_sqlite3.node`;
+
+async function install(folder, source) {
+  const { name, version } = JSON.parse(readFileSync(join(ROOT, SQLITE, 'package.json')));
+  const options = ['--prefix', '.', '--no-audit', '--ignore-scripts', '--prefer-offline'];
+  await run(folder, 'npm', 'install', ...options, source, `${name}@${version}`);
+  cpSync(join(ROOT, SQLITE_BINARY), join(folder, SQLITE_BINARY));
+}
+
 const SOURCES = {
   async 'npm pack'() {
     const folder = scratchFolder();
@@ -30,7 +41,7 @@ describe('installed in an empty folder', { concurrency: true }, () => {
   for (const [name, makeSource] of Object.entries(SOURCES)) {
     it(`from ${name}, check and serve work without the app's dependencies`, async (t) => {
       const folder = scratchFolder();
-      await run(folder, 'npm', 'install', '--prefix', '.', '--no-audit', await makeSource());
+      await install(folder, await makeSource());
       const installed = (path) => join(folder, 'node_modules', path);
       for (const unwanted of [
         'expo',
@@ -40,6 +51,12 @@ describe('installed in an empty folder', { concurrency: true }, () => {
       ]) {
         assert.equal(existsSync(installed(unwanted)), false, unwanted);
       }
+
+      assert.ok(
+        JSON.parse(readFileSync(installed('url-safety-checker/package.json'))).dependencies[
+          'better-sqlite3'
+        ],
+      );
 
       const bin = installed('.bin/url-safety-checker');
       const result = JSON.parse(await run(folder, bin, 'check', '--offline', '--json', SCAM));
