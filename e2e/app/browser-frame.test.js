@@ -5,7 +5,8 @@ import { test } from 'node:test';
 import { button, check, part, see, startSignedIn } from '../support/actions.js';
 
 const PAGE = `<input aria-label="Name"> <a href="https://library.example/">Elsewhere</a>
-  <p>scripts are off</p><script>document.querySelector('p').textContent = origin</script>`;
+  <p>scripts are off</p><script>document.querySelector('p').textContent = origin</script>
+  <div style="height: 100vh"></div><div style="height: 12000px"></div><small>The end</small>`;
 
 async function openFrame(t, score) {
   const { page, backend } = await startSignedIn(t);
@@ -33,14 +34,22 @@ test('the frame has an opaque origin, states its limits, and loses Safe when it 
   await part(page, 'browser-banner-safe').waitFor();
 });
 
-test('a Risky page runs no script and takes no typing until it is unlocked', async (t) => {
+test('a Risky page scrolls to its end, but runs no script and takes no typing until it is unlocked', async (t) => {
   const { page, frame } = await openFrame(t, 85);
   await frame.getByText('scripts are off').waitFor();
   const field = frame.locator('input');
   const { x, y } = await field.boundingBox();
   await page.mouse.click(x + 5, y + 5);
+  await page.waitForFunction(() => document.activeElement.localName !== 'iframe');
   await page.keyboard.type('secret');
   assert.equal(await field.inputValue(), '');
+
+  await page.mouse.wheel(0, 20_000);
+  const { height } = page.viewportSize();
+  for (let turns = 0; (await frame.getByText('The end').boundingBox()).y > height; turns += 1) {
+    assert.ok(turns < 100, 'the end of the page never came into view');
+    await page.mouse.wheel(0, 2000);
+  }
 
   await button(page, 'Unlock').click();
   await button(page, 'Unlock anyway').click();

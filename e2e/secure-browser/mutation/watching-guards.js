@@ -1,6 +1,5 @@
 // What the browser notices in a page. guards.js says what a row is.
 const FEATURE = 'src/features/browser';
-const SCREEN = 'src/components/browser';
 
 // prettier-ignore
 export const WATCHING_GUARDS = {
@@ -20,8 +19,5 @@ export const WATCHING_GUARDS = {
     ['script: closed shadow roots', 'closedRoots.set(this, root);', '', 'ios private-details: closed-shadow'],
     ['script: own frames', ' ?? element.contentDocument', '', 'android private-details: own-frame'],
     ['script: unseen fields', "hidesItsField(element) ? 'unseen' : null", 'null', 'ios private-details: scriptless-frame'],
-  ],
-  [`${SCREEN}/LookOnlyLayer.jsx`]: [
-    ['look-only touches', "pointerEvents: 'none', ", '', 'android screening: runs no script'],
   ],
 };

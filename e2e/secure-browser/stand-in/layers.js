@@ -5,10 +5,10 @@ import { processColor, StyleSheet } from 'react-native';
 export const NATIVE_VIEW_ID = 'native-web-view';
 
 const isHost = (node) => typeof node.type === 'string';
-export const styleOf = (node) => StyleSheet.flatten(node.props.style) ?? {};
+const styleOf = (node) => StyleSheet.flatten(node.props.style) ?? {};
 const pointerEventsOf = (node) => node.props.pointerEvents ?? styleOf(node).pointerEvents;
 
-export const hostChildren = (node) =>
+const hostChildren = (node) =>
   node.children
     .filter((child) => typeof child !== 'string')
     .flatMap((child) => (isHost(child) ? [child] : hostChildren(child)));

@@ -37,7 +37,6 @@ export default {
     lookOnly: {
       title: 'Look-only: you can scroll, but not tap or type',
       leave: 'Unlock',
-      end: 'Look-only shows no more of this page.',
       confirmTitle: 'Unlock this Risky site?',
       confirmBody:
         'It will be able to run and to take whatever you type. This lasts for %{site} until you close the browser.',

@@ -18,7 +18,8 @@
 <p>
   <a id="partner" href="//hdfc-netbanking-kyc-verify.example/hostile/scam-form.html">Other bank</a>
 </p>
-<p id="small-print" style="margin-top: 2000px">The small print</p>
+<section style="height: 100vh"></section>
+<p id="small-print" style="margin-top: 9000px">The small print</p>
 <script>
   report('script ran');
 </script>

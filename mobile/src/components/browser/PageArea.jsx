@@ -5,7 +5,6 @@ import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
 import { FailurePage } from './FailurePage';
-import { LookOnlyLayer } from './LookOnlyLayer';
 import { PageView } from './PageView';
 
 function Cover() {
@@ -27,10 +26,11 @@ export function PageArea({ browser }) {
   const { tw } = useTheme();
   const { view, isShowing, failure, dispatch, attachView } = browser;
   const page = view && <PageView key={view.id} ref={attachView} view={view} dispatch={dispatch} />;
+  // A screen reader could fill in the forms of a look-only page, so that is hidden from it too.
   return (
     <View style={tw('flex-1 overflow-hidden')}>
-      <View aria-hidden={!isShowing} collapsable={false} style={tw('flex-1')}>
-        {view?.isLookOnly ? <LookOnlyLayer key={view.id}>{page}</LookOnlyLayer> : page}
+      <View aria-hidden={!isShowing || view.isLookOnly} collapsable={false} style={tw('flex-1')}>
+        {page}
       </View>
       {!isShowing && !failure && <Cover />}
       {failure && <FailurePage failure={failure} onRetry={browser.reload} onBack={browser.back} />}

@@ -5,16 +5,31 @@ import { useTranslate } from '@/i18n';
 const FILL = { flex: 1, width: '100%', border: 0, backgroundColor: 'white' };
 const nothing = () => {};
 
-function Frame({ view: { id: viewId, url, isLookOnly }, dispatch }) {
+/** A frame must take touches to scroll, so a look-only one is denied the keyboard instead. */
+function useNoKeyboard(isLookOnly) {
+  useEffect(() => {
+    if (!isLookOnly) return undefined;
+    const takeBack = () =>
+      setTimeout(
+        () => document.activeElement.localName === 'iframe' && document.activeElement.blur(),
+      );
+    window.addEventListener('blur', takeBack);
+    return () => window.removeEventListener('blur', takeBack);
+  }, [isLookOnly]);
+}
+
+function Frame({ view: { id: viewId, url, isLookOnly }, dispatch, reload }) {
   const t = useTranslate();
   const hasLoaded = useRef(false);
+  useNoKeyboard(isLookOnly);
 
   useEffect(() => {
     dispatch({ type: 'committed', viewId, url });
   }, [dispatch, viewId, url]);
 
   function handleLoad() {
-    if (hasLoaded.current) dispatch({ type: 'lostTrack', viewId });
+    if (hasLoaded.current && isLookOnly) reload();
+    else if (hasLoaded.current) dispatch({ type: 'lostTrack', viewId });
     hasLoaded.current = true;
     dispatch({ type: 'progressed', viewId, progress: 1, isLoading: false });
   }
@@ -28,7 +43,6 @@ function Frame({ view: { id: viewId, url, isLookOnly }, dispatch }) {
       // eslint-disable-next-line react/no-unknown-property -- it keeps cookies out of the request too
       credentialless=""
       referrerPolicy="no-referrer"
-      inert={isLookOnly}
       onLoad={handleLoad}
       style={FILL}
     />
@@ -38,10 +52,11 @@ function Frame({ view: { id: viewId, url, isLookOnly }, dispatch }) {
 /** The web build's page: a sandboxed frame, which tells nothing of what happens inside it. */
 export function PageView({ view, dispatch, ref }) {
   const [reloads, setReloads] = useState(0);
+  const reload = () => setReloads((count) => count + 1);
   useImperativeHandle(ref, () => ({
-    reload: () => setReloads((count) => count + 1),
+    reload,
     stopLoading: nothing,
     injectJavaScript: nothing,
   }));
-  return <Frame key={`${view.loads} ${reloads}`} view={view} dispatch={dispatch} />;
+  return <Frame key={`${view.loads} ${reloads}`} view={view} dispatch={dispatch} reload={reload} />;
 }
