@@ -2,6 +2,8 @@ import { pathToFileURL } from 'node:url';
 
 import { Platform } from 'react-native';
 
+import { closePage } from './close-page.js';
+
 /** One store of cookies and site data. */
 class Profile {
   origins = new Set();
@@ -74,8 +76,9 @@ export const device = {
     await Promise.all(this.views.map((view) => view.destroy()));
     if (this.isOffline) await this.setOffline(false);
     const [, ...hiddenWindows] = this.sharedProfile.context.pages();
-    const leftOpen = [...hiddenWindows, ...this.privateProfiles.map(({ context }) => context)];
-    await Promise.all(leftOpen.map((open) => open.close()));
+    // One that the view has just closed may still be listed.
+    await Promise.allSettled(hiddenWindows.map(closePage));
+    await Promise.all(this.privateProfiles.map(({ context }) => context.close()));
     await this.sharedProfile.erase();
   },
 };

@@ -1,7 +1,7 @@
+import { closePage } from './close-page.js';
 import { watchNavigations } from './navigations.js';
 import { watchPopups } from './popups.js';
 
-const CLOSE_RETRY_MS = 500;
 const DIALOG_POLL_MS = 20;
 
 export const SCREEN = { width: 390, height: 640 };
@@ -124,10 +124,6 @@ export class Tab {
   async close() {
     this.isClosed = true;
     await this.stopWatchingPopups();
-    // Chromium can drop a request to close a page that is navigating, so it is repeated.
-    const targetId = this.mainFrameId;
-    const closeAgain = () => this.sendAndForget('Target.closeTarget', { targetId });
-    const retries = setInterval(closeAgain, CLOSE_RETRY_MS);
-    await this.page.close().finally(() => clearInterval(retries));
+    await closePage(this.page);
   }
 }
