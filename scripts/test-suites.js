@@ -35,7 +35,7 @@ export const SUITES = {
     workers: 2,
     needs: ['chromium'],
     steps: (workers) => [
-      jest(workers, '--config', path.join(ROOT, 'e2e/secure-browser/jest.config.js')),
+      jest(workers, '--config', path.join(ROOT, 'e2e/secure-browser/jest.together.config.js')),
     ],
   },
   screens: {

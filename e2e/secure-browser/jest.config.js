@@ -7,6 +7,9 @@ const MUTATING_BABEL = path.join(HERE, 'mutation/transformer.cjs');
 const fromMobile = createRequire(path.join(MOBILE, 'package.json'));
 const { testTimeout, ...app } = fromMobile('./jest.config.js');
 
+/** Suites that involve neither platform's view, and so run once. */
+export const SAME_ON_BOTH = ['sites.test.js'];
+
 function project(platform) {
   const { haste, moduleFileExtensions } = fromMobile(`jest-expo/${platform}/jest-preset`);
   const forPlatform = ([pattern, [babelJest, options]]) => [
@@ -23,6 +26,7 @@ function project(platform) {
     moduleFileExtensions,
     roots: [MOBILE, HERE],
     testMatch: [path.join(HERE, '*.test.{js,jsx}')],
+    testPathIgnorePatterns: platform === 'ios' ? [] : SAME_ON_BOTH,
     testEnvironment: path.join(HERE, 'support/environment.cjs'),
     setupFiles: [...app.setupFiles, path.join(HERE, 'support/native-parts.js')],
     transform: Object.fromEntries(Object.entries(app.transform).map(forPlatform)),

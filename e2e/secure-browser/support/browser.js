@@ -25,15 +25,17 @@ let app;
 /** For each test of the file: the whole app, signed in to the real server. Gives that server. */
 export function withApp() {
   withPhone();
-  world = withSignedInPhone();
+  const ownWorld = withSignedInPhone();
   beforeEach(() => {
+    // Several suites can share this module.
+    world = ownWorld;
     app = undefined;
     AppState.addEventListener.mockImplementation((type, listener) => {
       if (type === 'change') appStateListeners.add(listener);
       return { remove: () => appStateListeners.delete(listener) };
     });
   });
-  return world;
+  return ownWorld;
 }
 
 export async function untilCheckCompletes(begin) {

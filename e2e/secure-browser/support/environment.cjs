@@ -27,6 +27,8 @@ function newProfileFolder() {
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // React takes a stack for every element that it makes, and Jest's are ten times as deep.
+    this.global.Error.stackTraceLimit = 15;
     const { chromiumOptions } = await import('../../support/chromium.js');
     const { startFixtureServer } = await import('../fixtures/fixture-server.js');
     const fixtures = await startFixtureServer();

@@ -1,4 +1,4 @@
-import { cleanup } from '@testing-library/react-native';
+import { cleanupAsync } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
 import { wipeBrowsingData } from '@/features/browser/browsing-data';
@@ -20,7 +20,7 @@ global.setTimeout = (...details) => {
 
 /** Nothing that one test's app had planned, such as its last wipe, may happen in the next test. */
 async function stopTheApp() {
-  cleanup();
+  await cleanupAsync();
   timers.forEach(clearTimeout);
   timers.clear();
   // Wipes take turns, so this one ends after any that had begun.
