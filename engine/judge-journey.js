@@ -2,6 +2,7 @@ import { displayHost } from './address/display-host.js';
 import { parseAddress } from './address/parse-address.js';
 import { isWithheld } from './facts/withheld-page.js';
 import { judgeLink } from './judge-link.js';
+import { withEvidence } from './signals/evidence.js';
 import { findingsOf, weigh } from './signals/findings.js';
 import { PAGE_SIGNALS, ROUTE_SIGNALS, STOP_SIGNALS } from './signals/registry.js';
 import { singleUseBy } from './sites/single-use.js';
@@ -72,10 +73,11 @@ function openingOf(stops) {
  * Why the server must not request this hop, as a journey's `ending`; undefined if it may. A scam
  * learns from a request whom it has reached, and a one-time link is spent by it.
  */
-export function reasonNotToRequest(hop) {
+export function reasonNotToRequest(hop, evidence) {
   const { judgement, address, site } = toStop(hop, 0, [hop]);
   const isListed = hop.listing === 'listed' || hop.listedLead !== undefined;
-  if (isListed || judgement.phishingScore >= RISKY_FROM) return 'not-followed';
+  if (isListed || withEvidence(judgement, evidence).phishingScore >= RISKY_FROM)
+    return 'not-followed';
   return !site.isShortener && singleUseBy(address) !== null ? 'single-use' : undefined;
 }
 

@@ -15,6 +15,20 @@ function judged(row, entry, judge) {
   return { ...row, verdict: verdictFor(score), score };
 }
 
+const CLICK_IDS = [
+  'fbclid=IwAR2x8Kq0vT5mZ7nB3cR9dL1fH6jP4sW_aem_Yt6Ue2Gi8Oa',
+  'gclid=Cj0KCQiA4rK8BhD7ARIsAFe5LXz9&gad_source=1',
+  'utm_source=whatsapp&utm_medium=social&utm_campaign=diwali_2026',
+];
+
+/** Whether the row's verdict holds when an advert's click id is added to its link. */
+function withClickId({ url, verdict }, at) {
+  const [link] = url.split('#');
+  const tagged = `${link}${link.includes('?') ? '&' : '?'}${CLICK_IDS[at % CLICK_IDS.length]}`;
+  const isSame = judged({ url: tagged }, 'link', judgeLink).verdict === verdict;
+  return { kind: 'click-id', verdict: isSame ? 'same' : 'changed' };
+}
+
 /** The measures that published results use, at the best whole score for each. */
 function printTradeOffs(links) {
   const [benign, phishing] = ['benign', 'phishing'].map((kind) => {
@@ -34,7 +48,7 @@ async function evaluate(folder) {
   const emails = readRoleAddresses(folder).map((url) =>
     judged({ url, kind: 'email' }, 'email', judgeEmail),
   );
-  const rows = [...links, ...emails];
+  const rows = [...links, ...emails, ...links.map(withClickId)];
   const figures = figuresOf(rows);
   printFigures(`Model ${MODEL_VERSION} on dev/, address alone`, figures, { withLimits: true });
   console.log(`  Inputs refused: ${rows.filter(({ verdict }) => verdict === 'refused').length}`);

@@ -37,6 +37,12 @@ const FIGURES = [
     verdict: 'risky',
     atMost: 0.5,
   },
+  {
+    label: 'Verdicts changed by a click id',
+    of: isKind('click-id'),
+    verdict: 'changed',
+    atMost: 0.5,
+  },
 ];
 
 /** The figures that these `{ url, kind, verdict }` rows have any rows for. */

@@ -253,3 +253,9 @@ test('a known service that redirects is not called a site that we do not know', 
     assert.deepEqual([verdict, reasonKey], ['unknown', expected], hrefs[0]);
   }
 });
+
+test('a link that the phone’s evidence makes Risky is never requested', async () => {
+  const evidence = { findings: ['sends-to-chat-bot'] };
+  await used.analyser().analyse({ type: 'url', target: SITE, evidence });
+  assert.deepEqual(used.internet.requested(), []);
+});

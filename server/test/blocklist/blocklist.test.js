@@ -45,6 +45,22 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
     });
   });
 
+  test('a listed address counts when a site carries or frames it, and is never requested', async () => {
+    await list(['bad.example']);
+    const framing = (host) =>
+      html(`${'Our garden. '.repeat(30)}<iframe src="//${host}/"></iframe>`);
+    used.internet.sites = {
+      [SITE]: framing('bad.example'),
+      [`${SITE}about`]: framing('good.example'),
+    };
+    for (const target of [SITE, `${SITE}out?to=https://bad.example/`, 'https://bad.example/']) {
+      const { reasonKey, reasonValues } = await used.check(target, { db });
+      assert.deepEqual([reasonKey, reasonValues.site], ['on-blocklist', 'bad.example'], target);
+    }
+    assert.deepEqual(used.internet.requested(), [SITE]);
+    assert.equal((await used.check(`${SITE}about`, { db })).verdict, 'safe');
+  });
+
   test('a listed page is found however it is written, and casts doubt on its site', async () => {
     await list([
       'http://bakery.example/kit/a b/',
