@@ -31,12 +31,13 @@ const STOCK_SOFTWARE = [
   ['mail webmail cpanel', '/ /webmail /roundcube/?_task=login /zimbra /SOGo/ /login/?login_only=1'],
   ['sso adfs login auth', '/adfs/ls/?client-request-id={u} /cas/login?service={t} /idp/profile/SAML2/Redirect/SSO'],
   ['login accounts account auth id signin', '/ /login /signin /u/login?state={t} /oauth2/authorize?client_id={h}&response_type=code'],
+  ['www portal app', '/Account/Login?ReturnUrl=%2F /Login.aspx?ReturnUrl=%2F /accounts/login/?next=/ /user/login?destination=home'],
   ['lms moodle erp vpn hrms', '/login/index.php /web/login /remote/login?lang=en /app/login'],
 ].map((row) => row.map((list) => list.split(' ')));
 const SUBDOMAINS = 'app pay portal my shop track erp fees online secure account order'.split(' ');
 
 const SHARE_OF_HOSTS = 0.15;
-const SHARE_WITH_STOCK_SOFTWARE = 0.18;
+const SHARE_WITH_STOCK_SOFTWARE = 0.2;
 const SHARE_WITH_SUBDOMAIN = 0.25;
 const HEX = '0123456789abcdef';
 const MIXED = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
