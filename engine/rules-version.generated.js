@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '504e0cec';
+export const RULES_VERSION = 'ed283395';

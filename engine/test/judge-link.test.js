@@ -125,6 +125,7 @@ test('each signal shows, with its own reason and verdict', () => {
     ['https://guest@kalpit.in', 'text-before-host', 'unknown', 'text-before-host'],
     ['kalpit.in/photo.jpg%20%20.apk', 'disguised-file', 'risky', 'disguised-file'],
     ['kаlpit.in', 'disguised-letters', 'risky', 'disguised-letters'],
+    ['xn--a.in', 'disguised-letters', 'unknown', 'unclear'],
     ['seva-gov-in.net', 'fake-official-ending', 'risky', 'fake-official-ending'],
   ]) {
     const judged = trusting(link);

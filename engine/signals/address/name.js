@@ -1,9 +1,14 @@
+import { displayHost } from '../../address/display-host.js';
 import { imitatesLatin, unicodeLabel } from '../../address/scripts.js';
 
 /** Foreign letters posing as Latin ones. A name wholly in an Indian script is not that. */
 export function disguisedLetters({ stem }) {
-  if (!stem.includes('xn--') || !stem.split('.').map(unicodeLabel).some(imitatesLatin)) return null;
-  return { signal: 'disguised-letters', floor: 85, risky: 'disguised-letters' };
+  if (!stem.includes('xn--')) return null;
+  const signal = 'disguised-letters';
+  if (stem.split('.').map(unicodeLabel).some(imitatesLatin))
+    return { signal, floor: 85, risky: signal };
+  // We would not even show this name in its own letters.
+  return displayHost(stem).includes('xn--') ? { signal, floor: 45 } : null;
 }
 
 // "best-bank-in-pune" is a phrase, so after a hyphen "bank-in" counts only at a label's end.
