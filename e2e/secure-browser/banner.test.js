@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { readAll } from '@/lib/database';
 
 import { FAMILIAR, OTHER_SITE, OTHER_TENANT, TENANT, UNFAMILIAR } from './fixtures/sites.js';
 import { device } from './stand-in/device.js';
@@ -23,7 +25,7 @@ const world = withApp();
 const addressBar = () => screen.queryByTestId('browser-address');
 const greenBanner = () => screen.queryByTestId('browser-banner-safe');
 
-test('the verdict stays with the site that was checked, until "Check this page"', async () => {
+test('the verdict stays with the page that was checked, until "Check this page"', async () => {
   await visit('ordinary/article');
   await seeBanner('safe');
   await tap('elsewhere');
@@ -33,9 +35,14 @@ test('the verdict stays with the site that was checked, until "Check this page"'
   expect(greenBanner()).toBeNull();
 
   await world.backend.behave({ score: SCORES.unknown });
-  await press('banner.check');
+  // A double tap makes one scan.
+  const check = screen.getByRole('button', { name: text('banner.check') });
+  fireEvent.press(check);
+  fireEvent.press(check);
   await seeBanner('unknown');
-  expect((await world.backend.requests()).at(-1).target).toBe(pageAt('parts/landing', OTHER_SITE));
+  const targets = (await world.backend.requests()).map(({ target }) => target);
+  expect(targets.filter((target) => target.includes(OTHER_SITE))).toHaveLength(1);
+  expect(await readAll('SELECT id FROM scans')).toHaveLength(2);
   await press('back');
   await seeBanner('safe');
 });

@@ -5,6 +5,7 @@ import { device } from './stand-in/device.js';
 import {
   expectNoInterruption,
   press,
+  see,
   seeAddress,
   seeBanner,
   visit,
@@ -33,7 +34,7 @@ test('an article: anchors, links, back and forward', async () => {
   await seePage(`${pageAt('ordinary/article')}#watering`);
   await press('forward');
   await seePage(LANDING);
-  await seeBanner('safe');
+  await see('banner.checkedAnotherPage');
   await expectUndisturbed();
 });
 
@@ -117,11 +118,11 @@ test('a link for a new tab opens in place, and "Back" returns', async () => {
   await expectUndisturbed();
 });
 
-test('a page that has moved within its site keeps its verdict', async () => {
+test('a page that has moved within its site is not said to have landed elsewhere', async () => {
   await visit('ordinary/moved');
   await tap('go');
   await seePage(pageAt('parts/landing', `www.${UNFAMILIAR}`));
-  await seeBanner('safe');
+  await see('banner.checkedAnotherPage');
   await expectUndisturbed();
 });
 

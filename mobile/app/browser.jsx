@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FailurePage } from '@/components/browser/FailurePage';
 import { SecureBrowser } from '@/components/browser/SecureBrowser';
 import { useOpening } from '@/features/browser/hooks/useOpening';
+import { useReturnToSender } from '@/features/incoming/hooks/useReturnToSender';
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/theme/useTheme';
 
@@ -11,6 +12,7 @@ export default function BrowserScreen() {
   const { tw } = useTheme();
   const { scanId } = useLocalSearchParams();
   const opening = useOpening(scanId);
+  useReturnToSender(scanId);
   // Android's views share one store of cookies, so a visit ends when another screen covers it.
   const isFocused = useIsFocused();
   return (

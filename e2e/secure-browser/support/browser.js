@@ -9,6 +9,7 @@ import { onScanCompleted } from '@/features/checks/run-scan';
 import { translate } from '@/i18n';
 import { browserRoute } from '@/lib/navigation';
 
+import { redirectSystemPath } from '../../../mobile/app/+native-intent.js';
 import { launchApp, withSignedInPhone } from '../../../mobile/test/support/app.js';
 import { device } from '../stand-in/device.js';
 import { isModalOpen } from '../stand-in/layers.js';
@@ -54,6 +55,13 @@ export async function open(url, { verdict = 'safe', finalUrl } = {}) {
   app ??= launchApp();
   await waitFor(() => expect(app.getPathname()).toBe('/check'));
   act(() => router.push(browserRoute(id)));
+}
+
+/** A tap on a Safe link in another app, with this one as the default browser. */
+export async function tapInAnotherApp(url) {
+  await world.backend.behave({ score: SCORES.safe });
+  app ??= launchApp();
+  act(() => void redirectSystemPath({ path: url, initial: false }));
 }
 
 /** Opens one of the fixture pages, and waits until it shows. */

@@ -1,5 +1,5 @@
 // The user's hands and eyes on the web page. Nothing gets through that the app's layers would stop.
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { device } from '../stand-in/device.js';
 import { isModalOpen, isUncovered, touchReaches, viewsAroundPage } from '../stand-in/layers.js';
@@ -35,6 +35,7 @@ export async function tap(id) {
   if (!touchReaches(viewsAroundPage()) || !view.takesTaps) return;
   const { x, y } = await findElement(view.tab, id, { bringIntoView: true });
   view.hasKeyboard = true;
+  fireEvent(viewsAroundPage()[0], 'touchStart');
   // The tap itself may make the app close this view.
   await view.tab.unlessHeldByDialog(view.tab.page.mouse.click(x, y)).catch((error) => {
     if (view.isMounted) throw error;

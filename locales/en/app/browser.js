@@ -17,13 +17,13 @@ export default {
     goBack: 'Go back',
     cancel: 'Cancel',
     done: 'Done',
+    saving: 'Saving %{name}',
     banner: {
       safe: 'Checked: Safe',
       unknown: 'Checked: Unknown',
       risky: 'Risky page',
       unchecked: 'This page is not checked yet',
       checking: 'Checking this page…',
-      impostor: 'This is not the site of %{brand}',
       check: 'Check this page',
       why: 'Shows the reason',
       landedElsewhere: 'The link landed on a different site. We checked %{checked}, not this one.',
@@ -33,6 +33,11 @@ export default {
       tooLong: 'This address is too long to check.',
       fromCache: 'From an earlier check, while you are offline.',
       byAddress: 'Judged from the address alone.',
+      ledHere: 'A Risky link led here',
+      suspect: 'Be careful on this site',
+      found: 'This page shows a warning sign. Tap to see it.',
+      foundNearby: 'Another of its pages showed a warning sign.',
+      checkedAnotherPage: 'Our check was for another page of this site.',
     },
     lookOnly: {
       title: 'Look-only: you can scroll, but not tap or type',
@@ -42,11 +47,14 @@ export default {
         'It will be able to run and to take whatever you type. This lasts for %{site} until you close the browser.',
       stay: 'Stay in look-only',
       confirm: 'Unlock anyway',
+      confirmLedHere: 'A Risky link led here. Unlock this site?',
     },
     warning: {
       title: 'This page is Risky',
       body: 'We stopped it before you could use it.',
       look: 'Look at it without touching',
+      caught: 'We stopped it as soon as we saw what it does.',
+      real: 'Go to the real site, %{real}',
     },
     field: {
       title: {
@@ -57,6 +65,9 @@ export default {
         aadhaar: 'This page asks for your Aadhaar number',
         pan: 'This page asks for your PAN',
         unseen: 'We cannot see what this box asks for',
+        atmPin: 'This page asks for your ATM PIN',
+        account: 'This page asks for your bank account number',
+        recoveryPhrase: "This page asks for your wallet's recovery phrase",
       },
       unfamiliar:
         '%{site} is not a site we know. If a message or a caller sent you here, do not type a password, OTP, card or ID number.',
@@ -64,11 +75,8 @@ export default {
       upiPin: 'Type your UPI PIN only in your UPI app. You never need it to receive money.',
       leave: 'Leave this site',
       stay: 'I trust this site',
-    },
-    impostor: {
-      body: 'This page uses the name %{brand} and asks for private details, but you are on %{site}. The real site is %{real}.',
-      real: 'Go to %{real}',
-      stay: 'Stay here',
+      recoveryPhrase:
+        'Whoever has these words can empty your wallet. No honest site asks for them.',
     },
     handoff: {
       tel: 'Call %{to}?',
@@ -86,6 +94,21 @@ export default {
       open: 'Open the app',
       review: 'Review',
       noApp: 'No app on this phone can open it.',
+      mailtoAnyone: 'Write an email?',
+      autopay: 'This link lets %{to} take up to %{amount} AGAIN AND AGAIN',
+      autopayAnyAmount: 'This link lets %{to} take money AGAIN AND AGAIN',
+      chat: 'Chat with %{to} on %{app}?',
+      chatAnyone: 'Open %{app}?',
+      chatBody: 'Never send an OTP, a PIN or money to someone you know only from a chat.',
+      map: 'Show “%{to}” on the map?',
+      mapBody: 'The page wants to open your maps app.',
+      store: 'Show %{to} in the app store?',
+      storeBody:
+        'Nothing is installed until you choose it there. Never install an app because a caller tells you to.',
+      app: 'Open the app for “%{to}” links?',
+      appBody: 'We cannot see what that app will do. Open it only if you expected this.',
+      telNote: 'Then extension %{note}.',
+      mailtoNote: 'The subject is “%{note}”.',
     },
     blocked: {
       label: 'Blocked',
@@ -107,6 +130,9 @@ export default {
       sms: 'This page tried to send an SMS',
       mailto: 'This page tried to write an email',
       upi: 'This page tried to start a payment',
+      print: 'This page tried to print',
+      unsaved: 'A file could not be saved',
+      deviceLink: "This page tried to link your chats to someone else's device",
     },
     failure: {
       offline: {
@@ -145,6 +171,26 @@ export default {
         title: 'There is no link to open',
         body: 'Check a link first, then open it from its result.',
       },
+      install: {
+        title: 'This link installs an app',
+        body: "We did not download it. An app from a link can read your OTPs. Get apps only from your phone's app store.",
+      },
+      download: {
+        title: 'This link is a file',
+        body: 'We did not save it. If you were expecting it and trust the sender, open it in the system browser.',
+      },
+      saving: {
+        title: 'Saving the file',
+        body: 'This link is a file, not a page. Look for it in Downloads or Files.',
+      },
+      unsaved: {
+        title: 'The file could not be saved',
+        body: 'Check your connection, or try it in the system browser.',
+      },
+      handedOver: {
+        title: 'This link goes on in another app',
+        body: 'There is nothing more to do here.',
+      },
     },
     menu: {
       copy: 'Copy address',
@@ -153,17 +199,51 @@ export default {
     receipt: {
       title: 'Secure browser closed',
       blocked: 'What we blocked',
-      nothingBlocked: 'Nothing had to be blocked.',
       times: '%{times} times',
       wiping: 'Erasing cookies and site data…',
       complete: 'Cookies and site data erased',
       partial: 'Cookies erased. The rest is erased when the app next starts.',
       failed: 'Site data could not be erased. No page will open until it is.',
+      warned: 'What we warned you about',
+      web: "Closed. This web preview cannot erase a site's cookies; the phone app does.",
+      warnings: {
+        stopped: 'A page on %{site} was Risky. We stopped it before you could use it.',
+        lookOnly:
+          'A page on %{site} was Risky. You only looked: it could not run, or get your taps or typing.',
+        ledHere: 'A Risky link led to %{site}, so we locked it.',
+        caught:
+          'A page on %{site} turned out to be Risky, and we stopped it. It could read anything you typed before that.',
+        unlocked: 'You unlocked %{site} after our warning. It could read anything you typed.',
+        suspect: 'A page on %{site} showed a warning sign.',
+        secret:
+          '%{site} may have been asking for private details, so we warned you before you typed them.',
+      },
     },
     web: {
       limits:
         'Web preview: it cannot screen links, redirects or forms inside the page, and many sites refuse to show here. The phone app screens them.',
       frame: 'The page',
+    },
+    unproven: {
+      title: 'We cannot say that this site is safe.',
+    },
+    dialog: {
+      title: '%{site} says',
+      ok: 'OK',
+      reply: 'Your answer. Never type a password, OTP or PIN here.',
+      quoted: 'Its words, not ours: “%{words}”',
+    },
+    signIn: {
+      title: 'This sign-in needs your usual browser',
+      body: 'It may not finish in the secure browser. Go on only if you started this sign-in yourself.',
+      leave: 'Continue in your usual browser',
+      stay: 'Try it here',
+    },
+    secondLink: {
+      title: 'Leave this page for the new link?',
+      body: 'What you typed here will be lost, and you will be signed out of this site.',
+      stay: 'Stay here',
+      open: 'Go to the new link',
     },
   },
 };

@@ -1,16 +1,18 @@
 import { FAMILIAR, GARDEN, LIBRARY, openVisit, SCAM, scanOf, startVisit } from './support/visit';
 
-test('Safe holds on the checked site, and nowhere else', () => {
+test('Safe holds on the checked page, and nowhere else', () => {
   const visit = openVisit();
-  visit.arrive('https://www.garden.example/');
+  visit.arrive(`${GARDEN}#roses`);
   expect(visit.shown.banner.kind).toBe('safe');
+
+  visit.arrive(`${GARDEN}blog/offer`);
+  expect(visit.shown.banner).toEqual({ kind: 'unchecked', note: { key: 'checkedAnotherPage' } });
 
   visit.arrive(FAMILIAR);
   expect(visit.shown.banner).toEqual({
     kind: 'unchecked',
     note: { key: 'checkedElsewhere', checked: 'garden.example' },
   });
-  expect(visit.shown.verdict).toBeNull();
 });
 
 test.each([
@@ -68,4 +70,69 @@ test('the web build stops vouching once its frame has moved on', () => {
   const visit = openVisit();
   visit.send('lostTrack');
   expect(visit.shown).toMatchObject({ banner: { kind: 'unchecked' }, address: null, url: null });
+});
+
+test('a familiar site shares its green, but not with a page that forwards elsewhere', () => {
+  const visit = openVisit({ url: FAMILIAR });
+  visit.follow(`${FAMILIAR}wiki/Okra`);
+  expect(visit.shown.banner.kind).toBe('safe');
+  visit.follow(`${FAMILIAR}out?url=http://203.0.113.9/`);
+  expect(visit.shown.banner?.kind).not.toBe('safe');
+});
+
+test('every hop of the check on the judged site is the checked page', () => {
+  const [openUrl, finalUrl] = [`${GARDEN}go`, `${GARDEN}home`];
+  const scan = scanOf('https://short.example/a', 'safe', { openUrl, finalUrl });
+  const visit = openVisit({ url: openUrl, scan });
+  expect(visit.shown.banner.kind).toBe('safe');
+  visit.arrive(finalUrl);
+  expect(visit.shown.banner.kind).toBe('safe');
+  visit.arrive('https://short.example/a');
+  expect(visit.shown.banner.kind).toBe('unchecked');
+});
+
+test('a check stays with the page that it began on, and lends no other its reason', () => {
+  const visit = openVisit();
+  visit.follow(`${GARDEN}one`);
+  visit.send('checked', { scan: scanOf(`${GARDEN}one`, null) });
+  expect(visit.shown).toMatchObject({ banner: { kind: 'checking' }, isChecking: true });
+
+  visit.follow(`${GARDEN}two`);
+  expect(visit.shown).toMatchObject({ banner: { kind: 'unchecked' }, isChecking: false });
+  visit.send('checked', { scan: scanOf(`${GARDEN}one`, 'unknown') });
+  expect(visit.shown.banner).toEqual({ kind: 'unchecked', note: { key: 'checkedAnotherPage' } });
+});
+
+test('Back after a later check does not say that the link landed elsewhere', () => {
+  const visit = openVisit({ scan: null });
+  visit.follow(LIBRARY);
+  visit.send('checked', { scan: scanOf(LIBRARY, 'safe') });
+  visit.arrive(GARDEN);
+  expect(visit.shown.banner.note).toEqual({ key: 'checkedElsewhere', checked: 'library.example' });
+});
+
+test('a locked page is never green, even one that was checked Safe', () => {
+  const visit = openVisit();
+  visit.ask(SCAM);
+  visit.send('accepted');
+  visit.arrive(GARDEN);
+  visit.send('unlockAsked');
+  expect(visit.shown).toMatchObject({
+    banner: { kind: 'ledHere' },
+    prompt: { kind: 'unlock', isRisky: false },
+  });
+});
+
+test('a finding takes green from the site, and gives its reason on its own page only', () => {
+  const visit = openVisit();
+  visit.follow(`${GARDEN}offer`);
+  visit.judge('unknown');
+  expect(visit.shown).toMatchObject({
+    banner: { kind: 'suspect', judgement: { reasonKey: 'brand-password-form' } },
+    evidence: { findings: ['brand-password-form'] },
+    prompt: null,
+  });
+  visit.arrive(GARDEN);
+  expect(visit.shown.banner).toEqual({ kind: 'suspect', note: { key: 'foundNearby' } });
+  expect(visit.shown.evidence).toBeUndefined();
 });

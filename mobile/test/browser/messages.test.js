@@ -5,23 +5,6 @@ import { FAMILIAR, GARDEN, LIBRARY, noticesOf, openVisit } from './support/visit
 const focus = (visit, field) => visit.describePage({ field, focused: true });
 
 describe('the warning before private details', () => {
-  test('comes once for each unfamiliar site, even one called Safe', () => {
-    const visit = openVisit();
-    visit.describePage({ field: 'password', focused: false });
-    expect(visit.shown.prompt).toBeNull();
-    focus(visit, 'password');
-    expect(visit.shown.prompt).toMatchObject({ kind: 'field', site: 'garden.example' });
-
-    visit.send('accepted');
-    visit.arrive(`${GARDEN}roses`);
-    focus(visit, 'otp');
-    expect(visit.shown.prompt).toBeNull();
-
-    visit.arrive(LIBRARY);
-    focus(visit, 'otp');
-    expect(visit.shown.prompt).toMatchObject({ field: 'otp', site: 'library.example' });
-  });
-
   test('never comes on a familiar site', () => {
     const visit = openVisit({ url: FAMILIAR });
     visit.describePage({ field: 'password', focused: true, names: ['SBI login'] });
@@ -66,17 +49,8 @@ describe('a borrowed brand', () => {
     '"%s" with a password box is called out',
     (title) => {
       const visit = openVisit();
-      visit.describePage({ names: [title] });
-      expect(visit.shown.banner.kind).toBe('safe');
-      visit.describePage({ field: 'password' });
-      expect(visit.shown).toMatchObject({
-        banner: { kind: 'impostor' },
-        prompt: { kind: 'impostor', brand: 'State Bank of India' },
-      });
-
-      const { real } = visit.shown.prompt;
-      visit.send('realSiteChosen');
-      expect(visit.shown).toMatchObject({ prompt: null, view: { url: `https://${real}/` } });
+      visit.describePage({ field: 'password', names: [title] });
+      expect(visit.shown.prompt.kind).toBe('risky');
     },
   );
 
@@ -95,14 +69,6 @@ describe('a borrowed brand', () => {
     const visit = openVisit();
     visit.describePage({ field: 'card', names: ['Paytm'] }, 'https://secure.paytm.com');
     expect(visit.shown.prompt).toBeNull();
-  });
-
-  test('keeps its banner, and its hands off other apps, after the person stays', () => {
-    const visit = openVisit();
-    visit.describePage({ field: 'otp', names: ['Paytm KYC'] });
-    visit.send('accepted');
-    visit.ask('tel:9876543210');
-    expect(visit.shown).toMatchObject({ banner: { kind: 'impostor' }, prompt: null });
   });
 });
 
@@ -128,12 +94,12 @@ describe('messages', () => {
   test('are limited in rate, and a flood brings the warning that it might have hidden', () => {
     const now = jest.spyOn(Date, 'now').mockReturnValue(5000);
     const visit = openVisit();
-    for (let sent = 0; sent < 500; sent += 1) visit.post({ guard: 'blocked', what: 'dialog' });
-    expect(visit.shown).toMatchObject({ blocked: { dialog: 30 }, prompt: { field: 'unseen' } });
+    for (let sent = 0; sent < 500; sent += 1) visit.post({ guard: 'blocked', what: 'camera' });
+    expect(visit.shown).toMatchObject({ blocked: { camera: 30 }, prompt: { field: 'unseen' } });
 
     now.mockReturnValue(10_000);
-    visit.post({ guard: 'blocked', what: 'dialog' });
-    expect(visit.shown.blocked.dialog).toBe(31);
+    visit.post({ guard: 'blocked', what: 'camera' });
+    expect(visit.shown.blocked.camera).toBe(31);
   });
 
   test('cannot lower caution, move the page or open an app, whatever they hold', () => {

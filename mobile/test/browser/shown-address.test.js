@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { locate } from '@/features/browser/policy/place';
-import { shownAddress } from '@/features/browser/policy/shown-address';
+import { shownAddress } from '@/features/browser/policy/present';
 
 const show = (url) => shownAddress(locate(url));
 

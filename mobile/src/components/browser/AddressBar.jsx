@@ -6,6 +6,24 @@ import { IconButton } from '@/components/shared/IconButton';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
+const FIRST_STEP = 0.08;
+
+function ProgressBar({ progress }) {
+  const { tw } = useTheme();
+  const t = useTranslate();
+  const percent = Math.round(Math.max(progress, FIRST_STEP) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('browser.progress')}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[tw('absolute bottom-0 left-0 h-[3px] bg-info'), { width: `${percent}%` }]}
+    />
+  );
+}
+
 // No padlock on HTTPS: scam sites have it too, and people read it as "safe".
 function Address({ address: { prefix, domain, isSecure } }) {
   const { tw } = useTheme();
@@ -58,6 +76,7 @@ export function AddressBar({ browser }) {
       ) : (
         <IconButton icon="rotate-cw" label={t('browser.reload')} onPress={browser.reload} />
       )}
+      {isLoading && <ProgressBar progress={browser.progress} />}
     </View>
   );
 }

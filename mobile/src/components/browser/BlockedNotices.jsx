@@ -11,18 +11,20 @@ import { useTheme } from '@/theme/useTheme';
 
 const SHOWN_FOR_MS = 10_000;
 
-function linesFor({ what, handoff }, t) {
+function linesFor({ what, handoff, words }, t) {
   const attempt = t(`browser.blocked.${what}`);
+  if (words) return [attempt, t('browser.dialog.quoted', { words })];
   return handoff?.kind === 'upi' ? [attempt, handoffTitle(handoff, t)] : [attempt];
 }
 
 /** Drawn outside the page's own area, where a page cannot imitate it. */
-export function BlockedNotices({ notices, onDismiss, onReview }) {
+export function BlockedNotices({ browser }) {
   const { tw } = useTheme();
   const t = useTranslate();
+  const { notices, noticeExit, dismissNotices } = browser;
   const lines = notices.flatMap((notice) => linesFor(notice, t));
   const spoken = [t('browser.blocked.label'), ...lines].join('. ');
-  const expire = useEffectEvent(onDismiss);
+  const expire = useEffectEvent(dismissNotices);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);
@@ -47,13 +49,22 @@ export function BlockedNotices({ notices, onDismiss, onReview }) {
             </AppText>
           ))}
         </View>
-        <IconButton icon="x" label={t('browser.dismiss')} onPress={onDismiss} />
+        <IconButton icon="x" label={t('browser.dismiss')} onPress={dismissNotices} />
       </View>
       {notices.some(({ prompt }) => prompt) && (
         <Button
           kind="outline"
           label={t('browser.handoff.review')}
-          onPress={onReview}
+          onPress={browser.reviewNotice}
+          style={tw('min-h-11 py-0')}
+        />
+      )}
+      {noticeExit && (
+        <Button
+          kind="outline"
+          icon="external-link"
+          label={t('browser.menu.system')}
+          onPress={() => browser.leaveBy(noticeExit)}
           style={tw('min-h-11 py-0')}
         />
       )}

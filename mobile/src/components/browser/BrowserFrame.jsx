@@ -9,7 +9,6 @@ import { AddressBar } from './AddressBar';
 import { BlockedNotices } from './BlockedNotices';
 import { LookOnlyBar } from './LookOnlyBar';
 import { PageArea } from './PageArea';
-import { ProgressBar } from './ProgressBar';
 import { Toolbar } from './Toolbar';
 import { VerdictBanner } from './VerdictBanner';
 
@@ -27,21 +26,12 @@ export function BrowserFrame({ browser }) {
         enabled={Platform.OS === 'android'}
         style={tw('flex-1')}
       >
-        <View>
-          <AddressBar browser={browser} />
-          {browser.isLoading && <ProgressBar progress={browser.progress} />}
-        </View>
+        <AddressBar browser={browser} />
         {!browser.failure && (
           <VerdictBanner banner={browser.banner} onExplain={() => browser.openSheet('reason')} />
         )}
         <PageArea browser={browser} />
-        {notices.length > 0 && (
-          <BlockedNotices
-            notices={notices}
-            onDismiss={browser.dismissNotices}
-            onReview={browser.reviewNotice}
-          />
-        )}
+        {notices.length > 0 && <BlockedNotices browser={browser} />}
         {isShowing && view.isLookOnly && <LookOnlyBar onUnlock={browser.askToUnlock} />}
         {Platform.OS === 'web' && isShowing && (
           <AppText variant="caption" color="muted" style={tw('border-t border-line px-4 py-1.5')}>

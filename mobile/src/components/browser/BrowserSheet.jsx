@@ -12,22 +12,22 @@ import { useTheme } from '@/theme/useTheme';
 
 function Menu({ browser }) {
   const t = useTranslate();
-  const hasNoPage = !browser.url;
+  const { exit } = browser;
   return (
     <>
       <Button
         kind="outline"
         icon="copy"
         label={t('browser.menu.copy')}
-        disabled={hasNoPage}
+        disabled={!exit}
         onPress={browser.copyAddress}
       />
       <Button
         kind="outline"
         icon="external-link"
         label={t('browser.menu.system')}
-        disabled={hasNoPage}
-        onPress={browser.leaveForSystemBrowser}
+        disabled={!exit}
+        onPress={() => browser.leaveBy(exit)}
       />
       <Button
         kind="outline"
@@ -39,16 +39,27 @@ function Menu({ browser }) {
   );
 }
 
-function Reason({ browser: { banner, closeSheet } }) {
+function Reason({ browser: { banner, realSite, goToRealSite, closeSheet } }) {
   const t = useTranslate();
   const language = useLanguage();
   return (
     <>
-      {banner?.finding && (
+      {banner?.judgement && (
         <>
-          <VerdictBadge state={banner.kind} />
-          <AppText>{reasonOf(banner.finding, language)}</AppText>
+          <VerdictBadge state={banner.judgement.verdict} />
+          <AppText>{reasonOf(banner.judgement, language)}</AppText>
         </>
+      )}
+      {realSite && (
+        <Button
+          kind="outline"
+          icon="globe"
+          label={t('browser.warning.real', { real: realSite })}
+          onPress={() => {
+            closeSheet();
+            goToRealSite();
+          }}
+        />
       )}
       <Button kind="neutral" label={t('browser.done')} onPress={closeSheet} />
     </>

@@ -16,9 +16,14 @@ const ICONS = {
   empty: 'file',
   wipe: 'trash-2',
   missing: 'link',
+  install: 'slash',
+  download: 'file-text',
+  saving: 'download',
+  unsaved: 'file-text',
+  handedOver: 'external-link',
 };
 
-export function FailurePage({ failure: { kind, site, canRetry }, onRetry, onBack }) {
+export function FailurePage({ failure: { kind, site, canRetry, exit }, onRetry, onBack, onLeave }) {
   const { tw } = useTheme();
   const t = useTranslate();
   return (
@@ -40,6 +45,14 @@ export function FailurePage({ failure: { kind, site, canRetry }, onRetry, onBack
         )}
         <Button kind="neutral" label={t('browser.goBack')} onPress={onBack} />
         {canRetry && <Button kind="outline" label={t('browser.tryAgain')} onPress={onRetry} />}
+        {exit && (
+          <Button
+            kind="outline"
+            icon="external-link"
+            label={t('browser.menu.system')}
+            onPress={() => onLeave(exit)}
+          />
+        )}
       </EmptyState>
     </ScrollView>
   );

@@ -1,4 +1,5 @@
-import { ActivityIndicator, View } from 'react-native';
+import { useEffect } from 'react';
+import { ActivityIndicator, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { useTranslate } from '@/i18n';
@@ -6,6 +7,18 @@ import { useTheme } from '@/theme/useTheme';
 
 import { FailurePage } from './FailurePage';
 import { PageView } from './PageView';
+
+const LONGEST_COVER_MS = 4000;
+
+/** iOS can draw a page of its own, such as Apple's scam warning, without a word to the app. */
+function useCommitDeadline({ isAwaitingCommit, view, dispatch }) {
+  const viewId = view?.id;
+  useEffect(() => {
+    if (Platform.OS !== 'ios' || !isAwaitingCommit) return undefined;
+    const timer = setTimeout(() => dispatch({ type: 'commitOverdue', viewId }), LONGEST_COVER_MS);
+    return () => clearTimeout(timer);
+  }, [isAwaitingCommit, viewId, dispatch]);
+}
 
 function Cover() {
   const { tw, colors } = useTheme();
@@ -25,15 +38,28 @@ function Cover() {
 export function PageArea({ browser }) {
   const { tw } = useTheme();
   const { view, isShowing, failure, dispatch, attachView } = browser;
+  useCommitDeadline(browser);
   const page = view && <PageView key={view.id} ref={attachView} view={view} dispatch={dispatch} />;
   // A screen reader could fill in the forms of a look-only page, so that is hidden from it too.
   return (
     <View style={tw('flex-1 overflow-hidden')}>
-      <View aria-hidden={!isShowing || view.isLookOnly} collapsable={false} style={tw('flex-1')}>
+      <View
+        aria-hidden={!isShowing || view.isLookOnly}
+        collapsable={false}
+        onTouchStart={() => dispatch({ type: 'touched', viewId: view?.id })}
+        style={tw('flex-1')}
+      >
         {page}
       </View>
       {!isShowing && !failure && <Cover />}
-      {failure && <FailurePage failure={failure} onRetry={browser.reload} onBack={browser.back} />}
+      {failure && (
+        <FailurePage
+          failure={failure}
+          onRetry={browser.reload}
+          onBack={browser.back}
+          onLeave={browser.leaveBy}
+        />
+      )}
     </View>
   );
 }

@@ -16,20 +16,20 @@ const WIPE_LOOKS = {
   wiping: { tone: 'info', icon: 'clock' },
   complete: { tone: 'neutral', icon: 'check' },
   partial: { tone: 'neutral', icon: 'info' },
+  web: { tone: 'neutral', icon: 'info' },
   failed: { tone: 'danger', icon: 'alert-circle' },
 };
 
-function Attempt({ what, count }) {
+function Line({ icon, text, caption }) {
   const { tw } = useTheme();
-  const t = useTranslate();
   return (
     <View style={tw('flex-row items-center gap-3')}>
-      <Icon name="slash" size={18} color="danger-ink" />
+      <Icon name={icon} size={18} color="danger-ink" />
       <View style={tw('flex-1')}>
-        <AppText>{t(`browser.blocked.${what}`)}</AppText>
-        {count > 1 && (
+        <AppText>{text}</AppText>
+        {caption && (
           <AppText variant="caption" color="muted">
-            {t('browser.receipt.times', { times: count })}
+            {caption}
           </AppText>
         )}
       </View>
@@ -37,7 +37,7 @@ function Attempt({ what, count }) {
   );
 }
 
-export function Receipt({ blocked, wipe, onRecover }) {
+export function Receipt({ warnings, blocked, wipe, onRecover }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const attempts = Object.entries(blocked);
@@ -46,13 +46,31 @@ export function Receipt({ blocked, wipe, onRecover }) {
       <Screen>
         <PageTitle title={t('browser.receipt.title')} />
         <Notice {...WIPE_LOOKS[wipe]}>{t(`browser.receipt.${wipe}`)}</Notice>
-        <Card>
-          <SectionTitle>{t('browser.receipt.blocked')}</SectionTitle>
-          {attempts.map(([what, count]) => (
-            <Attempt key={what} what={what} count={count} />
-          ))}
-          {attempts.length === 0 && <AppText>{t('browser.receipt.nothingBlocked')}</AppText>}
-        </Card>
+        {warnings.length > 0 && (
+          <Card>
+            <SectionTitle>{t('browser.receipt.warned')}</SectionTitle>
+            {warnings.map(({ what, site }) => (
+              <Line
+                key={`${what} ${site}`}
+                icon="alert-triangle"
+                text={t(`browser.receipt.warnings.${what}`, { site })}
+              />
+            ))}
+          </Card>
+        )}
+        {attempts.length > 0 && (
+          <Card>
+            <SectionTitle>{t('browser.receipt.blocked')}</SectionTitle>
+            {attempts.map(([what, times]) => (
+              <Line
+                key={what}
+                icon="slash"
+                text={t(`browser.blocked.${what}`)}
+                caption={times > 1 && t('browser.receipt.times', { times })}
+              />
+            ))}
+          </Card>
+        )}
         <View style={tw('grow justify-end gap-2')}>
           <Button kind="outline" icon="life-buoy" label={t('recovery.open')} onPress={onRecover} />
           <Button kind="neutral" label={t('browser.done')} onPress={goBack} />

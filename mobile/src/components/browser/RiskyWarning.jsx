@@ -14,7 +14,8 @@ export function RiskyWarning({ browser }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const language = useLanguage();
-  const { place, finding } = browser.prompt;
+  const { prompt, realSite, hasTyped } = browser;
+  const { place, judgement, wasOpen } = prompt;
   return (
     <View testID="browser-warning" aria-modal style={tw('absolute inset-0 bg-page')}>
       <Screen>
@@ -24,7 +25,7 @@ export function RiskyWarning({ browser }) {
             {t('browser.warning.title')}
           </AppText>
           <AppText color="muted" style={tw('text-center')}>
-            {t('browser.warning.body')}
+            {t(wasOpen ? 'browser.warning.caught' : 'browser.warning.body')}
           </AppText>
         </View>
         <Button
@@ -35,16 +36,35 @@ export function RiskyWarning({ browser }) {
         />
         <Card stripe="alarm">
           <AppText variant="strong" language="en">
-            {finding.reasonValues.site ?? place.name}
+            {judgement.reasonValues.site ?? place.name}
           </AppText>
-          <AppText>{reasonOf(finding, language)}</AppText>
+          <AppText>{reasonOf(judgement, language)}</AppText>
         </Card>
-        <View style={tw('grow gap-1')}>
+        <View style={tw('grow gap-2')}>
+          {realSite && (
+            <Button
+              kind="outline"
+              icon="globe"
+              label={t('browser.warning.real', { real: realSite })}
+              onPress={browser.goToRealSite}
+            />
+          )}
+          {wasOpen && hasTyped && (
+            <Button
+              kind="outline"
+              icon="life-buoy"
+              label={t('recovery.open')}
+              onPress={() => {
+                browser.close();
+                browser.openSheet('recovery');
+              }}
+            />
+          )}
           <Button
             kind="outline"
             icon="eye"
             label={t('browser.warning.look')}
-            onPress={browser.accept}
+            onPress={() => browser.accept()}
           />
           <Button kind="plain" label={t('browser.close')} onPress={browser.close} />
         </View>

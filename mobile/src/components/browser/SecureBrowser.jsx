@@ -1,17 +1,30 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { useBrowser } from '@/features/browser/hooks/useBrowser';
+import { useScan } from '@/features/checks/hooks/useScan';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
 import { BrowserFrame } from './BrowserFrame';
 import { BrowserSheet } from './BrowserSheet';
-import { CheckWatcher } from './CheckWatcher';
 import { PromptDialog } from './PromptDialog';
 import { Receipt } from './Receipt';
 import { RiskyWarning } from './RiskyWarning';
+import { SignInChoice } from './SignInChoice';
+
+const FULL_SCREEN_PROMPTS = { risky: RiskyWarning, signIn: SignInChoice };
+
+/** Draws nothing. One for each "Check this page", since several can be unfinished at once. */
+function CheckWatcher({ scanId, dispatch }) {
+  const scan = useScan(scanId);
+  useEffect(() => {
+    if (scan) dispatch({ type: 'checked', scan });
+  }, [scan, dispatch]);
+  return null;
+}
 
 function PrivacyCover() {
   const { tw } = useTheme();
@@ -28,13 +41,15 @@ export function SecureBrowser({ opening }) {
   const { tw } = useTheme();
   const browser = useBrowser(opening);
   const { ending, prompt, question, sheet } = browser;
-  const isWarning = prompt?.kind === 'risky';
+  const FullScreenPrompt = FULL_SCREEN_PROMPTS[prompt?.kind];
+  const isBehind = Boolean(FullScreenPrompt) || sheet !== null;
   return (
     <>
-      <View aria-hidden={isWarning || sheet !== null} collapsable={false} style={tw('flex-1')}>
+      <View aria-hidden={isBehind} collapsable={false} style={tw('flex-1')}>
         {!ending && <BrowserFrame browser={browser} />}
         {ending === 'receipt' && (
           <Receipt
+            warnings={browser.warnings}
             blocked={browser.blocked}
             wipe={browser.wipe}
             onRecover={() => browser.openSheet('recovery')}
@@ -42,8 +57,8 @@ export function SecureBrowser({ opening }) {
         )}
       </View>
       {sheet && <BrowserSheet browser={browser} />}
-      {isWarning && <RiskyWarning browser={browser} />}
-      {prompt && !isWarning && !question && <PromptDialog browser={browser} />}
+      {FullScreenPrompt && <FullScreenPrompt browser={browser} />}
+      {prompt && !FullScreenPrompt && !question && <PromptDialog browser={browser} />}
       <ConfirmDialog question={question} />
       {browser.isAway && !ending && <PrivacyCover />}
       {browser.checkIds.map((id) => (

@@ -26,7 +26,7 @@ export function Toolbar({ browser }) {
       <Button
         kind={bannerKind === 'unchecked' ? 'neutral' : 'outline'}
         label={t('browser.banner.check')}
-        disabled={!browser.url || bannerKind === 'checking'}
+        disabled={!browser.url || browser.isChecking}
         onPress={browser.checkPage}
         style={tw('min-h-11 flex-1 px-2 py-0')}
       />

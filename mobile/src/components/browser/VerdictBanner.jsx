@@ -12,26 +12,27 @@ const LOOKS = {
   safe: STATE_LOOKS.safe,
   unknown: STATE_LOOKS.unknown,
   risky: STATE_LOOKS.risky,
-  impostor: STATE_LOOKS.risky,
+  ledHere: STATE_LOOKS.risky,
+  suspect: { icon: 'alert-triangle', box: 'bg-danger-tint border-danger-line', ink: 'danger-ink' },
   checking: STATE_LOOKS.pending,
   unchecked: { ...STATE_LOOKS.pending, icon: 'info' },
 };
 
-function Verdict({ banner: { kind, finding, note, brand }, onExplain }) {
+function Verdict({ banner: { kind, judgement, note }, onExplain }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const { icon, box, ink } = LOOKS[kind];
-  const Strip = finding ? Touchable : View;
+  const Strip = judgement ? Touchable : View;
   return (
     <Strip
       testID={`browser-banner-${kind}`}
-      {...(finding && { onPress: onExplain, accessibilityHint: t('browser.banner.why') })}
+      {...(judgement && { onPress: onExplain, accessibilityHint: t('browser.banner.why') })}
       style={tw('min-h-11 flex-row items-center gap-2.5 border-t border-b px-4 py-1.5', box)}
     >
       <Icon name={icon} size={18} color={ink} />
       <View style={tw('flex-1')}>
         <AppText variant="strong" color={ink}>
-          {t(`browser.banner.${kind}`, { brand })}
+          {t(`browser.banner.${kind}`)}
         </AppText>
         {note && (
           <AppText variant="caption" color={ink}>
@@ -39,7 +40,7 @@ function Verdict({ banner: { kind, finding, note, brand }, onExplain }) {
           </AppText>
         )}
       </View>
-      {finding && <Icon name="chevron-right" size={18} color={ink} />}
+      {judgement && <Icon name="chevron-right" size={18} color={ink} />}
     </Strip>
   );
 }

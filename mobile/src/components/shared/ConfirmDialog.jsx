@@ -7,8 +7,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 
-/** Draws useConfirmation's question. The harmless answer is the prominent one. */
-export function ConfirmDialog({ question }) {
+/** Draws useConfirmation's question. The harmless answer is the prominent one, and may be the only one. */
+export function ConfirmDialog({ question, children }) {
   const { tw } = useTheme();
   const t = useTranslate();
   if (!question) return null;
@@ -18,7 +18,12 @@ export function ConfirmDialog({ question }) {
   const dismiss = question.dismiss ?? (() => answer(false));
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={dismiss}>
-      <ScrollView style={tw('bg-scrim')} contentContainerStyle={tw('grow justify-center p-6')}>
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        style={tw('bg-scrim')}
+        contentContainerStyle={tw('grow justify-center p-6')}
+      >
         <View
           style={tw(
             'w-full max-w-100 items-center gap-3 self-center p-6',
@@ -32,13 +37,16 @@ export function ConfirmDialog({ question }) {
           <AppText color="muted" style={tw('self-stretch text-center')}>
             {body}
           </AppText>
+          {children}
           <View style={tw('gap-2 self-stretch pt-2')}>
             <Button
               kind="neutral"
               label={cancelLabel ?? t('common.cancel')}
               onPress={() => answer(false)}
             />
-            <Button kind="outline" label={confirmLabel} onPress={() => answer(true)} />
+            {confirmLabel && (
+              <Button kind="outline" label={confirmLabel} onPress={() => answer(true)} />
+            )}
           </View>
         </View>
       </ScrollView>

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -6,15 +7,22 @@ import { useTheme } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
 
+// The browser's address, Close and verdict must stay in sight.
+const BROWSER_BARS_HEIGHT = 128;
+
 function Note({ message, tone }) {
   const { tw } = useTheme();
+  const marginTop = usePathname() === '/browser' ? BROWSER_BARS_HEIGHT : 0;
   return (
     <View
       role="status"
-      style={tw(
-        'w-11/12 max-w-130 flex-row overflow-hidden shadow-lg',
-        'rounded-control border border-line-strong bg-raised',
-      )}
+      style={[
+        tw(
+          'w-11/12 max-w-130 flex-row overflow-hidden shadow-lg',
+          'rounded-control border border-line-strong bg-raised',
+        ),
+        { marginTop },
+      ]}
     >
       <View style={tw(`w-1 bg-${tone}`)} />
       <AppText variant="strong" style={tw('flex-1 px-4 py-3')}>

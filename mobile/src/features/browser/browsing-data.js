@@ -16,12 +16,12 @@ function wipeOnce() {
 }
 
 /**
- * Resolves to 'complete', 'partial' (an old Android WebView) or 'failed'. Wipes take turns, so that
+ * Resolves to 'complete', 'partial' (an old Android WebView), 'web' or 'failed'. Wipes take turns, so that
  * one visit's last cannot run into the next visit.
  */
 export async function wipeBrowsingData() {
-  // The web build's frame has no storage at all.
-  if (Platform.OS === 'web') return 'complete';
+  // The frame's cookies belong to the person's own browser, which gives no way to erase them.
+  if (Platform.OS === 'web') return 'web';
   lastWipe = lastWipe.then(wipeOnce);
   return lastWipe;
 }

@@ -2,7 +2,8 @@ import { Linking } from 'react-native';
 import { createStore } from 'zustand';
 
 import { translate } from '@/i18n';
-import { showErrorToast } from '@/lib/toast';
+import { showErrorToast, showToast } from '@/lib/toast';
+import { answerPage } from '@/lib/webview-patch';
 
 import { wipeBrowsingData } from './browsing-data';
 import { HOLD_SCRIPT, PAGE_SCRIPT, RELEASE_SCRIPT } from './page-script';
@@ -10,12 +11,13 @@ import { HOLD_SCRIPT, PAGE_SCRIPT, RELEASE_SCRIPT } from './page-script';
 // The native view goes a moment after React drops it, and could write until then.
 const VIEW_TEARDOWN_MS = 100;
 
+const TRUST_OF_VERDICT = { safe: 'trusted', risky: 'risky' };
 const STARTING = { view: null, isLoading: true, progress: 0, notices: [], blocked: {} };
-const cannotStart = (kind) => ({
-  ...STARTING,
-  isLoading: false,
-  failure: { kind, canRetry: true },
-});
+
+function cannotStart(kind, { url, scan }) {
+  const exit = { url, trust: TRUST_OF_VERDICT[scan?.verdict] ?? 'unproven' };
+  return { ...STARTING, isLoading: false, exit, failure: { kind, canRetry: true, exit } };
+}
 
 const COMMANDS = {
   goBack: (view) => view.goBack(),
@@ -27,9 +29,8 @@ const COMMANDS = {
   release: (view) => view.injectJavaScript(RELEASE_SCRIPT),
 };
 
-function openAppLink(url) {
-  Linking.openURL(url).catch(() => showErrorToast(translate('browser.handoff.noApp')));
-}
+// A page that is waiting on its own dialog is already still.
+const holdsPage = (prompt) => Boolean(prompt) && prompt.kind !== 'dialog';
 
 // The policy brings the engine's model, which is too large to load with the app.
 const loadPolicy = () =>
@@ -51,8 +52,9 @@ export function createVisit() {
   /** Gives whether a requested load may go on, because the WebView needs that answer at once. */
   function dispatch(event) {
     if (!policy) return false;
-    const { state: next, isAllowed, command, appLink } = policy.decide(state, event);
-    const wasAsking = Boolean(store.getState().prompt);
+    const { state: next, isAllowed, command, answer, ...effects } = policy.decide(state, event);
+    if (answer && webView) answerPage(webView, answer.question, answer);
+    const wasHeld = holdsPage(store.getState().prompt);
     if (next !== state) {
       state = next;
       store.setState(policy.present(next), true);
@@ -60,11 +62,22 @@ export function createVisit() {
 
     // A page that has just arrived, or come back from history, is told too.
     const { prompt, view } = store.getState();
-    const mustTellPage = Boolean(prompt) !== wasAsking || command === 'runPageScript';
-    if (mustTellPage && view && !view.isLookOnly) run(prompt ? 'hold' : 'release');
+    const isHeld = holdsPage(prompt);
+    const mustTellPage = isHeld !== wasHeld || command === 'runPageScript';
+    if (mustTellPage && view && !view.isLookOnly) run(isHeld ? 'hold' : 'release');
     if (command) run(command);
-    if (appLink) openAppLink(appLink);
+    if (effects.handoff) handOff(effects.handoff);
+    if (effects.savedFile !== undefined) {
+      showToast(translate('browser.saving', { name: effects.savedFile }));
+    }
     return isAllowed;
+  }
+
+  function handOff(handoff) {
+    Linking.openURL(handoff.url).catch(() => {
+      if (!handoff.fallback) showErrorToast(translate('browser.handoff.noApp'));
+      dispatch({ type: 'appMissing', handoff });
+    });
   }
 
   function run(command) {
@@ -83,7 +96,7 @@ export function createVisit() {
     const [loaded, wipe] = await Promise.all([loadPolicy(), wipeBrowsingData()]);
     if (thisAttempt !== attempt) return;
     if (!loaded || wipe === 'failed') {
-      store.setState(cannotStart(loaded ? 'wipe' : 'offline'), true);
+      store.setState(cannotStart(loaded ? 'wipe' : 'offline', opening), true);
       return;
     }
     [policy, state, lastWipe] = [loaded, loaded.NEW_VISIT, null];

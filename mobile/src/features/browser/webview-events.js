@@ -1,6 +1,24 @@
 import { readPatchMessage } from '@/lib/webview-patch';
 
-import { failureKind } from './load-errors';
+// Android's WebViewClient.ERROR_* codes.
+const ANDROID_REDIRECT_LOOP = -9;
+const ANDROID_SSL_HANDSHAKE = -11;
+
+// iOS's NSURLError codes.
+const IOS_OFFLINE = [-1009, -1018, -1020];
+const IOS_REDIRECT_LOOP = -1007;
+const isIosCertificateError = (code) => code <= -1200 && code >= -1206;
+
+/** Which of our error pages a WebView's error gets. The two platforms' codes do not overlap. */
+export function failureKind({ code, description = '' }) {
+  if (IOS_OFFLINE.includes(code) || description.includes('INTERNET_DISCONNECTED')) return 'offline';
+  if (code === ANDROID_REDIRECT_LOOP || code === IOS_REDIRECT_LOOP) return 'loop';
+  const isCertificate =
+    code === ANDROID_SSL_HANDSHAKE ||
+    description.startsWith('SSL error') ||
+    isIosCertificateError(code);
+  return isCertificate ? 'certificate' : 'unreachable';
+}
 
 const history = ({ canGoBack, canGoForward }) => ({
   type: 'historyChanged',
@@ -8,13 +26,15 @@ const history = ({ canGoBack, canGoForward }) => ({
   canGoForward,
 });
 
+function messageEvent({ data, url }) {
+  const question = readPatchMessage({ data, url });
+  if (!question) return { type: 'messageReceived', data, url, at: Date.now() };
+  return { type: question.kind === 'downloadFailed' ? 'downloadFailed' : 'pageAsked', question };
+}
+
 const EITHER_PLATFORM = {
   onOpenWindow: ({ targetUrl }) => [{ type: 'popupRequested', url: targetUrl }],
-  onMessage({ data, url }) {
-    const question = readPatchMessage({ data, url });
-    if (question?.kind === 'download') return [{ type: 'downloadRefused', file: question.name }];
-    return [{ type: 'messageReceived', data, url, at: Date.now() }];
-  },
+  onMessage: (message) => [messageEvent(message)],
 };
 
 // Only onLoadStart names a committed address: onLoad also fires for loads that never commit.
@@ -52,7 +72,6 @@ const IOS = {
   onLoad: (event) => iosReport(event, event.mainDocumentURL),
   onLoadProgress: (event) => iosReport(event),
   onError: (error) => [{ type: 'failed', kind: failureKind(error) }, ...iosReport(error)],
-  onFileDownload: ({ downloadUrl }) => [{ type: 'downloadRefused', file: downloadUrl }],
   onContentProcessDidTerminate: () => [{ type: 'crashed' }],
 };
 

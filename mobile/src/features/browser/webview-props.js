@@ -1,9 +1,17 @@
+import { Platform } from 'react-native';
+
 import { PAGE_SCRIPT } from './page-script';
 
 const drawNothing = () => null;
 
+// On Android `incognito` only clears the cookies with each new view, in the middle of a visit.
+const KEEPS_NOTHING = Platform.select({
+  android: { cacheEnabled: false, saveFormDataDisabled: true },
+  default: { incognito: true },
+});
+
 const GUARDS = {
-  incognito: true,
+  ...KEEPS_NOTHING,
   thirdPartyCookiesEnabled: false,
   // An address outside this list would go straight to another app, without our being asked.
   originWhitelist: ['*'],

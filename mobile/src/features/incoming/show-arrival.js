@@ -1,6 +1,7 @@
 import { readInput } from '@engine';
 import { router } from 'expo-router';
 
+import { mayEndVisit } from '@/features/browser/hooks/useEndingGuard';
 import { startCheck } from '@/features/checks/checks.service';
 import { resultRoute } from '@/lib/navigation';
 
@@ -23,6 +24,7 @@ async function prepareRoute({ scanId, link, source, at }) {
 }
 
 export async function showArrival(arrival) {
+  if (!(await mayEndVisit())) return;
   const route = await prepareRoute(arrival);
   // This also ends a visit in the secure browser: on Android two would share their cookies.
   if (router.canDismiss()) router.dismissAll();

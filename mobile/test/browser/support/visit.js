@@ -1,4 +1,6 @@
+import { pageJudged, secretFocused } from '@/features/browser/policy/findings';
 import { decide, NEW_VISIT, present } from '@/features/browser/policy/policy';
+import { withWarningsNoted } from '@/features/browser/policy/receipt';
 import { webViewHandlers } from '@/features/browser/webview-events';
 
 export const GARDEN = 'https://garden.example/';
@@ -17,18 +19,33 @@ export const scanOf = (url, verdict, more) => ({
   ...more,
 });
 
+/** What the engine makes of a drawn page. */
+export const judgementOf = (verdict, reasonValues = {}) => ({
+  verdict,
+  phishingScore: verdict === 'risky' ? 85 : 50,
+  reasonKey: 'brand-password-form',
+  reasonValues,
+  evidence: { findings: ['brand-password-form'] },
+});
+
 /** The policy behind the WebView's real callbacks, before any page has committed. */
 export function startVisit({ platform = 'android', url = GARDEN, verdict = 'safe', scan } = {}) {
   let state = NEW_VISIT;
   const commands = [];
   const appLinks = [];
+  const answers = [];
 
   function send(type, fields) {
     const decision = decide(state, { type, viewId: state.view?.id, ...fields });
     state = decision.state;
     if (decision.command) commands.push(decision.command);
-    if (decision.appLink) appLinks.push(decision.appLink);
+    if (decision.handoff) appLinks.push(decision.handoff.url);
+    if (decision.answer) answers.push(decision.answer.text ?? decision.answer.isAccepted);
     return decision.isAllowed;
+  }
+
+  function apply(rule, detail) {
+    state = withWarningsNoted(state, { ...state, ...rule(state, detail) });
   }
 
   const handlers = webViewHandlers(platform, ({ type, ...fields }) => send(type, fields));
@@ -40,6 +57,20 @@ export function startVisit({ platform = 'android', url = GARDEN, verdict = 'safe
     fire,
     commands,
     appLinks,
+    answers,
+    judge: (...details) => apply(pageJudged, judgementOf(...details)),
+    focus: (kind) => apply(secretFocused, kind),
+    /** A question from the native patch. */
+    put: (question) =>
+      fire('onMessage', { url: 'webview-patch', data: JSON.stringify({ url: '', ...question }) }),
+    /** A tap on a link, and its page. */
+    follow(address) {
+      send('touched');
+      visit.ask(address);
+      visit.arrive(address, { canGoBack: true });
+    },
+    /** The page that a new view was made for. */
+    load: () => visit.arrive(visit.shown.view.url),
     get shown() {
       return present(state);
     },
@@ -67,7 +98,7 @@ export function startVisit({ platform = 'android', url = GARDEN, verdict = 'safe
 /** A visit whose first page is showing. */
 export function openVisit(options) {
   const visit = startVisit(options);
-  visit.arrive(visit.shown.view.url);
+  visit.load();
   return visit;
 }
 

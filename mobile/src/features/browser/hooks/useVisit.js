@@ -55,7 +55,7 @@ export function useVisit({ url, scan }) {
     reload: sendOr('reloaded', visit.start),
     forward: send('wentForward'),
     stop: send('stopped'),
-    accept: send('accepted'),
+    accept: (shown, text) => visit.dispatch({ type: 'accepted', shown, text }),
     decline: send('declined'),
     goToRealSite: send('realSiteChosen'),
     askToUnlock: send('unlockAsked'),

@@ -1,4 +1,21 @@
-import { impostorAt, lastCheckAskedAt, mildCheckOf, riskyCheckOf } from './standing';
+import {
+  checkOfPage,
+  checksOfSite,
+  findingAt,
+  inheritedRiskOf,
+  isSiteFoundSafe,
+  isSuspect,
+  riskOf,
+} from './trust';
+
+/** The last check that was asked for this page: of its own address, or of the link that led to it. */
+export function checkAskedAt({ checks, landing }, page) {
+  const isAsked = ({ requested, isOfLink }) =>
+    requested.href === page.href || (isOfLink && landing.href === page.href);
+  return checks.filter(isAsked).pop();
+}
+
+export const isUnderWay = (check) => Boolean(check) && !check.verdict && !check.obstacle;
 
 function unfinishedNote(check) {
   if (!check || check.verdict || !check.obstacle) return null;
@@ -6,36 +23,49 @@ function unfinishedNote(check) {
 }
 
 function elsewhereNote(state, page, asked) {
-  const check = asked?.verdict ? asked : state.checks.filter(({ verdict }) => verdict).pop();
-  if (!check || check.judged.siteId === page.siteId) return null;
-  const hasLanded = check === asked || page.siteId === state.landingSiteId;
-  return { key: hasLanded ? 'landedElsewhere' : 'checkedElsewhere', checked: check.judged.name };
+  if (asked?.verdict && asked.judged.siteId !== page.siteId) {
+    return { key: 'landedElsewhere', checked: asked.judged.name };
+  }
+  if (checksOfSite(state, page).length > 0) return { key: 'checkedAnotherPage' };
+  const last = state.checks.filter(({ verdict }) => verdict).pop();
+  return last ? { key: 'checkedElsewhere', checked: last.judged.name } : null;
+}
+
+function cautionFor(state, page, note) {
+  const risk = riskOf(state, page);
+  if (risk) {
+    const byAddress = risk === page.judgement ? { key: 'byAddress' } : null;
+    return { kind: 'risky', judgement: risk, note: note ?? byAddress };
+  }
+  const inherited = inheritedRiskOf(state, page);
+  if (inherited) return { kind: 'ledHere', judgement: inherited, note };
+  if (!isSuspect(state, page)) return null;
+  const judgement = findingAt(state, page)?.judgement;
+  return { kind: 'suspect', judgement, note: note ?? { key: judgement ? 'found' : 'foundNearby' } };
 }
 
 /**
- * What the banner says about the committed page: `{ kind, finding?, note?, brand? }`. The most
- * cautious thing known wins, and only a server's check of this very site gives `safe`.
+ * What the banner says about the committed page: `{ kind, judgement?, note? }`. The most cautious
+ * thing known wins. Green takes a server's check: of this page, or of a familiar site.
  */
 export function bannerFor(state) {
   const { page } = state;
   if (page.isLost) return { kind: 'unchecked' };
 
-  const asked = lastCheckAskedAt(state, page);
-  const riskyCheck = riskyCheckOf(state, page);
-  if (riskyCheck) return { kind: 'risky', finding: riskyCheck };
-  if (page.finding) {
-    const note = unfinishedNote(asked) ?? { key: 'byAddress' };
-    return { kind: 'risky', finding: page.finding, note };
-  }
+  const asked = checkAskedAt(state, page);
+  const note = unfinishedNote(asked);
+  const caution = cautionFor(state, page, note);
+  if (caution) return caution;
+  if (isUnderWay(asked)) return { kind: 'checking' };
 
-  const impostor = impostorAt(state, page);
-  if (impostor) return { kind: 'impostor', brand: impostor.brand.name };
-  if (asked && !asked.verdict && !asked.obstacle) return { kind: 'checking' };
-
-  const check = mildCheckOf(state, page);
-  if (!check) {
-    return { kind: 'unchecked', note: unfinishedNote(asked) ?? elsewhereNote(state, page, asked) };
+  const check = checkOfPage(state, page);
+  if (check) {
+    const cacheNote = check.isFromCache ? { key: 'fromCache' } : note;
+    return { kind: check.verdict, judgement: check, note: cacheNote };
   }
-  const note = check.isFromCache ? { key: 'fromCache' } : unfinishedNote(asked);
-  return { kind: check.verdict, finding: check, note };
+  const sharesGreen = page.isFamiliar && page.judgement.verdict === 'safe';
+  if (sharesGreen && isSiteFoundSafe(state, page)) {
+    return { kind: 'safe', judgement: page.judgement, note };
+  }
+  return { kind: 'unchecked', note: note ?? elsewhereNote(state, page, asked) };
 }

@@ -1,32 +1,32 @@
 import { currentPrompt, declined } from './prompts';
 import { objectionTo } from './requests';
-import { killView, openPlace, reopen } from './view';
+import { isSuspect } from './trust';
+import { killView, openPlace, reopen, stepsBehind } from './view';
 
 export function closed(state) {
-  const { blocked, accepted, warned, impostors } = state;
-  const wasEventful =
-    Object.keys(blocked).length + accepted.length + warned.length + impostors.length > 0 ||
-    currentPrompt(state) !== null;
+  const wasEventful = Object.keys(state.blocked).length + state.warnings.length > 0;
   return { ...killView(state), prompt: null, ending: wasEventful ? 'receipt' : 'quiet' };
 }
 
 function stepBack(state) {
-  if (state.canGoBack) return { failure: null, command: 'goBack' };
-  const last = state.earlier[state.earlier.length - 1];
-  if (!last) return closed(state);
-  return { ...reopen(state, last.place, last.isLookOnly), earlier: state.earlier.slice(0, -1) };
+  // A page with warning signs may have filled its history to keep the person there.
+  const mayBeTrap = state.page && isSuspect(state, state.page);
+  if (state.canGoBack && !mayBeTrap) return { failure: null, isGoingBack: true, command: 'goBack' };
+  const behind = stepsBehind(state);
+  const last = behind.at(-1);
+  return last ? reopen({ ...state, trail: behind }, last.place, last.lockedFor) : closed(state);
 }
 
 function leaveFailure(state) {
   const { page, view, failure } = state;
   if (!page || page.href === failure.place?.href) return stepBack(state);
-  return view.isLive ? { failure: null } : reopen(state, page, view.isLookOnly);
+  return view.isLive ? { failure: null } : reopen(state, page);
 }
 
-/** With no page behind the warning, turning it down goes a step further back. */
+/** With no page behind a question, turning it down goes a step further back. */
 export function declinedOrLeft(state) {
   const changes = declined(state);
-  if (state.page || state.prompt?.kind !== 'risky') return changes;
+  if (state.page || !['risky', 'signIn'].includes(state.prompt?.kind)) return changes;
   return { ...changes, ...stepBack({ ...state, ...changes }) };
 }
 
@@ -41,18 +41,18 @@ export const wentForward = (state) =>
 
 export const stopped = () => ({ command: 'stopLoading', isLoading: false });
 
-export function reloaded(state) {
-  const { view, page, failure, heading, start } = state;
-  if (failure && !failure.place) return {};
-  if (page && !failure && !page.isLost) return openPlace(state, page, view.isLookOnly);
+export const canRetry = ({ place, isFinal }) => Boolean(place) && !isFinal;
 
-  const place = failure?.place ?? page ?? heading ?? start;
+export function reloaded(state) {
+  const { view, page, failure, destination, start, prompt } = state;
+  if (prompt || (failure && !canRetry(failure))) return {};
+  if (page && !failure && !page.isLost) return openPlace(state, page);
+
+  const place = failure?.place ?? page ?? destination ?? start;
   const objection = objectionTo(state, place);
   if (objection) return objection;
   const canKeepView = view?.isLive && page && !page.isLost;
-  return canKeepView
-    ? openPlace(state, place, view.isLookOnly)
-    : reopen(state, place, view?.isLookOnly);
+  return canKeepView ? openPlace(state, place) : reopen(state, place);
 }
 
 export const noticesDismissed = () => ({ notices: [] });

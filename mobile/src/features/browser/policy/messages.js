@@ -1,35 +1,32 @@
 import { fileKindOf } from '@engine';
 import { block } from './blocking';
+import { pageJudged, secretFocused } from './findings';
 import { brandPosedAs } from './impostor';
+import { refuseFile } from './page-questions';
 import { locate } from './place';
 import { looksLikeOurs, readMessage } from './read-message';
-import { findingAgainst, impostorAt } from './standing';
 
 // Long, because on a slow phone a flood is itself read slowly.
 const WINDOW_MS = 5000;
 const MOST_PER_WINDOW = 30;
 
-const isWatched = (state, page) => !page.isFamiliar || Boolean(findingAgainst(state, page));
+const downloadRefused = (state, { file }) =>
+  refuseFile(state, fileKindOf(file.split(/[?#]/)[0]) ? 'install' : 'download');
 
-export const downloadRefused = (state, { file }) => ({
-  ...block(state, fileKindOf(file.split(/[?#]/)[0]) === 'app' ? 'install' : 'download'),
-  isLoading: state.page !== null && state.isLoading,
+const impostorJudgement = ({ name, domains }, page) => ({
+  verdict: 'risky',
+  phishingScore: 85,
+  reasonKey: 'brand-password-form',
+  reasonValues: { brand: name, realAddress: domains[0], site: page.name },
 });
 
 function pageDescribed(state, { origin, field, isFocused, names }, frameUrl) {
   const { page } = state;
   // A message can outlive its page, or arrive before the page is known.
-  if (!page || locate(origin)?.origin !== page.origin || !isWatched(state, page)) return {};
-
-  const isNamedField = field !== null && field !== 'unseen';
-  const brand = page.brand ?? brandPosedAs(names, page, frameUrl);
-  const asksForDetails = page.asksForDetails || isNamedField;
-  const isNewImpostor = brand && asksForDetails && !impostorAt(state, page);
-  const replacesFocus = isFocused && (isNamedField || !page.focusedField);
-  return {
-    page: { ...page, brand, asksForDetails, ...(replacesFocus && { focusedField: field }) },
-    ...(isNewImpostor && { impostors: [...state.impostors, { siteId: page.siteId, brand }] }),
-  };
+  if (!page || locate(origin)?.origin !== page.origin || field === null) return {};
+  const brand = !page.isFamiliar && field !== 'unseen' && brandPosedAs(names, page, frameUrl);
+  const judged = brand ? pageJudged(state, impostorJudgement(brand, page)) : {};
+  return { ...(isFocused && secretFocused(state, field)), ...judged };
 }
 
 function heed(state, message, frameUrl) {
@@ -49,7 +46,7 @@ export function messageReceived(state, { data, url, at }) {
   if (inbox.count <= MOST_PER_WINDOW) return { inbox, ...heed(state, readMessage(data), url) };
 
   // A flood could drown the one message that matters, so it earns the warning itself.
-  if (!state.page || state.page.focusedField) return {};
+  if (!state.page || state.page.focusedSecret) return {};
   const flood = { origin: state.page.origin, field: 'unseen', isFocused: true, names: [] };
   return pageDescribed(state, flood, url);
 }

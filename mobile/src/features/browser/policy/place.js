@@ -1,4 +1,4 @@
-import { displayHost, parseAddress, verdictFor } from '@engine';
+import { displayHost, parseAddress, percentDecode, verdictFor } from '@engine';
 import { judgeLink, siteOf } from '@engine/judge';
 
 // Sign-in redirects reach a few thousand characters. Longer ones would only stall the screening.
@@ -26,10 +26,21 @@ export function locate(url) {
   };
 }
 
-/** A place, with `finding` set to the engine's judgement when its address alone is Risky. */
+/** A place, with the engine's `judgement` of its address alone. */
 export function screen(url) {
   const place = locate(url);
   if (!place) return null;
   const judgement = judgeLink(place.address.href);
-  return { ...place, finding: verdictFor(judgement.phishingScore) === 'risky' ? judgement : null };
+  return { ...place, judgement: { ...judgement, verdict: verdictFor(judgement.phishingScore) } };
+}
+
+/** Every value of a query's parameter, decoded. Names are matched in any case. */
+export function valuesOf(query, name) {
+  const prefix = `${name.toLowerCase()}=`;
+  return query
+    .replace(/^\?/, '')
+    .split('&')
+    .map(percentDecode)
+    .filter((pair) => pair.toLowerCase().startsWith(prefix))
+    .map((pair) => pair.slice(prefix.length));
 }

@@ -1,4 +1,14 @@
-import { approached, committed, historyChanged, lostTrack, progressed } from './commits';
+import {
+  approached,
+  certificateRefused,
+  commitOverdue,
+  committed,
+  crashed,
+  failed,
+  historyChanged,
+  lostTrack,
+  progressed,
+} from './commits';
 import {
   closed,
   declinedOrLeft,
@@ -9,10 +19,11 @@ import {
   wentBack,
   wentForward,
 } from './controls';
-import { certificateRefused, crashed, failed } from './failures';
-import { downloadRefused, messageReceived } from './messages';
-import { accepted, realSiteChosen, unlockAsked } from './prompts';
-import { popupRequested, requested } from './requests';
+import { messageReceived } from './messages';
+import { downloadFailed, pageAsked, touched } from './page-questions';
+import { accepted, realSiteChosen, signInLeft, unlockAsked } from './prompts';
+import { withWarningsNoted } from './receipt';
+import { appMissing, popupRequested, requested } from './requests';
 import { checked, opened } from './visit';
 
 export { present } from './present';
@@ -23,10 +34,13 @@ const FROM_THE_VIEW = {
   popupRequested,
   approached,
   committed,
+  commitOverdue,
   progressed,
   historyChanged,
   lostTrack,
-  downloadRefused,
+  touched,
+  pageAsked,
+  downloadFailed,
   messageReceived,
   failed,
   certificateRefused,
@@ -43,6 +57,8 @@ const FROM_THE_APP = {
   accepted,
   declined: declinedOrLeft,
   realSiteChosen,
+  signInLeft,
+  appMissing,
   unlockAsked,
   noticesDismissed,
   noticeReviewed,
@@ -56,14 +72,28 @@ function ruleFor({ view, ending }, { type, viewId }) {
   return FROM_THE_APP[type] ?? (isCurrent ? FROM_THE_VIEW[type] : null);
 }
 
+/** A page waits on its dialog, so one that leaves the screen in any other way is answered no. */
+function answerOwed({ prompt }, next) {
+  const isDropped = prompt?.kind === 'dialog' && next.prompt !== prompt;
+  return isDropped ? { question: prompt.question, isAccepted: false } : undefined;
+}
+
 /**
  * The secure browser's whole policy: no I/O, no clock. Each rule gives only what changes.
  * The decision is the next `state`, whether a requested load `isAllowed`, a `command` for the view,
- * and an `appLink` that the person has agreed to open.
+ * the `answer` to a page's question, a `handoff` that the person agreed to, and a `savedFile`'s name.
  */
 export function decide(state, event) {
   const outcome = ruleFor(state, event)?.(state, event) ?? {};
-  const { isAllowed = false, command, appLink, ...changes } = outcome;
+  const { isAllowed = false, command, answer, handoff, savedFile, ...changes } = outcome;
   const isChanged = Object.keys(changes).length > 0;
-  return { state: isChanged ? { ...state, ...changes } : state, isAllowed, command, appLink };
+  const next = isChanged ? withWarningsNoted(state, { ...state, ...changes }) : state;
+  return {
+    state: next,
+    isAllowed,
+    command,
+    answer: answer ?? answerOwed(state, next),
+    handoff,
+    savedFile,
+  };
 }

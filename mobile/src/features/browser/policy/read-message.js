@@ -2,7 +2,7 @@ const PREFIX = '{"guard":';
 const LONGEST_MESSAGE = 2048;
 const MOST_NAMES = 8;
 const FIELDS = ['password', 'otp', 'card', 'upiPin', 'aadhaar', 'pan', 'unseen'];
-const ATTEMPTS = ['camera', 'microphone', 'location', 'files', 'fullScreen', 'dialog', 'app'];
+const ATTEMPTS = ['camera', 'microphone', 'location', 'files', 'fullScreen', 'print', 'app'];
 
 const isText = (value) => typeof value === 'string';
 

@@ -1,8 +1,11 @@
 import { fileKindOf, isPrivateAddress } from '@engine';
-import { block, interrupt } from './blocking';
-import { readHandoff } from './handoff';
+
+import { block, interrupt, subjectOf } from './blocking';
+import { readChatLink, readHandoff } from './handoff';
+import { refuseFile } from './page-questions';
 import { screen } from './place';
-import { findingAgainst, isDistrusted, needsWarning } from './standing';
+import { signInPromptFor } from './sign-in';
+import { askingPlace, needsWarning, riskOf, trustIn } from './trust';
 import { openPlace } from './view';
 
 const INLINE_DOCUMENT = /^(?:about|blob|data|javascript):/i;
@@ -14,23 +17,50 @@ export const isOffLimits = (state, place) =>
 export const warningFor = (state, place) => ({
   kind: 'risky',
   place,
-  finding: findingAgainst(state, place),
+  judgement: riskOf(state, place),
 });
 
 /** Why this place may not load in the main frame, as changes to the state; null if it may. */
 export function objectionTo(state, place) {
   if (isOffLimits(state, place)) return block(state, 'local');
-  if (fileKindOf(place.address.path) === 'app') return block(state, 'install');
-  return needsWarning(state, place) ? interrupt(state, warningFor(state, place)) : null;
+  if (fileKindOf(place.address.path) === 'app') return refuseFile(state, 'install');
+  if (needsWarning(state, place)) return interrupt(state, warningFor(state, place));
+  const signIn = signInPromptFor(state, place);
+  return signIn && interrupt(state, signIn);
+}
+
+/** Loads a web address that came by some other way than a request. */
+function openScreened(state, place) {
+  return objectionTo(state, place) ?? openPlace(state, place);
+}
+
+function offer(state, handoff) {
+  const trust = trustIn(state, askingPlace(state));
+  const isRefused = trust === 'risky' || (trust === 'unproven' && handoff.needsTrust);
+  if (isRefused) return block(state, subjectOf(handoff), { handoff });
+  return interrupt(state, { kind: 'handoff', handoff, isTrusted: trust === 'trusted' });
 }
 
 function leaveTheWeb(state, url) {
-  if (/^(?:https?|about|blob|data|javascript):/i.test(url)) return block(state, 'nameless');
+  if (/^https?:/i.test(url) || INLINE_DOCUMENT.test(url)) return block(state, 'nameless');
   const handoff = readHandoff(url);
-  if (handoff.refused) return block(state, handoff.refused);
-  if (isDistrusted(state, state.page ?? state.start))
-    return block(state, handoff.kind, { handoff });
-  return interrupt(state, { kind: 'handoff', handoff });
+  const fallback = handoff.fallback ? screen(handoff.fallback) : null;
+  // The web page is the better way into an app that we know nothing about.
+  const prefersWeb = fallback && (handoff.kind === 'app' || handoff.refused === 'app');
+  if (prefersWeb) return state.prompt ? {} : openScreened(state, fallback);
+  return handoff.refused ? block(state, handoff.refused) : offer(state, { ...handoff, fallback });
+}
+
+/** The app for a confirmed hand-off is not installed. */
+export function appMissing(state, { handoff: { fallback } }) {
+  if (fallback && !state.prompt) return openScreened(state, fallback);
+  return state.failure?.kind === 'handedOver' ? { failure: null } : {};
+}
+
+/** A link such as wa.me is a hand-off in all but its scheme. As the first page it simply loads. */
+function chatOffered(state, place) {
+  const chat = state.page && readChatLink(place);
+  return chat ? offer(state, chat) : null;
 }
 
 function frameRequested(state, place) {
@@ -40,21 +70,14 @@ function frameRequested(state, place) {
   return state.page?.isFamiliar ? {} : block(state, 'risky');
 }
 
-const isSubmission = (cause) => cause === 'formsubmit' || cause === 'formresubmit';
+// No tap should reach a look-only page. If one does, it still leads nowhere.
+const BY_A_TAP = ['click', 'formsubmit', 'formresubmit'];
 
 function pageRequested(state, place, cause) {
-  const objection = objectionTo(state, place);
+  if (state.view.isLookOnly && BY_A_TAP.includes(cause)) return {};
+  const objection = objectionTo(state, place) ?? chatOffered(state, place);
   if (objection) return objection;
-  if (state.view.isLookOnly && isSubmission(cause)) return {};
-
-  // iOS may hand a tap on another host to the app that claims it, but never a load made by us.
-  const isOwnLoad = cause !== 'click' && (state.isOwnLoad || place.url === state.view.url);
-  const mayOpenApp = cause === 'click' || cause === 'other';
-  const changesHost = state.page && place.address.host !== state.page.address.host;
-  if (mayOpenApp && changesHost && !isOwnLoad) {
-    return openPlace(state, place, state.view.isLookOnly);
-  }
-  return { isAllowed: true, heading: place, wasAsked: true, isOwnLoad };
+  return { isAllowed: true, destination: place, wasAsked: true };
 }
 
 /** `isTopFrame` and `cause` are iOS's. Android asks only about pages, and frames off the web. */
@@ -67,7 +90,7 @@ export function requested(state, { url, isTopFrame, cause }) {
   if (place && isTopFrame === false) return frameRequested(state, place);
   const outcome = place ? pageRequested(state, place, cause) : leaveTheWeb(state, url);
   const endsFirstLoad = !state.page && !outcome.isAllowed && isTopFrame !== false;
-  return endsFirstLoad ? { ...outcome, isLoading: false } : outcome;
+  return endsFirstLoad ? { isLoading: false, ...outcome } : outcome;
 }
 
 /** There is one window, so a popup's address takes the page's place once it is screened. */
@@ -75,6 +98,6 @@ export function popupRequested(state, { url }) {
   if (url === '' || INLINE_DOCUMENT.test(url)) return block(state, 'window');
   const place = screen(url);
   if (!place) return leaveTheWeb(state, url);
-  if (state.prompt) return block(state, 'window');
-  return objectionTo(state, place) ?? openPlace(state, place, state.view.isLookOnly);
+  if (state.prompt || state.view.isLookOnly) return block(state, 'window');
+  return objectionTo(state, place) ?? chatOffered(state, place) ?? openPlace(state, place);
 }

@@ -1,6 +1,6 @@
-import { router, useIsFocused, useNavigation } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState } from 'react-native';
 
 import { routeForUncheckedLink } from '@/features/browser/unchecked-links';
 import { retryScan } from '@/features/checks/checks.service';
@@ -11,17 +11,7 @@ import { browserRoute } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 import { cancelAutoOpen, useInterception } from '../interception.store';
-
-/** Going back, by any button, returns to the app where the link was tapped. iOS has no such call. */
-function useReturnToSender() {
-  const navigation = useNavigation();
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    return navigation.addListener('beforeRemove', ({ data }) => {
-      if (data.action.type === 'GO_BACK') BackHandler.exitApp();
-    });
-  }, [navigation]);
-}
+import { useReturnToSender } from './useReturnToSender';
 
 /** A Safe link opens by itself only as the direct answer to the tap, with its user watching. */
 function useAutoOpen(scan) {
@@ -64,7 +54,7 @@ export function useInterceptor() {
   const { scanId, link, error } = useInterception();
   const scan = useScan(scanId);
   const isOpening = useAutoOpen(scan);
-  useReturnToSender();
+  useReturnToSender(scanId);
 
   if (error) {
     // A link that does not parse has no page to open.

@@ -19,27 +19,40 @@ function reject(what) {
   return Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
 }
 
-const isFileInput = (node) => node.localName === 'input' && node.type === 'file';
+const IN_THIS_WINDOW = /^(?:|_self|_top|_parent)$/i;
 
+/** Dialogs, uploads and other downloads are the patch's. Neither phone can save a file made here. */
 export function stopFilesAndDownloads(event) {
-  const path = event.composedPath();
-  const link = path.find((node) => node.matches?.('a[download][href]'));
-  if (link) {
-    const file = String(link.download || link.pathname).slice(-100);
-    reportOnce('download', { guard: 'download', file });
-  } else if (isFileInput(path[0])) refuse('files');
-  else return;
+  const link = event.composedPath().find((node) => node.matches?.('a[download][href]'));
+  if (!link || !/^(?:blob|data):/.test(link.href)) return;
+  reportOnce('download', { guard: 'download', file: String(link.download).slice(-100) });
   event.preventDefault();
 }
 
+/** A new window's request reaches the app without its body, so the form is posted in this one. */
+function postInThisWindow(form, submitter) {
+  const attribute = (name) => submitter?.getAttribute(`form${name}`) ?? form.getAttribute(name);
+  const target = attribute('target') ?? '';
+  if (attribute('method')?.toLowerCase() !== 'post' || IN_THIS_WINDOW.test(target)) return;
+  const frames = Array.from(form.ownerDocument.querySelectorAll('iframe, frame'));
+  if (frames.some(({ name }) => name === target)) return;
+  form.setAttribute('target', '_top');
+  submitter?.removeAttribute('formtarget');
+}
+
 export function withholdCapabilities(view) {
-  const dismissed = (answer) => () => () => {
-    refuse('dialog');
-    return answer;
-  };
-  replace(view, ['alert', 'print'], dismissed(undefined));
-  replace(view, ['confirm'], dismissed(false));
-  replace(view, ['prompt'], dismissed(null));
+  replace(view, ['print'], () => () => refuse('print'));
+
+  view.addEventListener('submit', (event) => postInThisWindow(event.target, event.submitter), true);
+  replace(
+    view.HTMLFormElement.prototype,
+    ['submit'],
+    (original) =>
+      function () {
+        postInThisWindow(this);
+        return original.call(this);
+      },
+  );
 
   const deviceOf = (wanted) => (wanted?.video ? 'camera' : 'microphone');
   replace(
@@ -78,14 +91,6 @@ export function withholdCapabilities(view) {
     view,
     ['showOpenFilePicker', 'showSaveFilePicker', 'showDirectoryPicker'],
     () => () => reject('files'),
-  );
-  replace(
-    view.HTMLInputElement.prototype,
-    ['showPicker'],
-    (original) =>
-      function () {
-        return isFileInput(this) ? refuse('files') : original.call(this);
-      },
   );
 
   // A click on an element that is not in the document never reaches the window's listener.
