@@ -34,7 +34,9 @@ export async function runExpo(args, { cwd = APP_DIR, env } = {}) {
 
 /** Generates a native project in a copy of the app, since prebuild rewrites what it runs in. */
 export async function prebuild(platform, env) {
-  const dir = await makeScratchDir();
+  const root = await makeScratchDir();
+  const dir = path.join(root, 'mobile');
+  await fs.symlink(path.join(APP_DIR, '../locales'), path.join(root, 'locales'), 'junction');
   await fs.cp(APP_DIR, dir, {
     recursive: true,
     filter: (source) => !NOT_COPIED.includes(path.relative(APP_DIR, source)),
@@ -44,7 +46,7 @@ export async function prebuild(platform, env) {
   return {
     pathOf: (file) => path.join(dir, platform, file),
     read: (file) => fs.readFile(path.join(dir, platform, file), 'utf8'),
-    remove: () => removeDir(dir),
+    remove: () => removeDir(root),
   };
 }
 
