@@ -7,8 +7,16 @@ const LOCALES = path.join(__dirname, '../locales');
 
 const iosDefaultBrowser = process.env.IOS_DEFAULT_BROWSER === '1';
 
-const cameraText = (language) =>
-  require(path.join(LOCALES, language, 'app/common.js')).default.permissions.camera;
+function purposeStrings(language) {
+  const { permissions } = require(path.join(LOCALES, language, 'app/common.js')).default;
+  return {
+    NSCameraUsageDescription: permissions.camera,
+    // Never shown, but Apple wants it for the picker's code, and forbids it to a default browser.
+    ...(!iosDefaultBrowser && { NSPhotoLibraryUsageDescription: permissions.photos }),
+  };
+}
+
+const english = purposeStrings('en');
 
 const languages = fs.readdirSync(LOCALES).filter((name) => /^[a-z]{2,3}$/.test(name));
 
@@ -48,9 +56,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  locales: Object.fromEntries(
-    languages.map((code) => [code, { ios: { NSCameraUsageDescription: cameraText(code) } }]),
-  ),
+  locales: Object.fromEntries(languages.map((code) => [code, { ios: purposeStrings(code) }])),
   extra: { iosDefaultBrowser },
   ios: {
     bundleIdentifier: APP_ID,
@@ -85,19 +91,33 @@ module.exports = {
     './plugins/without-remote-push',
     './plugins/with-share-extension-fixes',
     './plugins/with-share-activity',
+    './plugins/with-bundle-inputs',
     ['./plugins/with-default-browser', { ios: iosDefaultBrowser }],
     ['expo-router', { sitemap: false }],
-    // The secure browser must open http pages, and Android has no switch for web content alone.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // The secure browser must open http pages, and Android has no switch for web content alone.
+        android: { usesCleartextTraffic: true },
+        // Built with Xcode 27, an app without scenes is ended at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-camera',
       {
-        cameraPermission: cameraText('en'),
+        cameraPermission: english.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
     ],
-    ['expo-image-picker', { photosPermission: false, microphonePermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: english.NSPhotoLibraryUsageDescription ?? false,
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#F97316' }],
     ['expo-secure-store', { faceIDPermission: false }],

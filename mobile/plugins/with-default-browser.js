@@ -4,6 +4,7 @@ const {
   withInfoPlist,
   withMainActivity,
   withPlugins,
+  withPodfile,
 } = require('expo/config-plugins');
 
 const FORGET_OLD_LINK = `\
@@ -36,9 +37,19 @@ const withBrowserEntitlement = (config) =>
     return mod;
   });
 
+/** It asks for the photo library, for which a default browser may not have a purpose string. */
+const withoutImagePicker = (config) =>
+  withPodfile(config, (mod) => {
+    mod.modResults.contents = mod.modResults.contents.replace(
+      /use_expo_modules!$/m,
+      'use_expo_modules!(exclude: ["expo-image-picker"])',
+    );
+    return mod;
+  });
+
 /** `ios` is opt-in because signing fails until Apple grants the entitlement. */
 module.exports = (config, { ios }) =>
   withPlugins(config, [
     withoutReplayedLinks,
-    ...(ios ? [withWebSchemes, withBrowserEntitlement] : []),
+    ...(ios ? [withWebSchemes, withBrowserEntitlement, withoutImagePicker] : []),
   ]);

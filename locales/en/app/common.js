@@ -46,6 +46,8 @@ export default {
   },
   permissions: {
     camera: 'The camera is used only to read QR codes. No picture is saved or sent.',
+    photos:
+      'Only the picture that you choose is read, to find its QR code. It is not sent anywhere.',
   },
   crash: {
     title: 'Something went wrong',
