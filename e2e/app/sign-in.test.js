@@ -33,6 +33,18 @@ test('the picked language reaches the sign-in page and the account, and lasts', 
   await see(page, textsIn('te').check.title);
 });
 
+test("sign-in finishes after the app's tab is reloaded, or closed, meanwhile", async (t) => {
+  const { page, backend } = await startSignedOut(t);
+  const after = (interrupt) => async () => (await interrupt(), backend.mails.at(-1).code);
+
+  const reload = () => page.reload().then(() => button(page, 'Sign in').waitFor());
+  await signInThroughPage(page, { email: 'meena@example.com', readCode: after(reload) });
+
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await signInThroughPage(page, { email: 'ravi@example.com', readCode: after(() => page.close()) });
+});
+
 test('the first launch follows the device language, or else English', async (t) => {
   for (const [device, shownIn] of [
     ['kn', 'kn'],

@@ -72,6 +72,7 @@ test('the pages visited are neither stored nor sent to the server', async () => 
 
 test('the page is covered while the app is away', async () => {
   await visit('ordinary/article');
+  expect(device.isHiddenFromRecents).toBe(isAndroid);
   for (const state of ['inactive', 'background']) {
     moveAppTo(state);
     expect(isUncovered()).toBe(false);

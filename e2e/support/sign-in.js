@@ -13,5 +13,5 @@ export async function signInThroughPage(page, { email, readCode, language = 'en'
   await codeField.waitFor();
   await codeField.fill(await readCode());
   await popup.keyboard.press('Enter');
-  await tab(page, texts.tabs.check).waitFor();
+  await tab(page.isClosed() ? popup : page, texts.tabs.check).waitFor();
 }

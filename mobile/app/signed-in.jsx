@@ -1,10 +1,20 @@
+import { getLinkingURL } from 'expo-linking';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+
+import { finishSignIn } from '@/features/session/sign-in.service';
 
 import Start from './index';
 
-/** Where the sign-in page returns to. In the web build it is a popup, which hands back and closes. */
+const handBackToOpener = () =>
+  window.opener?.closed === false && maybeCompleteAuthSession().type === 'success';
+
+/** Where the web build's sign-in popup returns to. With the app's tab gone, it becomes the app. */
 export default function SignedIn() {
-  const [isPopup] = useState(() => maybeCompleteAuthSession().type === 'success');
-  return isPopup ? null : <Start />;
+  const [address] = useState(getLinkingURL);
+  const [isHandedBack] = useState(handBackToOpener);
+  useEffect(() => {
+    if (!isHandedBack) finishSignIn(address);
+  }, [address, isHandedBack]);
+  return isHandedBack ? null : <Start />;
 }

@@ -13,7 +13,10 @@ jest.mock('expo-document-picker', () => require('../stand-in/device.js'));
 
 // The ways out of the app that a user may choose.
 jest.mock('../../../mobile/modules/default-browser', () => ({
-  DefaultBrowser: { otherBrowsers: async () => ['example.browser'] },
+  DefaultBrowser: {
+    otherBrowsers: async () => ['example.browser'],
+    openIn: (browser, url) => require('expo-web-browser').openBrowserAsync(url),
+  },
 }));
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),

@@ -1,10 +1,13 @@
 import { Platform } from 'react-native';
 
-import { wipeBrowsingData } from '@/features/browser/browsing-data';
+import { keepOutOfRecents, wipeBrowsingData } from '@/features/browser/browsing-data';
 
-import { wipeWebViewData } from '../../modules/browsing-data';
+import { hideFromRecents, wipeWebViewData } from '../../modules/browsing-data';
 
-jest.mock('../../modules/browsing-data', () => ({ wipeWebViewData: jest.fn() }));
+jest.mock('../../modules/browsing-data', () => ({
+  wipeWebViewData: jest.fn(),
+  hideFromRecents: jest.fn(async () => {}),
+}));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -25,4 +28,10 @@ test('wipes take turns, and one that never answers counts as failed', async () =
   expect(wipeWebViewData).toHaveBeenCalledTimes(1);
   await jest.advanceTimersByTimeAsync(1000);
   expect(await outcomes).toEqual(['failed', 'complete']);
+});
+
+test('the app switcher shows the app again only when the last of two visits has closed', () => {
+  const endVisits = [keepOutOfRecents(), keepOutOfRecents()];
+  endVisits.forEach((end) => end());
+  expect(hideFromRecents.mock.calls.flat()).toEqual([true, true, true, false]);
 });

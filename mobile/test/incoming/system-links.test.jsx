@@ -1,22 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { AppState, Linking } from 'react-native';
 
 import { useArrival } from '@/features/incoming/arrival.store';
-import { beginSession, endSession } from '@/features/session/session.store';
+import { beginSession, endSession, useSession } from '@/features/session/session.store';
 import { readAll } from '@/lib/database';
 import { openInSystemBrowser } from '@/lib/system-browser';
 
 import { launchApp, withSignedInPhone } from '../support/app';
-import { withSystemLinks } from '../support/other-apps';
+import { changeAppState, onPlatform, withSystemLinks } from '../support/other-apps';
+import { browser } from '../support/web-browser';
 
-jest.mock('expo-web-browser');
+jest.mock('expo-web-browser/build/ExpoWebBrowser', () => require('../support/web-browser'));
+jest.mock('../../modules/default-browser', () => ({
+  DefaultBrowser: { otherBrowsers: async () => ['example.browser'], isDefault: async () => true },
+}));
 
 const LINK = 'https://prize-desk.example/claim';
 
 const world = withSignedInPhone();
 const system = withSystemLinks();
 
-beforeEach(() => world.backend.behave({ score: 85 }));
+beforeEach(() => {
+  browser.reset();
+  return world.backend.behave({ score: 85 });
+});
 
 const storedTargets = async () =>
   (await readAll('SELECT normalizedTarget FROM scans')).map((row) => row.normalizedTarget);
@@ -110,5 +119,67 @@ describe('signed out', () => {
     await screen.findByText('Is it safe?');
     expect(useArrival.getState().arrival).toBeNull();
     expect(await storedTargets()).toEqual([]);
+  });
+});
+
+describe('signing in on Android', () => {
+  onPlatform('android');
+  let people = 0;
+
+  beforeEach(async () => {
+    Constants.executionEnvironment = 'bare';
+    AppState.addEventListener.mockClear();
+    await endSession();
+    launchApp();
+  });
+
+  /** Taps Sign in and fills in the page. Gives the address that the page then sends the app. */
+  async function reachReturnAddress() {
+    fireEvent.press(await screen.findByRole('button', { name: 'Sign in', disabled: false }));
+    await waitFor(() => expect(browser.shown).toHaveLength(1));
+    const email = `person${(people += 1)}@example.com`;
+    return world.backend.fillInSignInPage(browser.shown.pop().url, email);
+  }
+
+  async function returnByTheIcon() {
+    await changeAppState('active');
+    await screen.findByText(/did not finish/);
+  }
+
+  const expectSignedIn = (who = people) =>
+    waitFor(() => expect(useSession.getState().user?.email).toBe(`person${who}@example.com`));
+
+  test('a return that both the library and the system report signs in once', async () => {
+    const url = await reachReturnAddress();
+    const [, tellLibrary] = Linking.addEventListener.mock.lastCall;
+    await act(async () => tellLibrary({ url }));
+    await system.tap(url);
+    await changeAppState('active');
+    await expectSignedIn();
+    await act(() => endSession());
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.queryByText(/did not finish/)).toBeNull();
+  });
+
+  test("it survives a return by the app's icon, and an address of someone else's", async () => {
+    const url = await reachReturnAddress();
+    await returnByTheIcon();
+    await system.tap('urlsafetychecker://signed-in?code=abc&state=def');
+    await system.tap(url);
+    await expectSignedIn();
+  });
+
+  test('it survives the end of the app, and a second tap that shows the first page', async () => {
+    const url = await reachReturnAddress();
+    await returnByTheIcon();
+    screen.unmount();
+    launchApp();
+    await reachReturnAddress();
+    await returnByTheIcon();
+    screen.unmount();
+
+    system.launchWith(url);
+    await expectSignedIn(people - 1);
+    expect(await AsyncStorage.getItem('sign-in-attempts')).toBeNull();
   });
 });

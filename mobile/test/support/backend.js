@@ -28,6 +28,7 @@ export async function startBackend(env = {}) {
     behave: remote('behave'),
     requests: remote('requests'),
     signIn: remote('signIn'),
+    fillInSignInPage: remote('fillInSignInPage'),
     call: remote('call'),
     stop: () => child.disconnect(),
   };

@@ -24,6 +24,7 @@ jest.mock('../../modules/browsing-data', () => ({
   wipeWebViewData: async () => 'complete',
   hideFromRecents: async () => {},
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./modal'));
 // Only Metro has require.context.
 jest.mock('@/i18n/locale-files', () => ({
   localeFiles: (file) => require(`../../../locales/${file}`),

@@ -1,4 +1,5 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { useState } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
@@ -7,17 +8,37 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 
+/** iOS drops Safari or a picker that is presented while a Modal closes, so an answer waits. */
+function useAnswerOnceClosed(answer) {
+  const [waiting, setWaiting] = useState(null);
+  return {
+    choose: Platform.OS === 'ios' ? (choice) => setWaiting(() => () => answer(choice)) : answer,
+    visible: !waiting,
+    onDismiss() {
+      setWaiting(null);
+      waiting?.();
+    },
+  };
+}
+
 /** Draws useConfirmation's question. The harmless answer is the prominent one, and may be the only one. */
-export function ConfirmDialog({ question, children }) {
+export const ConfirmDialog = (props) => props.question && <OpenDialog {...props} />;
+
+function OpenDialog({ question, children }) {
   const { tw } = useTheme();
   const t = useTranslate();
-  if (!question) return null;
-
   const { title, body, icon, tone = 'danger', confirmLabel, cancelLabel, answer } = question;
+  const { choose, ...closing } = useAnswerOnceClosed(answer);
   // For a question whose prominent answer does more than close it.
   const dismiss = question.dismiss ?? (() => answer(false));
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={dismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={dismiss}
+      {...closing}
+    >
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
@@ -42,10 +63,10 @@ export function ConfirmDialog({ question, children }) {
             <Button
               kind="neutral"
               label={cancelLabel ?? t('common.cancel')}
-              onPress={() => answer(false)}
+              onPress={() => choose(false)}
             />
             {confirmLabel && (
-              <Button kind="outline" label={confirmLabel} onPress={() => answer(true)} />
+              <Button kind="outline" label={confirmLabel} onPress={() => choose(true)} />
             )}
           </View>
         </View>

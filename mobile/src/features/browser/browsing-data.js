@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 
-import { wipeWebViewData } from '../../../modules/browsing-data';
+import { reportError } from '@/lib/crash-reports';
+
+import { hideFromRecents, wipeWebViewData } from '../../../modules/browsing-data';
 
 const GIVE_UP_AFTER_MS = 10_000;
 
@@ -29,4 +31,17 @@ export async function wipeBrowsingData() {
 /** The app may have been killed during a visit. A failure here is met again before a page loads. */
 export function wipeAtLaunch() {
   wipeBrowsingData();
+}
+
+let openPages = 0;
+
+function countOpenPages(change) {
+  openPages += change;
+  if (Platform.OS === 'android') hideFromRecents(openPages > 0).catch(reportError);
+}
+
+/** Keeps the page out of Android's app switcher until the function that it gives is called. */
+export function keepOutOfRecents() {
+  countOpenPages(1);
+  return () => countOpenPages(-1);
 }
