@@ -28,15 +28,14 @@ async function startTwoPhones(t) {
 
 const setOffline = (page, isOffline) => page.context().setOffline(isOffline);
 
-/** Drags a row to the left, and holds still before letting go so that it is not flung. */
+/** Flicks a row to the left. */
 async function swipe(page, name, distance) {
   const row = part(page, 'history').getByTestId('scan-row').filter({ hasText: name });
   await row.scrollIntoViewIfNeeded();
   const { y, height } = await row.boundingBox();
   await page.mouse.move(280, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(280 - distance, y + height / 2, { steps: 12 });
-  await page.waitForTimeout(200);
+  await page.mouse.move(280 - distance, y + height / 2, { steps: 6 });
   await page.mouse.up();
 }
 
@@ -53,8 +52,14 @@ test('two phones agree after offline checks, deletions and "Clear all"', async (
     await seeAgreement(['four', 'one', 'three', 'two']);
   });
 
-  await t.test('a short swipe neither deletes nor opens', async () => {
-    await swipe(first, 'three', 50);
+  await t.test('a flick neither deletes nor opens', async () => {
+    await swipe(first, 'three', 90);
+    await seeAgreement(['four', 'one', 'three', 'two']);
+  });
+
+  await t.test('a swipe can be undone', async () => {
+    await swipe(first, 'three', 220);
+    await button(first, 'Undo').click();
     await seeAgreement(['four', 'one', 'three', 'two']);
   });
 
@@ -71,7 +76,7 @@ test('two phones agree after offline checks, deletions and "Clear all"', async (
     await seeAgreement(['four', 'two']);
   });
 
-  await t.test('an offline "Clear all" spares checks made later or elsewhere', async () => {
+  await t.test('an offline "Clear all" takes earlier checks from anywhere, and spares later ones', async () => {
     await setOffline(first, true);
     await checkSite(first, 'never-sent', { isOffline: true });
     await checkSite(second, 'elsewhere');
@@ -81,12 +86,12 @@ test('two phones agree after offline checks, deletions and "Clear all"', async (
     await checkSite(first, 'later', { isOffline: true });
 
     await setOffline(first, false);
-    await seeAgreement(['elsewhere', 'later']);
+    await seeAgreement(['later']);
   });
 
   await t.test('nothing comes back after a restart', async () => {
     await Promise.all([first.reload(), second.reload()]);
-    await seeAgreement(['elsewhere', 'later']);
+    await seeAgreement(['later']);
     await pressAndConfirm(second, 'Clear all');
     await seeAgreement([]);
   });

@@ -18,6 +18,12 @@ export default {
     startChecking: 'Make a check',
     remove: 'Delete %{address}',
     removed: 'Check deleted',
+    undo: 'Undo',
+    loading: 'Loading your checks…',
+    notLoaded: 'We could not load your checks',
+    notLoadedBody:
+      'They are safe on our server, but some may be missing here. Check your connection and try again.',
+    loadAgain: 'Load again',
     clear: 'Clear all',
     clearTitle: 'Clear your whole history?',
     clearBody:
@@ -28,6 +34,7 @@ export default {
       one: 'Risky link caught this month',
       other: 'Risky links caught this month',
     },
+    noVerdictsYet: 'Your checks have no result yet. They are counted here as soon as they do.',
     perDay: 'Checks per day',
     inThirtyDays: {
       one: '%{number} check in the last 30 days',
@@ -43,6 +50,7 @@ export default {
     emptyTitle: 'No alerts yet',
     emptyBody:
       'Warnings about links that you tap or share will appear here, with our security updates.',
+    hasUnread: 'You have new alerts',
     unread: 'New',
   },
   alerts: {
@@ -91,6 +99,7 @@ export default {
         one: 'Delete %{number} older check?',
         other: 'Delete %{number} older checks?',
       },
+      uncounted: 'Delete checks older than %{days} days?',
       effect:
         'Checks older than %{days} days will be deleted on all your phones, now and from now on. This cannot be undone.',
       confirm: 'Delete',
@@ -108,6 +117,9 @@ export default {
       confirm: 'Delete account',
       done: 'Your account has been deleted.',
       notDone: 'Your account is not deleted yet',
+      unsure: 'Your account may already be deleted',
+      unsureBody:
+        'The connection broke before our server could answer. If the account is gone, your checks will be erased from this phone as soon as it is back online.',
       refused: 'Our server could not delete it. Please try again.',
     },
   },

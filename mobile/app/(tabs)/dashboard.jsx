@@ -2,25 +2,33 @@ import { DailyChart } from '@/components/dashboard/DailyChart';
 import { SourceCounts } from '@/components/dashboard/SourceCounts';
 import { TopDomains } from '@/components/dashboard/TopDomains';
 import { Totals } from '@/components/dashboard/Totals';
-import { NoChecksYet } from '@/components/history/NoChecksYet';
+import { HistoryLoad, NoChecksYet } from '@/components/history/EmptyHistory';
+import { EmptyState } from '@/components/shared/EmptyState';
 import { PageTitle } from '@/components/shared/PageTitle';
 import { Screen } from '@/components/shared/Screen';
 import { useInsights } from '@/features/insights/hooks/useInsights';
 import { useTranslate } from '@/i18n';
 
-function Figures({ insights }) {
+function Figures({ insights, isWhole }) {
+  const t = useTranslate();
   const hasVerdicts = Object.values(insights.totals).some(Boolean);
+  if (!hasVerdicts && !isWhole) return null;
+  const whenEmpty = insights.hasChecks ? (
+    <EmptyState icon="clock" message={t('dashboard.noVerdictsYet')} />
+  ) : (
+    <NoChecksYet icon="bar-chart-2" />
+  );
   return (
     <>
       <Totals totals={insights.totals} riskyThisMonth={insights.riskyThisMonth} />
       {hasVerdicts ? (
         <>
           <DailyChart days={insights.days} />
-          <TopDomains domains={insights.topDomains} />
+          {insights.topDomains && <TopDomains domains={insights.topDomains} />}
           <SourceCounts sources={insights.sources} />
         </>
       ) : (
-        <NoChecksYet icon="bar-chart-2" />
+        whenEmpty
       )}
     </>
   );
@@ -28,11 +36,12 @@ function Figures({ insights }) {
 
 export default function DashboardScreen() {
   const t = useTranslate();
-  const insights = useInsights();
+  const { insights, load } = useInsights();
   return (
     <Screen isInTabs>
       <PageTitle title={t('tabs.dashboard')} />
-      {insights && <Figures insights={insights} />}
+      <HistoryLoad load={load} />
+      {insights && <Figures insights={insights} isWhole={load === 'whole'} />}
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { FlatList } from 'react-native';
 
+import { NoChecksYet, NoMatches } from '@/components/history/EmptyHistory';
 import { HistoryHeader } from '@/components/history/HistoryHeader';
 import { HistoryRow } from '@/components/history/HistoryRow';
-import { NoChecksYet } from '@/components/history/NoChecksYet';
-import { NoMatches } from '@/components/history/NoMatches';
 import { ConfirmDialog } from '@/components/shared/ConfirmDialog';
 import { Screen } from '@/components/shared/Screen';
 import { useHistory } from '@/features/history/hooks/useHistory';
@@ -15,7 +14,7 @@ export default function HistoryScreen() {
   const whenEmpty = history.isNarrowed ? (
     <NoMatches onShowEverything={history.showEverything} />
   ) : (
-    <NoChecksYet icon="clock" />
+    history.load === 'whole' && <NoChecksYet icon="clock" />
   );
   return (
     <Screen isInTabs scrolls={false}>
@@ -25,12 +24,12 @@ export default function HistoryScreen() {
         renderItem={({ item }) => (
           <HistoryRow
             scan={item}
-            onSwipeAway={history.remove}
+            onSwipeAway={history.swipeAway}
             onAskToRemove={history.askToRemove}
           />
         )}
         ListHeaderComponent={<HistoryHeader history={history} />}
-        ListEmptyComponent={history.scans && whenEmpty}
+        ListEmptyComponent={(history.scans && whenEmpty) || null}
         onEndReached={history.showMore}
         windowSize={7}
         keyboardShouldPersistTaps="handled"

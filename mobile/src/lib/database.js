@@ -2,6 +2,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { create } from 'zustand';
 
 import { MIGRATIONS } from './migrations';
+import { oneAtATime } from './one-at-a-time';
 
 const QUIET_MS = 500;
 
@@ -45,12 +46,8 @@ export async function readOne(sql, parameters = []) {
 }
 
 // There is one connection, so writes take turns: otherwise one could join another's transaction.
-let lastTurn = Promise.resolve();
-function inTurn(work) {
-  const turn = lastTurn.then(openDatabase).then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+const writes = oneAtATime();
+const inTurn = (work) => writes(async () => work(await openDatabase()));
 
 function announce(changes) {
   if (changes > 0) useDatabaseRevision.setState((revision) => revision + 1);
@@ -77,6 +74,21 @@ export function writeTogether(work) {
     await database.withTransactionAsync(() => work(run));
     return announce(total);
   });
+}
+
+/**
+ * Inserts rows that have the same columns, in one statement. `run` is a transaction's, and
+ * `onConflict` says what to do about a row that is there already.
+ */
+export async function insertRows(run, table, rows, onConflict = 'NOTHING') {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  await run(
+    `INSERT INTO ${table} (${columns})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?) WHERE true
+     ON CONFLICT DO ${onConflict}`,
+    [JSON.stringify(rows.map((row) => columns.map((column) => row[column])))],
+  );
 }
 
 /** Deleted rows are overwritten in the database, but linger in its log until this empties it. */

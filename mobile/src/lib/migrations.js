@@ -134,4 +134,15 @@ export const MIGRATIONS = [
   ALTER TABLE scans ADD COLUMN openUrl TEXT;
   ALTER TABLE verdictCache ADD COLUMN openUrl TEXT;
   `,
+  `
+  ALTER TABLE bookmarks RENAME TO syncProgress;
+
+  -- A clearing also covers whatever was made before this time, on any phone.
+  ALTER TABLE unsentClears ADD COLUMN madeBefore INTEGER;
+
+  -- Whom the Dashboard holds a Risky link against. It is filled in when the Dashboard needs it.
+  ALTER TABLE scans ADD COLUMN site TEXT;
+  CREATE INDEX riskyLinks ON scans (userId, site, normalizedTarget, createdAt, verdict, type)
+    WHERE verdict = 'risky' AND type = 'url';
+  `,
 ];

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { runAccountSync } from '@/features/account/account-sync';
+import { runSignOuts } from '@/features/account/leave-account';
 import { runAlerts } from '@/features/alerts/run-alerts';
 import { runPendingQueue } from '@/features/checks/run-scan';
 import { useUserId } from '@/features/session/session.store';
@@ -13,6 +14,7 @@ export function BackgroundWork() {
   const userId = useUserId();
 
   useEffect(() => serveShareExtension(), []);
+  useEffect(() => runSignOuts(), []);
 
   useEffect(() => {
     if (!userId) return undefined;

@@ -2,10 +2,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { signOut } from '@/features/account/leave-account';
+import { listAlerts, markRead } from '@/features/alerts/alerts.repository';
+import { createPollingChannel } from '@/features/alerts/push/polling-channel';
+import { connectChannel } from '@/features/alerts/push/push-channel';
 import { receiveMessage } from '@/features/alerts/receive-message';
 import { alertIfRisky, watchForRiskyScans } from '@/features/alerts/risky-alert';
 import { queueDeletion } from '@/features/checks/scans.repository';
-import { updateUser } from '@/features/session/session.store';
+import { beginSession, updateUser } from '@/features/session/session.store';
+import { readProgress } from '@/lib/sync-progress';
 
 import { checkHere, daysAgo, rowsOf, storeScan } from '../history/support/scans';
 import { launchIntoTab, press } from '../history/support/screens';
@@ -117,14 +121,65 @@ describe('opening', () => {
   });
 });
 
-test.each([
-  ['deleting its scan', queueDeletion],
-  ['signing out', signOut],
-])('%s takes the alert and its notification away', async (_, leave) => {
-  const scan = await shareRiskyLink();
-  await launchIntoTab('Inbox');
-  await screen.findByText('Risky link found');
-  await act(() => leave(scan));
-  await seeShown(0);
-  expect(await rowsOf('alerts')).toEqual([]);
+describe('the Inbox', () => {
+  const announce = (title) => world.backend.announce({ title, body: 'Take care.' });
+  const setElsewhere = (settings) => world.backend.call(world.token, 'PUT', '/me', settings);
+
+  test('deleting a scan takes its alert and its notification away', async () => {
+    const scan = await shareRiskyLink();
+    await launchIntoTab('Inbox');
+    await screen.findByText('Risky link found');
+    await act(() => queueDeletion(scan));
+    await seeShown(0);
+    expect(await rowsOf('alerts')).toEqual([]);
+  });
+
+  test('is as it was after signing out and in, but for scans deleted meanwhile', async () => {
+    await shareRiskyLink();
+    const deleted = await checkHere('https://deleted.example/', 'share');
+    await receiveMessage(world.user.id, UPDATE);
+    await seeShown(3);
+    await markRead({ userId: world.user.id, id: UPDATE.id });
+    const kept = (await listAlerts(world.user.id)).filter(({ id }) => id !== deleted.id);
+    await launchIntoTab('Inbox');
+    await act(signOut);
+    await seeShown(0);
+    expect(JSON.stringify(await rowsOf('alerts'))).not.toContain('.example');
+
+    const again = await world.backend.signIn(world.user.email);
+    await world.backend.call(again.token, 'DELETE', `/scans/${deleted.id}`);
+    await act(() => beginSession(again));
+    await press('tab', 'Inbox');
+    await screen.findByText('prize.example/claim');
+    expect(await listAlerts(world.user.id)).toEqual(kept);
+    expect(await rowsOf('alerts')).toHaveLength(2);
+  });
+
+  test('fetches updates as it opens, and its tab is marked until they are read', async () => {
+    await launchIntoTab('Check');
+    await waitFor(async () =>
+      expect(await readProgress(world.user.id, 'announcements')).not.toBe(''),
+    );
+    expect(screen.queryByTestId('unread-mark')).toBeNull();
+    await announce('Fake bills');
+    await press('tab', 'Inbox');
+    await screen.findByTestId('unread-mark');
+    await press('button', /Fake bills/);
+    await waitFor(() => expect(screen.queryByTestId('unread-mark')).toBeNull());
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('with updates turned to %s on another phone, gets %i', async (notifyUpdates, count) => {
+    await updateUser({ notifyUpdates: !notifyUpdates });
+    await setElsewhere({ notifyUpdates });
+    await announce('Fake parcels');
+    const stop = connectChannel(createPollingChannel(world.user.id), world.user.id);
+    await waitFor(async () =>
+      expect(await readProgress(world.user.id, 'announcements')).not.toBe(''),
+    );
+    stop();
+    expect(await rowsOf('alerts')).toHaveLength(count);
+  });
 });

@@ -1,3 +1,5 @@
+import { readInput } from '@engine';
+
 import { listPendingScanIds } from '@/features/checks/scans.repository';
 import { listHistory, PAGE_SIZE } from '@/features/history/history.repository';
 import { useSession } from '@/features/session/session.store';
@@ -47,9 +49,23 @@ describe('search', () => {
   const UNICODE = 'https://xn--bcher-kva.example/';
   const SHORT = 'https://short.example/x';
 
+  const HINDI = readInput('उदाहरण.example/भुगतान').target;
+  const SENDER = readInput('help@உதவி.example').target;
+  const DISGUISE = readInput('pаypal.example').target;
+
   test.each([
+    ['उदाहरण', [HINDI]],
+    ['उदा', [HINDI]],
+    ['भुगतान', [HINDI]],
+    ['उदाहरण.example/भुग', [HINDI]],
+    ['உதவி', [SENDER]],
+    ['BÜCH', [UNICODE]],
+    ['नमस्ते', []],
+    ['paypal', []],
+    ['pаypal.example', [DISGUISE]],
     ['  SHOP ', [SALE]],
-    ['%', [SALE]],
+    ['%25', [SALE]],
+    ['shop%off', []],
     ['_', [SALE]],
     ['\\', []],
     ["'; DROP TABLE scans; --", []],
@@ -57,8 +73,7 @@ describe('search', () => {
     ['HTTP://Short.example/x#top', [SHORT]],
     ['destination', [SHORT]],
   ])('%j finds %j', async (search, targets) => {
-    await storeScan({ target: SALE });
-    await storeScan({ target: UNICODE });
+    for (const target of [SALE, UNICODE, HINDI, SENDER, DISGUISE]) await storeScan({ target });
     await storeScan({ target: SHORT, domain: 'destination.example' });
     expect(await found({ search })).toEqual(targets);
   });

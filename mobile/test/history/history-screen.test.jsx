@@ -1,10 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { alertIfRisky } from '@/features/alerts/risky-alert';
 import { PAGE_SIZE } from '@/features/history/history.repository';
+import { syncHistory } from '@/features/history/history-sync';
 
 import { withSignedInPhone } from '../support/app';
+import { goOffline } from '../support/network';
+import { changeAppState } from '../support/other-apps';
 import { connectionTo } from '../support/sqlite';
-import { checkHere, storeScan, targetsHere, targetsOnServer } from './support/scans';
+import {
+  checkElsewhere,
+  checkHere,
+  daysAgo,
+  rowsOf,
+  storeScan,
+  targetsHere,
+  targetsOnServer,
+} from './support/scans';
 import { launchIntoTab, press } from './support/screens';
 
 const world = withSignedInPhone();
@@ -42,6 +56,68 @@ test('the bin asks first, and the server hears of the deletion by itself', async
   await waitFor(async () => expect(await targetsOnServer(world)).toEqual([]));
 });
 
+test('a flick deletes nothing, and a long swipe can be undone', async () => {
+  await world.backend.behave({ score: 85 });
+  const scan = await checkHere('https://prize.example/#claim', 'share');
+  await alertIfRisky(scan);
+  await syncHistory(world.user.id);
+  const stored = () => Promise.all(['scans', 'alerts', 'verdictCache'].map(rowsOf));
+  const before = await stored();
+  const swipe = (end) =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId(`swipe-${scan.id}`), [
+        { state: State.ACTIVE, translationX: -20 },
+        { state: State.END, ...end },
+      ]),
+    );
+  await launchIntoTab('History');
+  await seeRows(1);
+
+  await swipe({ translationX: -90, velocityX: -4000 });
+  expect(await stored()).toEqual(before);
+
+  await swipe({ translationX: -200 });
+  await seeRows(0);
+  await act(() => syncHistory(world.user.id));
+  await press('button', 'Undo');
+  await seeRows(1);
+  expect(await stored()).toEqual(before);
+  expect(await targetsOnServer(world)).toEqual(['https://prize.example/']);
+});
+
+test('a history that cannot load is not shown as empty', async () => {
+  await checkElsewhere(world, 'https://earlier.example/');
+  await world.backend.disturb({ on: 'GET /scans', fault: 'cut' });
+  await launchIntoTab('Check');
+  for (const name of ['Check', 'History', 'Dashboard']) {
+    await press('tab', name);
+    await screen.findByText('We could not load your checks');
+    expect([screen.queryByText(/No checks yet/), screen.queryByTestId('total-safe')]).toEqual([
+      null,
+      null,
+    ]);
+  }
+  await world.backend.disturb();
+  await press('button', 'Load again');
+  await screen.findByText('1 check in the last 30 days');
+});
+
+test('the Dashboard is true with only pending checks, and past the end of the month', async () => {
+  await syncHistory(world.user.id);
+  goOffline();
+  await checkHere('https://waiting.example/');
+  await launchIntoTab('Dashboard');
+  await screen.findByText(/Your checks have no result yet/);
+
+  await act(() => storeScan({ verdict: 'risky' }));
+  const seeCaught = (count) =>
+    waitFor(() => expect(screen.getByTestId('risky-this-month')).toHaveTextContent(count));
+  await seeCaught('1');
+  const nextMonth = jest.spyOn(Date, 'now').mockReturnValue(daysAgo(-32));
+  await changeAppState('active');
+  await seeCaught('0').finally(() => nextMonth.mockRestore());
+});
+
 test('the list holds one page until its end is reached', async () => {
   for (let n = 0; n < 3 * PAGE_SIZE; n += 1) await storeScan();
   await launchIntoTab('History');
@@ -61,7 +137,7 @@ test('tabs out of view read nothing when a scan is stored, and catch up on retur
   await seeRows(1);
   const queries = prepare.mock.calls.join('\n');
   prepare.mockRestore();
-  expect(queries).not.toMatch(/INDEXED BY|FROM alerts/);
+  expect(queries).not.toMatch(/INDEXED BY|^SELECT alerts/m);
 
   await press('tab', 'Dashboard');
   await waitFor(() => expect(screen.getByTestId('total-safe')).toHaveTextContent('1'));

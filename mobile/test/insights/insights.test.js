@@ -26,6 +26,7 @@ test("failed, pending and other users' scans count for nothing", async () => {
     totals: { safe: 0, unknown: 0, risky: 0 },
     riskyThisMonth: 0,
     topDomains: [],
+    hasChecks: true,
     sources: { manual: 0, qr: 0, share: 0, browser: 0, recheck: 0 },
   });
   expect(days.map((day) => day.safe + day.unknown + day.risky)).toEqual(Array(30).fill(0));
@@ -53,24 +54,41 @@ test("days begin at the phone's midnight", async () => {
   expect(days[29]).toMatchObject({ safe: 0, unknown: 0, risky: 1 });
 });
 
-test("this month's figure counts Risky links from the first of the month", async () => {
+test("this month's figure counts each Risky link once, from the first of the month", async () => {
   await store({ verdict: 'risky', createdAt: local(1) });
-  await store({ verdict: 'risky', createdAt: local(1) - 1 });
-  await store({ verdict: 'risky', type: 'email' });
+  await store({ verdict: 'risky', createdAt: local(1) - 1, target: 'https://march.example/' });
+  await store({ verdict: 'risky', source: 'recheck' });
+  await store({ verdict: 'risky', type: 'email', target: 'a@mail.example' });
   await store({ verdict: 'unknown' });
   expect((await insights()).riskyThisMonth).toBe(1);
 });
 
 test("top domains rank Risky links, and leave a scammer's mail provider out", async () => {
-  await store({ verdict: 'risky', domain: 'once.example' });
-  await store({ verdict: 'risky', domain: 'twice.example' });
-  await store({ verdict: 'risky', domain: 'twice.example' });
-  await store({ verdict: 'risky', domain: 'mail.example', type: 'email' });
-  await store({ verdict: 'unknown', domain: 'unsure.example' });
+  for (const target of [
+    'once.example/',
+    'once.example/',
+    'twice.example/a',
+    'www.twice.example/b',
+  ]) {
+    await store({ verdict: 'risky', target: `https://${target}` });
+  }
+  await store({ verdict: 'risky', target: 'a@mail.example', type: 'email' });
+  await store({ verdict: 'unknown', target: 'https://unsure.example/' });
   expect((await insights()).topDomains).toEqual([
     { domain: 'twice.example', count: 2 },
     { domain: 'once.example', count: 1 },
   ]);
+});
+
+test.each([
+  ['https://sites.google.com/view/free-prize/home', null, 'sites.google.com/view/free-prize'],
+  ['https://github.com/kyc-help/app/releases', null, 'github.com/kyc-help'],
+  ['https://bit.ly/3abc', 'https://refund.weebly.com/form', 'refund.weebly.com'],
+  ['https://bit.ly/3abc', null, 'bit.ly/3abc'],
+  ['https://cloak.example/go', 'https://www.google.com/', 'cloak.example'],
+])('%s, leading to %s, is held against %s', async (target, finalUrl, domain) => {
+  await store({ verdict: 'risky', target, finalUrl });
+  expect((await insights()).topDomains).toEqual([{ domain, count: 1 }]);
 });
 
 test('each layer of the chart rests on the one below', () => {

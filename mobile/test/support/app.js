@@ -6,6 +6,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { usePreferences } from '@/features/preferences/preferences.store';
 import { beginSession, endSession } from '@/features/session/session.store';
 import { readAll, write } from '@/lib/database';
+import { saveRetiredTokens } from '@/lib/token-storage';
 
 import { startBackend } from './backend';
 import { goOnline } from './network';
@@ -24,7 +25,7 @@ export function launchApp(options) {
 /** Makes the phone as it is after a fresh install. */
 export async function resetPhone() {
   goOnline();
-  await endSession();
+  await Promise.all([endSession(), saveRetiredTokens([])]);
   for (const { name } of await readAll(`SELECT name FROM sqlite_master WHERE type = 'table'`)) {
     await write(`DELETE FROM ${name}`);
   }
@@ -45,7 +46,7 @@ export function withSignedInPhone(serverSettings) {
   afterAll(() => world.backend.stop());
   beforeEach(async () => {
     await resetPhone();
-    await world.backend.behave({});
+    await Promise.all([world.backend.behave({}), world.backend.disturb()]);
     const { token, user } = await world.backend.signIn(`user${(accounts += 1)}@example.com`);
     Object.assign(world, { token, user });
     await beginSession({ token, user });

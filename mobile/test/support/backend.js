@@ -30,6 +30,15 @@ export async function startBackend(env = {}) {
     signIn: remote('signIn'),
     fillInSignInPage: remote('fillInSignInPage'),
     call: remote('call'),
+    setLanguage: remote('setLanguage'),
+    announce: remote('announce'),
+    /**
+     * Takes any number of `{ on, fault, after, thenAll }`. Once `after` of them have passed,
+     * requests that start with `on`, such as 'GET /me', are `cut` off, or served and their reply
+     * `lost`, or meet a `broken` proxy. Every later request meets the fault `thenAll`, if given.
+     */
+    disturb: remote('disturb'),
+    putClockAhead: remote('putClockAhead'),
     stop: () => child.disconnect(),
   };
 }

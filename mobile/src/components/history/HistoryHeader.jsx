@@ -7,6 +7,7 @@ import { TextField } from '@/components/shared/TextField';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
+import { HistoryLoad } from './EmptyHistory';
 import { FilterChips } from './FilterChips';
 
 const LONGEST_ADDRESS = 2048;
@@ -15,7 +16,14 @@ export function HistoryHeader({ history }) {
   const { tw } = useTheme();
   const t = useTranslate();
   const { search, setSearch } = history;
-  if (!history.hasControls) return <PageTitle title={t('tabs.history')} />;
+  if (!history.hasControls) {
+    return (
+      <View style={tw('gap-3')}>
+        <PageTitle title={t('tabs.history')} />
+        <HistoryLoad load={history.load} />
+      </View>
+    );
+  }
   return (
     <View style={tw('gap-3 pb-1')}>
       <PageTitle title={t('tabs.history')}>
@@ -40,6 +48,7 @@ export function HistoryHeader({ history }) {
         }
       />
       <FilterChips filters={history.filters} onChange={history.setFilter} />
+      <HistoryLoad load={history.load} />
     </View>
   );
 }

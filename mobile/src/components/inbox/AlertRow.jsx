@@ -1,3 +1,4 @@
+import { readableAddress } from '@engine';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
@@ -34,7 +35,7 @@ export function AlertRow({ alert, onPress }) {
         </AppText>
         {isAboutScan ? (
           <AppText variant="caption" language="en" numberOfLines={1}>
-            {alert.target.replace(/^https:\/\//, '')}
+            {readableAddress(alert.target).replace(/^https:\/\//, '')}
           </AppText>
         ) : (
           <AppText variant="caption">{alert.body}</AppText>

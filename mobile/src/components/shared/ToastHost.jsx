@@ -6,11 +6,12 @@ import Toast from 'react-native-toast-message';
 import { useTheme } from '@/theme/useTheme';
 
 import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 // The browser's address, Close and verdict must stay in sight.
 const BROWSER_BARS_HEIGHT = 128;
 
-function Note({ message, tone }) {
+function Note({ message, tone, action }) {
   const { tw } = useTheme();
   const marginTop = usePathname() === '/browser' ? BROWSER_BARS_HEIGHT : 0;
   return (
@@ -28,11 +29,18 @@ function Note({ message, tone }) {
       <AppText variant="strong" style={tw('flex-1 px-4 py-3')}>
         {message}
       </AppText>
+      {action && (
+        <Touchable onPress={action.onPress} style={tw('max-w-1/2 justify-center px-4')}>
+          <AppText variant="strong" color="brand-ink">
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
     </View>
   );
 }
 
-const LAYOUTS = { note: ({ text1, props }) => <Note message={text1} tone={props.tone} /> };
+const LAYOUTS = { note: ({ text1, props }) => <Note message={text1} {...props} /> };
 
 export function ToastHost() {
   return <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + 8} />;

@@ -1,9 +1,10 @@
 import { hasUnsentDeletions } from '@/features/history/deletions';
 import { syncHistory } from '@/features/history/history-sync';
 import { applyRetention } from '@/features/history/retention';
-import { onSyncWanted } from '@/features/session/hooks/useSyncOnFocus';
+import { onSyncWanted } from '@/features/session/session.store';
 import { afterWrites } from '@/lib/database';
 import { repeatWhileOpen } from '@/lib/repeat-while-open';
+
 import { syncSettings, watchSettings } from './account-settings';
 
 const SYNC_EVERY_MS = 60_000;

@@ -1,8 +1,13 @@
 import { named } from '@/features/checks/scan-rows';
-import { writeAsUser } from '@/features/session/write-as-user';
+import { writeAsUser } from '@/features/session/session.store';
 import { readAll, readOne, write } from '@/lib/database';
 
 const INBOX_SIZE = 200;
+// After signing in again, an alert waits for its scan to come back from the server.
+const INBOX = `SELECT alerts.*, normalizedTarget AS target, type
+  FROM alerts LEFT JOIN scans ON scans.id = scanId
+  WHERE alerts.userId = ? AND (scanId IS NULL OR scans.id IS NOT NULL)
+  ORDER BY receivedAt DESC, alerts.rowid DESC LIMIT ${INBOX_SIZE}`;
 
 /** False when the alert is here already, its scan has been deleted, or its user has left. */
 export async function addAlert(alert) {
@@ -18,14 +23,10 @@ export async function addAlert(alert) {
 }
 
 /** The latest alerts. One about a scan comes with that scan's `target` and `type`. */
-export function listAlerts(userId) {
-  return readAll(
-    `SELECT alerts.*, normalizedTarget AS target, type
-     FROM alerts LEFT JOIN scans ON scans.id = scanId
-     WHERE alerts.userId = ? ORDER BY receivedAt DESC, alerts.rowid DESC LIMIT ?`,
-    [userId, INBOX_SIZE],
-  );
-}
+export const listAlerts = (userId) => readAll(INBOX, [userId]);
+
+export const hasUnreadAlerts = async (userId) =>
+  Boolean(await readOne(`SELECT 1 FROM (${INBOX}) WHERE NOT read`, [userId]));
 
 export const findAlert = (userId, id) =>
   readOne('SELECT * FROM alerts WHERE userId = ? AND id = ?', [userId, id]);

@@ -1,18 +1,40 @@
-import { readInput } from '@engine';
+import { readableAddress, readInput } from '@engine';
 
+import { withCachedVerdicts } from '@/features/checks/verdict-cache';
 import { readAll } from '@/lib/database';
 
 export const PAGE_SIZE = 30;
 
 const FILTER_COLUMNS = ['verdict', 'type', 'source'];
 const MATCHES = `normalizedTarget LIKE ? ESCAPE '\\' OR domain LIKE ? ESCAPE '\\'`;
+const BEYOND_ASCII = /[^ -~]/;
 
-/** The text as typed and, where it is a whole address, as a check of it would have been stored. */
-function searchPatterns(search) {
-  const typed = search.trim();
-  if (!typed) return [];
+const folded = (text) => text.normalize('NFC').toLowerCase();
+
+/** Other alphabets are stored in punycode and escapes, in which SQL cannot find part of a word. */
+async function targetsThatRead(userId, words) {
+  const rows = await readAll(
+    `SELECT DISTINCT normalizedTarget AS target FROM scans INDEXED BY scansByTime
+     WHERE userId = ? AND (normalizedTarget LIKE '%xn--%' OR normalizedTarget GLOB '*%[C-Fc-f]*')`,
+    [userId],
+  );
+  const targets = rows.map((row) => row.target);
+  return targets.filter((target) => folded(readableAddress(target)).includes(folded(words)));
+}
+
+/** Matches the text as typed, as a check of it would have been stored, and as a row shows it. */
+async function searchCondition(userId, typed) {
   const stored = readInput(typed).target?.replace(/^https?:\/\/|\/$/g, '') ?? typed;
-  return [...new Set([typed, stored])].map((text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`);
+  const patterns = [...new Set([typed, stored])].map(
+    (text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`,
+  );
+  const ways = patterns.map(() => MATCHES);
+  const values = patterns.flatMap((pattern) => [pattern, pattern]);
+  if (BEYOND_ASCII.test(typed)) {
+    ways.push('normalizedTarget IN (SELECT value FROM json_each(?))');
+    values.push(JSON.stringify(await targetsThatRead(userId, typed)));
+  }
+  return { sql: `(${ways.join(' OR ')})`, values };
 }
 
 /**
@@ -20,22 +42,19 @@ function searchPatterns(search) {
  * `filters` may hold a verdict, a type and a source.
  */
 export async function listHistory(userId, { filters = {}, search = '', pages = 1 } = {}) {
-  const columns = FILTER_COLUMNS.filter((column) => filters[column]);
-  const patterns = searchPatterns(search);
-  const conditions = ['userId = ?', ...columns.map((column) => `${column} = ?`)];
-  if (patterns.length > 0) conditions.push(`(${patterns.map(() => MATCHES).join(' OR ')})`);
+  const conditions = FILTER_COLUMNS.filter((column) => filters[column]).map((column) => ({
+    sql: `${column} = ?`,
+    values: [filters[column]],
+  }));
+  if (search.trim()) conditions.push(await searchCondition(userId, search.trim()));
 
   const shown = pages * PAGE_SIZE;
   const rows = await readAll(
     `SELECT id, userId, normalizedTarget, verdict, status, source, createdAt
-     FROM scans INDEXED BY scansByTime WHERE ${conditions.join(' AND ')}
+     FROM scans INDEXED BY scansByTime
+     WHERE ${['userId = ?', ...conditions.map(({ sql }) => sql)].join(' AND ')}
      ORDER BY createdAt DESC, id DESC LIMIT ?`,
-    [
-      userId,
-      ...columns.map((column) => filters[column]),
-      ...patterns.flatMap((pattern) => [pattern, pattern]),
-      shown + 1,
-    ],
+    [userId, ...conditions.flatMap(({ values }) => values), shown + 1],
   );
-  return { scans: rows.slice(0, shown), hasMore: rows.length > shown };
+  return { scans: await withCachedVerdicts(rows.slice(0, shown)), hasMore: rows.length > shown };
 }

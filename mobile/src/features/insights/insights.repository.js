@@ -6,13 +6,15 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { readAll, readOne } from '@/lib/database';
 
+import { nameFlaggedSites, RISKY_LINKS } from './flagged-sites';
+
 const CHART_DAYS = 30;
 const TOP_DOMAINS = 5;
 
 // Pending and failed scans have no verdict, which keeps them out of every figure.
 const SCANS = 'FROM scans INDEXED BY scansByVerdict WHERE userId = $userId';
-// Links only: one scammer's free mailbox must not list the mail provider as a flagged domain.
-const RISKY_LINKS = `${SCANS} AND verdict = 'risky' AND type = 'url'`;
+// A link that is checked again is still one link.
+const LINKS = 'count(DISTINCT normalizedTarget) AS count';
 
 const countsByVerdict = (condition) =>
   VERDICTS.map(
@@ -32,7 +34,7 @@ function countSources(user) {
 async function countRiskyThisMonth(user, now) {
   const start = startOfMonth(now);
   const { count } = await readOne(
-    `SELECT count(*) AS count ${RISKY_LINKS} AND createdAt >= $start AND createdAt < $end`,
+    `SELECT ${LINKS} ${RISKY_LINKS} AND createdAt >= $start AND createdAt < $end`,
     { ...user, $start: start.getTime(), $end: addMonths(start, 1).getTime() },
   );
   return count;
@@ -53,22 +55,33 @@ function countDays(user, now) {
   );
 }
 
-const listTopDomains = (user) =>
-  readAll(
-    `SELECT domain, count(*) AS count ${RISKY_LINKS} AND domain IS NOT NULL
-     GROUP BY domain ORDER BY count DESC, max(createdAt) DESC LIMIT ${TOP_DOMAINS}`,
+/** Null if the sites cannot be named, as in a web build that is offline before its model has come. */
+async function listTopDomains(user) {
+  try {
+    await nameFlaggedSites(user.$userId);
+  } catch {
+    return null;
+  }
+  return readAll(
+    `SELECT site AS domain, ${LINKS} ${RISKY_LINKS} AND site <> ''
+     GROUP BY site ORDER BY count DESC, max(createdAt) DESC LIMIT ${TOP_DOMAINS}`,
     user,
   );
+}
 
-/** The Dashboard's five figures. Each of `days` is `{ date, safe, unknown, risky }`, oldest first. */
+/**
+ * The Dashboard's five figures, and whether there are any checks at all. Each of `days` is
+ * `{ date, safe, unknown, risky }`, oldest first.
+ */
 export async function readInsights(userId, now = Date.now()) {
   const user = { $userId: userId };
-  const [totals, riskyThisMonth, days, topDomains, sources] = await Promise.all([
+  const [totals, riskyThisMonth, days, topDomains, sources, anyScan] = await Promise.all([
     countVerdicts(user),
     countRiskyThisMonth(user, now),
     countDays(user, now),
     listTopDomains(user),
     countSources(user),
+    readOne(`SELECT 1 ${SCANS} LIMIT 1`, user),
   ]);
-  return { totals, riskyThisMonth, days, topDomains, sources };
+  return { totals, riskyThisMonth, days, topDomains, sources, hasChecks: Boolean(anyScan) };
 }

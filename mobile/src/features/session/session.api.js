@@ -5,9 +5,12 @@ import { endSession, useSession } from './session.store';
 export const exchangeSignInCode = ({ code, codeVerifier, redirectUri }) =>
   callServer('POST', '/auth/session', { body: { code, codeVerifier, redirectUri } });
 
+/** Only the server's own word counts: a proxy can answer 401 too. */
+export const isTokenRefused = (error) => error.status === 401 && error.code === 'not-signed-in';
+
 /**
  * Calls the server for one user. Work that outlives their session is refused here, so it can never
- * go out under the next person's token. A 401 ends the session.
+ * go out under the next person's token. A refused token ends the session.
  */
 export async function callAsUser(userId, method, path, request) {
   const { token, user } = useSession.getState();
@@ -15,8 +18,10 @@ export async function callAsUser(userId, method, path, request) {
   try {
     return await callServer(method, path, { ...request, token });
   } catch (error) {
-    const isStillInUse = useSession.getState().token === token;
-    if (error.status === 401 && isStillInUse) await endSession({ wasRefused: true });
+    const session = useSession.getState();
+    if (isTokenRefused(error) && session.token === token) {
+      await endSession({ wasRefused: !session.user.deletionAskedAt });
+    }
     throw error;
   }
 }

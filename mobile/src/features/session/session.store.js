@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { writeTogether } from '@/lib/database';
 import { forgetToken, readToken, saveToken } from '@/lib/token-storage';
 
 const USER_KEY = 'user';
 
-/** `wasRefused` is true after the server has turned the token down. */
+/**
+ * `wasRefused` is true after the server has turned the token down. `user` is the server's, plus
+ * `deletionAskedAt` while it is not known whether a request to delete the account has worked.
+ */
 export const useSession = create(() => ({ token: null, user: null, wasRefused: false }));
 
 export const useUserId = () => useSession((session) => session.user?.id);
@@ -26,13 +30,39 @@ export async function beginSession({ token, user }) {
 /** Shows the changes at once, and then stores them. */
 export async function updateUser(changes) {
   const { user: before } = useSession.getState();
-  if (Object.entries(changes).every(([name, value]) => before[name] === value)) return;
+  if (!before || Object.entries(changes).every(([name, value]) => before[name] === value)) return;
   const user = { ...before, ...changes };
   useSession.setState({ user });
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
 }
 
-export async function endSession({ wasRefused = false } = {}) {
-  useSession.setState({ token: null, user: null, wasRefused });
-  await Promise.all([forgetToken(), AsyncStorage.removeItem(USER_KEY)]);
+/** Like writeTogether, but a reply that comes after its user has left stores nothing. */
+export function writeAsUser(userId, work) {
+  return writeTogether(async (run) => {
+    if (currentUserId() === userId) await work(run);
+  });
 }
+
+const endListeners = new Set();
+const syncListeners = new Set();
+
+const listenIn = (listeners) => (listener) => {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+};
+
+/** Gives `listener` the user whose session has ended, and waits for it. Gives a way to stop. */
+export const onSessionEnd = listenIn(endListeners);
+
+export async function endSession({ wasRefused = false } = {}) {
+  const { user } = useSession.getState();
+  useSession.setState({ token: null, user: null, wasRefused });
+  const tidying = user ? [...endListeners].map((listener) => listener(user)) : [];
+  await Promise.all([forgetToken(), AsyncStorage.removeItem(USER_KEY), ...tidying]);
+}
+
+/** Asks for fresh data now, as a screen does that shows what other phones can change. */
+export const wantSync = () => syncListeners.forEach((listener) => listener());
+
+/** Gives a way to stop. */
+export const onSyncWanted = listenIn(syncListeners);

@@ -1,17 +1,22 @@
+import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 
-import { deleteAccount, signOut } from '@/features/account/leave-account';
 import { countScansOlderThan, deleteScansOlderThan } from '@/features/history/retention';
-import { useSyncOnFocus } from '@/features/session/hooks/useSyncOnFocus';
-import { useSession } from '@/features/session/session.store';
+import { useSession, wantSync } from '@/features/session/session.store';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useTranslate } from '@/i18n';
 import { formatCount } from '@/i18n/numbers';
-import { ApiError } from '@/lib/api-client';
-import { showToast } from '@/lib/toast';
 import { toastIfUnsaved } from '@/lib/unsaved';
 
-import { changeSettings } from '@/features/account/account-settings';
+import { changeSettings } from '../account-settings';
+import { deleteAccount, signOut } from '../leave-account';
+
+/** The keys of a title and a body, for each reason why the account may still be there. */
+const DELETION_PROBLEMS = {
+  unreachable: ['settings.deleteAccount.notDone', 'signIn.problems.unreachable'],
+  refused: ['settings.deleteAccount.notDone', 'settings.deleteAccount.refused'],
+  unsure: ['settings.deleteAccount.unsure', 'settings.deleteAccount.unsureBody'],
+};
 
 /** `user` is null for a moment after signing out. */
 export function useSettings() {
@@ -19,57 +24,44 @@ export function useSettings() {
   const user = useSession((session) => session.user);
   const { ask, question } = useConfirmation();
   const [isDeleting, setIsDeleting] = useState(false);
-  useSyncOnFocus();
+  useFocusEffect(wantSync);
 
-  const confirm = (topic, icon, { tone, ...values } = {}) =>
+  const confirm = (topic, icon, { tone, title = 'question', ...values } = {}) =>
     ask({
       icon,
       tone,
-      title: t(`settings.${topic}.question`, values),
+      title: t(`settings.${topic}.${title}`, values),
       body: t(`settings.${topic}.effect`, values),
       confirmLabel: t(`settings.${topic}.confirm`),
     });
 
   async function chooseRetention(days) {
-    if (days !== null && days < (user.retentionDays ?? Infinity)) {
-      const count = await countScansOlderThan(user.id, days);
-      const values = { count, number: formatCount(count), days };
-      if (count > 0 && !(await confirm('retention', 'trash-2', values))) return;
-      await deleteScansOlderThan(user.id, days);
+    const isShorter = days !== null && days < (user.retentionDays ?? Infinity);
+    const count = isShorter ? await countScansOlderThan(user.id, days) : 0;
+    if (count !== 0) {
+      const values = count ? { count, number: formatCount(count) } : { title: 'uncounted' };
+      if (!(await confirm('retention', 'trash-2', { days, ...values }))) return;
     }
     await changeSettings(user.id, { retentionDays: days });
+    if (count !== 0) await deleteScansOlderThan(user.id, days);
   }
 
   async function askToSignOut() {
     if (await confirm('signOut', 'log-out', { tone: 'neutral' })) await signOut();
   }
 
-  /** Null once the account is gone, or else why it is not. */
-  async function tryToDeleteAccount() {
-    setIsDeleting(true);
-    try {
-      await deleteAccount();
-      showToast(t('settings.deleteAccount.done'));
-      return null;
-    } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
-      const isRefused = error.kind === 'refused';
-      return t(isRefused ? 'settings.deleteAccount.refused' : 'signIn.problems.unreachable');
-    } finally {
-      setIsDeleting(false);
-    }
-  }
-
   async function askToDeleteAccount() {
     let isWanted = await confirm('deleteAccount', 'user-x');
     while (isWanted) {
-      const problem = await tryToDeleteAccount();
+      setIsDeleting(true);
+      const problem = await deleteAccount().finally(() => setIsDeleting(false));
       if (!problem) return;
+      const [title, body] = DELETION_PROBLEMS[problem];
       isWanted = await ask({
         icon: 'cloud-off',
         tone: 'warning',
-        title: t('settings.deleteAccount.notDone'),
-        body: problem,
+        title: t(title),
+        body: t(body),
         cancelLabel: t('common.close'),
         confirmLabel: t('result.retry'),
       });

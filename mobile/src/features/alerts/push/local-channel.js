@@ -1,3 +1,7 @@
+import { currentUserId } from '@/features/session/session.store';
+
+import { connectChannel } from './push-channel';
+
 const TEST_MESSAGE = {
   kind: 'security_update',
   title: 'Test update',
@@ -6,7 +10,7 @@ const TEST_MESSAGE = {
 };
 
 /** The PushChannel for development, whose messages come from `sendTestMessage`. */
-export function createLocalChannel() {
+function createLocalChannel() {
   const handlers = new Set();
   return {
     register: async () => 'local',
@@ -16,4 +20,11 @@ export function createLocalChannel() {
     },
     sendTestMessage: () => Promise.all([...handlers].map((handler) => handler(TEST_MESSAGE))),
   };
+}
+
+export async function sendTestUpdate() {
+  const channel = createLocalChannel();
+  const disconnect = connectChannel(channel, currentUserId());
+  await channel.sendTestMessage();
+  disconnect();
 }

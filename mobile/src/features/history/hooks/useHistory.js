@@ -1,24 +1,35 @@
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 
 import { deletionQuestion } from '@/features/checks/scan-text';
 import { queueDeletion } from '@/features/checks/scans.repository';
-import { useSyncOnFocus } from '@/features/session/hooks/useSyncOnFocus';
-import { useUserId } from '@/features/session/session.store';
+import { useUserId, wantSync } from '@/features/session/session.store';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useStoredData } from '@/hooks/useStoredData';
 import { translate } from '@/i18n';
-import { showToast } from '@/lib/toast';
+import { showToast, showToastWithAction } from '@/lib/toast';
 import { toastIfUnsaved } from '@/lib/unsaved';
 
-import { clearHistory } from '../deletions';
+import { clearHistory, deleteUndoably } from '../deletions';
 import { listHistory, PAGE_SIZE } from '../history.repository';
+import { useHistoryLoad } from './useHistoryLoad';
 
 const EVERYTHING = { filters: {}, search: '', pages: 1 };
+const UNDO_SHOWN_MS = 6000;
+const TOAST_FADES_MS = 1000;
 
 const remove = toastIfUnsaved(async (scan) => {
   await queueDeletion(scan);
   showToast(translate('history.removed'));
+});
+
+const swipeAway = toastIfUnsaved(async (scan) => {
+  const undo = await deleteUndoably(scan, UNDO_SHOWN_MS + TOAST_FADES_MS);
+  showToastWithAction(translate('history.removed'), {
+    label: translate('history.undo'),
+    onPress: toastIfUnsaved(undo),
+    forMs: UNDO_SHOWN_MS,
+  });
 });
 
 /** `scans` is undefined until they are first read. */
@@ -26,7 +37,7 @@ export function useHistory() {
   const userId = useUserId() ?? null;
   const { ask, question } = useConfirmation();
   const [view, setView] = useState(EVERYTHING);
-  useSyncOnFocus();
+  useFocusEffect(wantSync);
 
   const read = useCallback(async () => {
     const isNarrowed = Boolean(view.search.trim()) || Object.values(view.filters).some(Boolean);
@@ -58,6 +69,7 @@ export function useHistory() {
 
   return {
     scans,
+    load: useHistoryLoad(),
     hasControls: isNarrowed || scans?.length > 0,
     isNarrowed,
     filters: view.filters,
@@ -72,7 +84,7 @@ export function useHistory() {
         setView({ ...view, pages: view.pages + 1 });
       }
     },
-    remove,
+    swipeAway,
     askToRemove,
     askToClear: toastIfUnsaved(askToClear),
   };

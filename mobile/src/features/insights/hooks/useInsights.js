@@ -1,16 +1,19 @@
-import { useIsFocused } from 'expo-router';
+import { useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useSyncOnFocus } from '@/features/session/hooks/useSyncOnFocus';
-import { useUserId } from '@/features/session/session.store';
+import { useHistoryLoad } from '@/features/history/hooks/useHistoryLoad';
+import { useUserId, wantSync } from '@/features/session/session.store';
 import { useStoredData } from '@/hooks/useStoredData';
 
 import { readInsights } from '../insights.repository';
 
-/** Undefined until the figures are first read. */
+/** `insights` is undefined until the figures are first read. `load` is useHistoryLoad's. */
 export function useInsights() {
   const userId = useUserId() ?? null;
-  useSyncOnFocus();
+  const load = useHistoryLoad();
+  useFocusEffect(wantSync);
   const read = useCallback(() => readInsights(userId), [userId]);
-  return useStoredData(read, { isActive: useIsFocused() });
+  const isSettled = load === 'whole' || load === 'failed';
+  const insights = useStoredData(read, { isActive: useIsFocused() && isSettled });
+  return { load, insights: isSettled ? insights : undefined };
 }
