@@ -53,18 +53,21 @@ function beginningsAsWritten({ query }) {
 
 /** Tries the address's parameters in every selection that some entry begins with. */
 async function isPageListed(db, address) {
-  const parameters = parametersOf(address);
-  const asPage = (some) => pageFingerprint(address, some);
-  const isAnyListed = async (selections) =>
-    (await storedAmong(db, selections, asPage)).some((some) => pageCovers(some, address));
+  async function isAnyListed(page, selections) {
+    const listed = await storedAmong(db, selections, (some) => pageFingerprint(page, some));
+    return listed.some((some) => pageCovers(some, address));
+  }
 
-  if (await isAnyListed(beginningsAsWritten(address))) return true;
+  if (await isAnyListed(address, beginningsAsWritten(address))) return true;
+  // A link copied from a feed keeps the escapes that importing the feed took out.
+  const page = { host: address.host, path: address.path.replace(/&(?:amp;)+/g, '&') };
+  const parameters = parametersOf(address);
   for (let begun = [[]]; begun.length > 0;) {
     const longer = begun.flatMap((some) =>
       parameters.slice(parameters.indexOf(some.at(-1)) + 1).map((next) => [...some, next]),
     );
-    if (await isAnyListed(longer)) return true;
-    begun = await storedAmong(db, longer, (some) => beginningFingerprint(address, some));
+    if (await isAnyListed(page, [...begun, ...longer])) return true;
+    begun = await storedAmong(db, longer, (some) => beginningFingerprint(page, some));
   }
   return false;
 }

@@ -84,6 +84,7 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
       'https://cafe.example/go?step=2&amp;id=7&amp;to=a+b&utm_source=feed',
       'https://drive.google.com/uc?export=download&id=1BadFile',
       'https://sites.google.com/view/download',
+      'https://cafe.example/m&amp;t/',
       'https://docs.google.com/forms/d/e/1FAIpBad7/viewform?usp=sf_link',
     ]);
     const padding = Array.from({ length: 200 }, (_, number) => `a${number}`).join('&');
@@ -91,6 +92,8 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
       'https://cafe.example/go?to=a%20b&id=7&step=2': 'on-blocklist',
       'https://cafe.example/go?id=7&amp;step=2&amp;to=a+b': 'on-blocklist',
       [`https://cafe.example/go?${padding}&%69d=7&id=8&step=2&j&to=a+b`]: 'on-blocklist',
+      'https://cafe.example/m&t/': 'on-blocklist',
+      'https://cafe.example/m&amp;t/': 'on-blocklist',
       'https://cafe.example/go?id=7&step=2': 'near-blocklist',
       'https://drive.google.com/uc?confirm=t&id=1BadFile&export=download': 'on-blocklist',
       'https://drive.google.com/uc?id=1GoodFile&export=download': null,
