@@ -15,7 +15,7 @@ export const isLocked = ({ code }) => /^(SQLITE_BUSY|55P03|40P01|40001)/.test(co
 
 /** The disk is full, failing or read-only: reads may work, but nothing can be stored. */
 export const isUnwritable = ({ code }) =>
-  /^(SQLITE_(FULL|IOERR|READONLY|CANTOPEN)|53100|58030|25006)/.test(code);
+  /^(SQLITE_(FULL|IOERR|READONLY|CANTOPEN)|EIO|ENOSPC|EDQUOT|53100|58030|25006)/.test(code);
 
 export const isOutage = (error) =>
   error instanceof DatabaseOutage || isLocked(error) || isUnwritable(error);

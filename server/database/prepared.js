@@ -18,10 +18,11 @@ async function compile(build, db) {
 export function prepared(build) {
   const compiledByDialect = new WeakMap();
   return async (db, values) => {
-    const { adapter } = db.getExecutor();
+    const executor = db.getExecutor();
+    const { adapter } = executor;
     if (!compiledByDialect.has(adapter)) compiledByDialect.set(adapter, await compile(build, db));
-    const query = compiledByDialect.get(adapter);
-    const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    const { sql, query, queryId, parameters: slots } = compiledByDialect.get(adapter);
+    const parameters = slots.map((it) => (it instanceof Slot ? values[it.name] : it));
+    return (await executor.executeQuery({ sql, query, queryId, parameters })).rows;
   };
 }

@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { sqliteFile } from './location.js';
+import { openLog } from './sqlite-log.js';
 import { isLocked } from './outage.js';
 
 const MOST_CACHED_STATEMENTS = 200;
@@ -11,8 +12,8 @@ const LOCK_RETRY_MS = 10;
 
 const PRAGMAS = [
   'journal_mode = wal',
-  // A commit reaches the disk before it is answered, so not even a power cut loses it.
-  'synchronous = full',
+  // Not `full`, whose wait for the disk stops the process: releaseConnection waits for it instead.
+  'synchronous = normal',
   'foreign_keys = on',
   'secure_delete = on',
 ];
@@ -25,6 +26,8 @@ class TurnTakingDriver {
   #dataDir;
   #lockWaitMs;
   #database;
+  #log;
+  #hasWritten = false;
   // Preparing a statement costs more than running most of ours.
   #statements = new LRUCache({
     max: MOST_CACHED_STATEMENTS,
@@ -42,11 +45,12 @@ class TurnTakingDriver {
   async init() {
     mkdirSync(this.#dataDir, { recursive: true, mode: 0o700 });
     this.#database = new Database(sqliteFile(this.#dataDir), { timeout: 0 });
+    this.#log = openLog(this.#database.name);
     await this.acquireConnection();
     try {
       for (const pragma of PRAGMAS) await this.#execute(CompiledQuery.raw(`pragma ${pragma}`));
     } finally {
-      this.releaseConnection();
+      this.#passTurn();
     }
   }
 
@@ -56,7 +60,15 @@ class TurnTakingDriver {
     return this.#connection;
   }
 
+  /** Kysely awaits this, so a write resolves only when not even a power cut can lose it. */
   releaseConnection() {
+    const flushing = this.#hasWritten ? this.#log.flush() : undefined;
+    this.#passTurn();
+    return flushing;
+  }
+
+  #passTurn() {
+    this.#hasWritten = false;
     if (this.#waiting.length > 0) this.#waiting.shift()();
     else this.#isTaken = false;
   }
@@ -71,13 +83,17 @@ class TurnTakingDriver {
   }
 
   async destroy() {
+    await this.#log.close();
     this.#database.close();
   }
 
   #run({ sql, parameters }) {
     const statement = this.#statements.memo(sql);
-    if (statement.reader) return { rows: statement.all(parameters) };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    const result = statement.reader
+      ? { rows: statement.all(parameters) }
+      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    this.#hasWritten ||= !statement.readonly;
+    return result;
   }
 
   async #execute(query) {
@@ -89,7 +105,7 @@ class TurnTakingDriver {
         const canWait = !this.#database.inTransaction && performance.now() < giveUpAt;
         if (!isLocked(error) || !canWait) throw error;
       }
-      this.releaseConnection();
+      await this.releaseConnection();
       await sleep(LOCK_RETRY_MS);
       await this.acquireConnection();
     }
