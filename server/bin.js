@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { Command, CommanderError, Option } from 'commander';
-import { LANGUAGES } from '../engine/index.js';
+import { importCompiled } from './commands/compiled.js';
 import { EXIT_CODES } from './commands/exit-codes.js';
 import { printable } from './commands/terminal.js';
 import { readSettings } from './settings.js';
@@ -10,12 +10,18 @@ const { description, version } = JSON.parse(
   readFileSync(new URL('../package.json', import.meta.url), 'utf8'),
 );
 
+// From their folders, since asking the engine would load it before any subcommand needs it.
+const LANGUAGES = readdirSync(new URL('../locales/', import.meta.url)).filter((name) =>
+  /^[a-z]{2,3}$/.test(name),
+);
+
 /** Loads a subcommand only when it runs, so that `check` does not wait for the web server. */
 const run =
   (file, name = 'default') =>
   async (...parsed) => {
     const command = parsed.at(-1);
-    const { [name]: subcommand } = await import(`./commands/${file}.js`);
+    const url = new URL(`./commands/${file}.js`, import.meta.url);
+    const { [name]: subcommand } = await (file === 'check' ? importCompiled(url) : import(url));
     await subcommand({
       args: command.args,
       options: command.opts(),

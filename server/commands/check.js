@@ -1,3 +1,4 @@
+import { existsSync, statSync } from 'node:fs';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { errorText, reasonText, verdictFor, warningText } from '../../engine/index.js';
@@ -8,6 +9,7 @@ import { EXIT_CODES, UsageError } from './exit-codes.js';
 import { formatForPeople, formatJson, formatTally, outcomeOf } from './format-result.js';
 import { createProgress } from './progress.js';
 import { LONGEST_LINE, readLines } from './read-lines.js';
+import { printable } from './terminal.js';
 
 const CHECKS_AT_ONCE = 8;
 
@@ -17,7 +19,7 @@ async function checkOne(input, analyser, { as, language }) {
   if (warning)
     return { input, error, message: warningText(warning, language), warning: warning.kind };
   if (error) return { input, error, message: errorText(error, language) };
-  const judgement = withEvidence(await analyser.analyse({ type, target }), evidence);
+  const judgement = withEvidence(await analyser.analyse({ type, target, evidence }), evidence);
   const { phishingScore, reasonKey, reasonValues, signals, finalUrl, modelVersion } = judgement;
   const verdict = verdictFor(phishingScore);
   const reason = reasonText(reasonKey, reasonValues, language);
@@ -25,28 +27,47 @@ async function checkOne(input, analyser, { as, language }) {
 }
 
 /** Prints each result in the order of the inputs, and resolves to a count of each outcome. */
-async function checkAll(inputs, analyser, options) {
+async function checkAll(batches, analyser, options) {
   const tally = { risky: 0, unknown: 0, safe: 0, unchecked: 0 };
   const format = options.json ? formatJson : formatForPeople;
   const progress = createProgress(() => formatTally(tally, options.language));
 
-  async function* print(results) {
-    for await (const result of results) {
+  async function checkBatch(inputs) {
+    let text = '';
+    for (const input of inputs) {
+      const result = await checkOne(input, analyser, options);
       tally[outcomeOf(result)] += 1;
-      progress.update();
-      yield format(result, options.language);
+      text += format(result, options.language);
     }
+    progress.update();
+    return text;
   }
 
-  const results = Readable.from(inputs).map((input) => checkOne(input, analyser, options), {
-    concurrency: CHECKS_AT_ONCE,
-  });
+  // Offline, writing a line costs as much as checking it, so a whole batch is written at once.
+  const source = Readable.from(batches, { highWaterMark: 1 });
+  const texts = options.offline
+    ? source.map(checkBatch, { highWaterMark: 0 })
+    : source
+        .flatMap((inputs) => inputs)
+        .map((input) => checkBatch([input]), { concurrency: CHECKS_AT_ONCE });
   try {
-    await pipeline(results, print, process.stdout, { end: false });
+    await pipeline(texts, process.stdout, { end: false });
   } finally {
     progress.clear();
   }
   return tally;
+}
+
+/** An argument is never read as a file, which people who have a list expect it to be. */
+function explainFiles(args) {
+  for (const name of args) {
+    const isNamedAsList = /^[^:@\s]+\.(?:txt|csv|tsv|log|lst|list)$/i.test(name);
+    const isFile = existsSync(name) && statSync(name).isFile();
+    const advice = `To check each line of the file ${name}, run: url-safety-checker check < ${name}`;
+    if (isFile && isNamedAsList) throw new UsageError(advice);
+    // It may be meant as a link all the same: a site's page is often saved under the site's name.
+    if (isFile || (isNamedAsList && !name.includes('/'))) console.error(printable(advice));
+  }
 }
 
 function report(tally, { json, language }) {
@@ -62,13 +83,14 @@ export default async function check({ args, options, settings }) {
   if (args.length === 0 && process.stdin.isTTY) {
     console.error('Type or paste one link or email address on each line. Ctrl-D ends.');
   }
-  const inputs = args.length > 0 ? args : readLines(process.stdin);
+  explainFiles(args);
+  const batches = args.length > 0 ? [args] : readLines(process.stdin);
 
   async function checkWith(db) {
     const offline = options.offline ?? settings.offline;
     const analyser = createAnalyser({ db, offline, domainAge: settings.domainAge });
     try {
-      report(await checkAll(inputs, analyser, options), options);
+      report(await checkAll(batches, analyser, { ...options, offline }), options);
     } catch (error) {
       // The reader, such as `head`, has seen enough. The rest is unchecked, so this is no success.
       if (error.code !== 'EPIPE') throw error;

@@ -13,12 +13,15 @@ async function* decode(chunks) {
   yield `${decoder?.decode() ?? ''}\n`;
 }
 
-/** The lines that are not blank. An overlong one is cut to one character over LONGEST_LINE. */
+/**
+ * Yields the lines that are not blank, as many at a time as have arrived. An overlong one is cut to
+ * one character over LONGEST_LINE.
+ */
 export async function* readLines(chunks) {
   let unfinished = '';
   for await (const text of decode(chunks)) {
     const lines = (unfinished + text).split(/[\r\n]/).map((it) => it.slice(0, LONGEST_LINE + 1));
     unfinished = lines.pop();
-    yield* lines.filter((line) => line.length > LONGEST_LINE || line.trim());
+    yield lines.filter((line) => line.length > LONGEST_LINE || line.trim());
   }
 }

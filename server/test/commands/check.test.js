@@ -103,6 +103,19 @@ test('control characters in the input never reach the terminal', async () => {
   assert.equal(JSON.parse(json.stdout).input, input);
 });
 
+test('a file given as an argument is not taken for a link', async () => {
+  const cwd = scratchFolder();
+  for (const name of ['links.txt', 'wikipedia.org']) writeFileSync(join(cwd, name), RISKY);
+  for (const [name, expectedCode] of [
+    ['links.txt', 2],
+    ['wikipedia.org', 0],
+  ]) {
+    const { stderr, exitCode } = await runCommand(['check', name], { cwd });
+    assert.ok(stderr.includes(`url-safety-checker check < ${name}`), stderr);
+    assert.equal(exitCode, expectedCode);
+  }
+});
+
 test('a blocklist applies to check from its import to its removal', async () => {
   const location = { dataDir: scratchFolder() };
   const file = join(scratchFolder(), 'list.txt');

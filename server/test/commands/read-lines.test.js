@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { LONGEST_LINE, readLines } from '../../commands/read-lines.js';
 
-const linesOf = (chunks) => Readable.from(readLines(chunks)).toArray();
+const linesOf = async (chunks) => (await Readable.from(readLines(chunks)).toArray()).flat();
 
 const SAVED_AS = [
   (text) => Buffer.from(text),
