@@ -5,8 +5,10 @@ import { findPayment } from './facts/payment-link.js';
 import { withoutInvisible } from './input/clean-text.js';
 import { readWhole } from './input/read-input.js';
 import { DANGER, weighLink, weighLinks } from './message/links.js';
-import { codeWarning, isAlarm, paymentWarning } from './message/warning.js';
+import { codeWarning, isAlarm, paymentWarning, scamWarning } from './message/warning.js';
 import { toEvidence } from './signals/evidence.js';
+import { judgeWords } from './signals/message.js';
+import { claimsOfName } from './signals/sender-name.js';
 
 // More would not fit a screen. The rest are the least dangerous, and still count for the verdict.
 const MOST_OTHER_LINKS = 10;
@@ -18,7 +20,8 @@ const toCheck = (input, otherLinks = [], evidence) => ({
   ...(evidence && { evidence }),
 });
 
-const asOtherLink = ({ input, danger }) => ({ ...input, isDoubtful: danger >= DANGER.unknown });
+const isDoubtful = ({ danger }) => danger >= DANGER.unknown;
+const asOtherLink = (link) => ({ ...link.input, isDoubtful: isDoubtful(link) });
 
 function withWarning(input, entry, warning, code = input.code) {
   const error = input.error === 'not-web-link' ? input.error : 'no-link';
@@ -26,28 +29,50 @@ function withWarning(input, entry, warning, code = input.code) {
   return { error, ...(kept && { code: kept }), warning };
 }
 
+function warningFor({ code, payment, words }) {
+  if (code) return codeWarning(code);
+  if (payment) return paymentWarning(payment, words.promisesMoney || words.isScam);
+  if (!words.isScam) return null;
+  return scamWarning(words.tactics[0], words.destinations.includes('personal-number'));
+}
+
+function evidenceFor({ code, payment, words }, links, hasUnread) {
+  const hasDoubtfulOther = hasUnread || links.slice(1).some(isDoubtful);
+  const findings = [
+    ...words.tactics,
+    ...words.destinations,
+    code?.kind,
+    payment && (words.promisesMoney ? 'pay-to-receive' : 'asks-payment'),
+    links.some(({ isUnclear }) => isUnclear) && 'unclear-link',
+    hasDoubtfulOther && 'other-link-doubtful',
+  ];
+  return toEvidence(findings, words.brand);
+}
+
 function examineMessage({ input, message }, entry, text) {
   const { links, hasUnread } = weighLinks(message.links);
-  const payment = input.code?.kind === 'upi' ? input.code : findPayment(message.prose);
-  const linking = readDangerousCode(text);
-  const code = linking?.kind === 'device-link' ? linking : readDangerousCode(message.prose);
-
-  if (links.length === 0 || code?.kind === 'device-link') {
-    if (code) return withWarning(input, entry, codeWarning(code));
-    if (payment) return withWarning(input, entry, paymentWarning(payment, false), payment);
-    const isProse = input.error === 'invalid-link' && /\s\S+\s/.test(message.prose.trim());
-    return isProse ? { error: 'no-link' } : input;
+  // A device-linking code may be written as a link, so it is looked for in the whole text.
+  const anywhere = readDangerousCode(text);
+  const isLinking = anywhere?.kind === 'device-link';
+  const found = {
+    code: isLinking ? anywhere : anywhere && readDangerousCode(message.prose),
+    payment: input.code?.kind === 'upi' ? input.code : findPayment(message.prose),
+    words: judgeWords(message.prose, links),
+  };
+  if (links.length > 0 && !isLinking) {
+    const otherLinks = links.slice(1, 1 + MOST_OTHER_LINKS).map(asOtherLink);
+    return toCheck(links[0].input, otherLinks, evidenceFor(found, links, hasUnread));
   }
+  const warning = warningFor(found);
+  if (warning) return withWarning(input, entry, warning, found.payment ?? input.code);
+  const isProse = input.error === 'invalid-link' && /\s\S+\s/.test(text);
+  return isProse ? { error: 'no-link' } : input;
+}
 
-  const [first, ...rest] = links;
-  const otherLinks = rest.map(asOtherLink);
-  const findings = [
-    code?.kind,
-    payment && 'asks-payment',
-    links.some(({ isUnclear }) => isUnclear) && 'unclear-link',
-    (hasUnread || otherLinks.some(({ isDoubtful }) => isDoubtful)) && 'other-link-doubtful',
-  ].filter(Boolean);
-  return toCheck(first.input, otherLinks.slice(0, MOST_OTHER_LINKS), toEvidence(findings));
+function examineSender({ input, senderName }) {
+  const claims = senderName ? claimsOfName(senderName, input.target) : [];
+  const codes = claims.map(({ code }) => code);
+  return toCheck(input, [], toEvidence(codes, claims.find(({ brand }) => brand)?.brand));
 }
 
 function examineAs(text, entry) {
@@ -56,7 +81,7 @@ function examineAs(text, entry) {
   if (message) return examineMessage(whole, entry, withoutInvisible(text));
   if (input.code?.kind === 'upi') return { ...input, warning: paymentWarning(input.code, false) };
   if (input.error) return input;
-  if (input.type === 'email') return toCheck(input);
+  if (input.type === 'email') return examineSender(whole);
   const code = readDangerousCode(input.opens);
   return code ? withWarning(input, entry, codeWarning(code)) : toCheck(input);
 }

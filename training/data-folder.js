@@ -16,7 +16,7 @@ export const LIST_FILES = {
 };
 
 /** The lines of a file that is stored either plain or with `.gz` added. */
-function readLines(path) {
+export function readLines(path) {
   const stored = [path, `${path}.gz`].find((candidate) => existsSync(candidate));
   if (!stored) throw new Error(`The data folder has no ${path} or ${path}.gz`);
   const bytes = readFileSync(stored);

@@ -46,8 +46,8 @@ const FIGURES = [
 ];
 
 /** The figures that these `{ url, kind, verdict }` rows have any rows for. */
-export function figuresOf(rows) {
-  return FIGURES.flatMap(({ label, of, verdict, atLeast, atMost }) => {
+export function figuresOf(rows, definitions = FIGURES) {
+  return definitions.flatMap(({ label, of, verdict, atLeast, atMost }) => {
     const counted = rows.filter(of);
     if (counted.length === 0) return [];
     const hits = counted.filter((row) => row.verdict === verdict).length;

@@ -63,7 +63,8 @@ export function withoutGluedText(link) {
   const ending = /\.([a-z0-9-]+)$/i.exec(rest)?.[1].toLowerCase();
   const isWord = /^[^a-z]/.test(rest.replace(/^[-._]/, ''));
   if (ending === undefined || !hasKnownSuffix(`a.${ending}`)) {
-    return { link: name, isUnclear: !isWord };
+    const isOneWord = isWord || rest.lastIndexOf('.') < 1;
+    return isOneWord ? { link: name, isUnclear: !isWord } : { link, isUnclear: false };
   }
   const isSentence = isWord && rest.length === ending.length + 1 && MOSTLY_WORDS.has(ending);
   return isSentence ? { link: name, isUnclear: true } : { link, isUnclear: false };

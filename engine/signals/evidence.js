@@ -52,8 +52,8 @@ const REASSURING_SIGNALS = new Set(['official-site', 'closed-registry', 'well-kn
 
 /** In one order and without repeats, so that the same evidence is always the same text. */
 export function toEvidence(findings, brand) {
-  if (findings.length === 0) return undefined;
   const codes = EVIDENCE_CODES.filter((code) => findings.includes(code));
+  if (codes.length === 0) return undefined;
   const needsBrand = codes.some((code) => EVIDENCE.get(code).needsBrand);
   return needsBrand ? { findings: codes, brand: brand.id } : { findings: codes };
 }

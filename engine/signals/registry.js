@@ -36,6 +36,7 @@ import {
   unseenEnd,
 } from './route.js';
 import {
+  authorityInMailbox,
   brandInMailbox,
   disposableMail,
   freeMail,
@@ -88,6 +89,7 @@ export const FAMILIAR_SENDER_SIGNALS = [takesNoMail];
 
 export const OPEN_PROVIDER_SIGNALS = [
   brandInMailbox,
+  authorityInMailbox,
   disposableMail,
   freeMail,
   ...FAMILIAR_SENDER_SIGNALS,

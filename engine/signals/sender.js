@@ -3,7 +3,7 @@ import { BAIT, baitIn } from '../brands/bait-words.js';
 import { findKeywords } from '../brands/find-keywords.js';
 import { imitationIn, USE } from '../brands/imitation.js';
 import { impersonation } from './address/brand.js';
-import { brandValues } from './findings.js';
+import { brandValues, finding } from './findings.js';
 
 /** On a free provider, "amazon.care" or a bare "paytm123" can only be posing. */
 function posingBrand(mailbox) {
@@ -37,17 +37,34 @@ export function brandInMailbox({ local, provider, site, stem }) {
   };
 }
 
+const AUTHORITY_IN_MAILBOX = new RegExp(
+  [
+    /(?:^|[^a-z])(?:cbi|rbi|ncb|trai)(?:[^a-z]|$|officer|india|gov|delhi|mumbai|dept|help)/,
+    /police(?![a-z])|police(?:officer|dep|station|india|cyber|hq)|cyber.?(?:crime|cell|police)/,
+    /crime.?branch|narcotics|interpol|enforcement.?dir|(?:supreme|high).?court(?!.*adv)/,
+    /customs.?(?:dep|offic|india)|(?:^|[^a-z])(?:gov|nic)[._-]?in(?![a-z])/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+);
+
+/** The police, the CBI and the courts write from government addresses. */
+export function authorityInMailbox({ local }) {
+  const mailbox = asLatin(local.toLowerCase()).split('+')[0];
+  return AUTHORITY_IN_MAILBOX.test(mailbox) ? finding('name-claims-authority', 86) : null;
+}
+
 const SENDER_REASONS = { lookalike: 'lookalike-sender', 'borrowed-name': 'borrowed-name-sender' };
 
 /** The test that a link's host gets, with advice about mail. */
 export function senderImpersonation(subject) {
-  const finding = impersonation(subject);
-  if (finding === null) return null;
+  const found = impersonation(subject);
+  if (found === null) return null;
   return {
-    ...finding,
+    ...found,
     points: 0,
     unknown: 'brand-mention-sender',
-    risky: SENDER_REASONS[finding.risky],
+    risky: SENDER_REASONS[found.risky],
   };
 }
 

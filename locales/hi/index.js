@@ -5,6 +5,7 @@ import page from './verdicts/page.js';
 import route from './verdicts/route.js';
 import sender from './verdicts/sender.js';
 
+export { default as messageCues } from './cues/message.js';
 export { default as pageCues } from './cues/page.js';
 export { default as server } from './server.js';
 
