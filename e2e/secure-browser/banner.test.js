@@ -117,6 +117,16 @@ test('a trusted address that never loads is never shown over the page that asked
   await seeAddress(UNFAMILIAR);
 });
 
+// Apple's "Deceptive website" page looks to the app just like this load.
+if (!isAndroid) {
+  test('the cover lifts from a load that never commits, with no address or verdict', async () => {
+    await open(`https://${UNFAMILIAR}/stall`);
+    await screen.findByTestId('browser-cover');
+    await waitFor(() => expect(isUncovered()).toBe(true));
+    expect([addressBar(), greenBanner()]).toEqual([null, null]);
+  });
+}
+
 test('a trusted address that answers with nothing leaves the real address up', async () => {
   await visit('hostile/empty-navigation');
   await tap('go');

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { FailurePage } from '@/components/browser/FailurePage';
 import { SecureBrowser } from '@/components/browser/SecureBrowser';
-import { useOpening } from '@/features/browser/hooks/useOpening';
+import { useOpening } from '@/features/browser/opening';
 import { useReturnToSender } from '@/features/incoming/hooks/useReturnToSender';
 import { goBack } from '@/lib/navigation';
 import { useTheme } from '@/theme/useTheme';

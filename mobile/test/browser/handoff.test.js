@@ -286,3 +286,18 @@ test('a late yes to a dialog does not pass to the payment that took its place', 
   visit.send('accepted', { shown });
   expect(visit.appLinks).toEqual([]);
 });
+
+test('a payment that waited in a notice cannot be made once its page is found Risky', () => {
+  const visit = openVisit();
+  visit.follow(LIBRARY);
+  for (let asked = 0; asked < 4; asked += 1) {
+    visit.ask(PAYMENT);
+    visit.send('declined');
+  }
+  visit.judge('risky');
+  visit.send('declined');
+  visit.send('noticeReviewed');
+  expect(visit.shown.prompt.kind).toBe('handoff');
+  visit.send('accepted');
+  expect(visit.appLinks).toEqual([]);
+});

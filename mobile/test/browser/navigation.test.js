@@ -241,6 +241,8 @@ describe('a sign-in', () => {
 
   test.each([
     [AT_GOOGLE, `${GARDEN}account`],
+    [request('accounts.google.com', 'storagerelay://https/garden.example'), `${GARDEN}account`],
+    ['https://accounts.google.com/gsi/select?client_id=7', `${GARDEN}account`],
     [FOR_AN_APP, FOR_AN_APP],
   ])('that is tapped for at %s goes on from %s', (url, from) => {
     const visit = openVisit();

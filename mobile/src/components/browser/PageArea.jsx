@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { ActivityIndicator, Platform, View } from 'react-native';
+import { useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { useTranslate } from '@/i18n';
@@ -20,6 +20,17 @@ function useCommitDeadline({ isAwaitingCommit, view, dispatch }) {
   }, [isAwaitingCommit, viewId, dispatch]);
 }
 
+/** A screen reader's taps reach the page without a touch, so there each new page counts as one. */
+function useTouches({ url, view, dispatch }) {
+  const touched = () => dispatch({ type: 'touched', viewId: view?.id });
+  const touchedNow = useEffectEvent(touched);
+  useEffect(() => {
+    if (!url || Platform.OS === 'web') return;
+    AccessibilityInfo.isScreenReaderEnabled().then((isOn) => isOn && touchedNow());
+  }, [url]);
+  return touched;
+}
+
 function Cover() {
   const { tw, colors } = useTheme();
   const t = useTranslate();
@@ -38,6 +49,7 @@ function Cover() {
 export function PageArea({ browser }) {
   const { tw } = useTheme();
   const { view, isShowing, failure, dispatch, attachView } = browser;
+  const touched = useTouches(browser);
   useCommitDeadline(browser);
   const page = view && <PageView key={view.id} ref={attachView} view={view} dispatch={dispatch} />;
   // A screen reader could fill in the forms of a look-only page, so that is hidden from it too.
@@ -46,7 +58,7 @@ export function PageArea({ browser }) {
       <View
         aria-hidden={!isShowing || view.isLookOnly}
         collapsable={false}
-        onTouchStart={() => dispatch({ type: 'touched', viewId: view?.id })}
+        onTouchStart={touched}
         style={tw('flex-1')}
       >
         {page}

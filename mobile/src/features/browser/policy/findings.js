@@ -15,12 +15,9 @@ export function pageJudged(state, judgement) {
   // The oldest stay, so that a page cannot push its finding out by changing its address.
   const findings = [...others.slice(0, MOST_FINDINGS - 1), { place: page, judgement }];
   const next = { ...state, findings };
-  if (needsWarning(next, page)) {
-    const prompt = { ...warningFor(next, page), wasOpen: true };
-    return { findings, ...killView(state), page: null, failure: null, prompt };
-  }
-  const mustWithdraw = state.prompt?.kind === 'handoff' && trustIn(next, page) === 'risky';
-  return mustWithdraw ? { findings, prompt: null } : { findings };
+  if (!needsWarning(next, page)) return { findings };
+  const prompt = { ...warningFor(next, page), wasOpen: true };
+  return { findings, ...killView(state), page: null, failure: null, prompt };
 }
 
 /** A field for a secret took the focus. `kind` is 'unseen' where the script cannot see the field. */

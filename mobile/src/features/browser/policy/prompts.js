@@ -19,6 +19,12 @@ const handedOver = ({ page }) => ({
   ...(!page && { failure: { kind: 'handedOver' } }),
 });
 
+/** The page may have been found Risky while its question waited. */
+function handOff(state, { handoff, from }) {
+  if (trustIn(state, from) !== 'risky') return { ...handedOver(state), handoff };
+  return { ...block(state, subjectOf(handoff), { handoff }), prompt: null };
+}
+
 function unlock(state, { place }) {
   const isInherited = riskOf(state, place) === null;
   const unlocked = [...state.unlocked, { place, isInherited, judgement: state.lockedFor }];
@@ -30,7 +36,7 @@ const ACCEPTANCES = {
     ...openPlace(state, place, judgement),
     lookedAt: [...state.lookedAt, place.siteId],
   }),
-  handoff: (state, { handoff }) => ({ ...handedOver(state), handoff }),
+  handoff: handOff,
   signIn: (state, { place }) => ({ ...openPlace(state, place), signsInHere: true }),
   dialog: (state, { question }, text) => ({
     prompt: null,

@@ -35,10 +35,11 @@ function openScreened(state, place) {
 }
 
 function offer(state, handoff) {
-  const trust = trustIn(state, askingPlace(state));
+  const from = askingPlace(state);
+  const trust = trustIn(state, from);
   const isRefused = trust === 'risky' || (trust === 'unproven' && handoff.needsTrust);
   if (isRefused) return block(state, subjectOf(handoff), { handoff });
-  return interrupt(state, { kind: 'handoff', handoff, isTrusted: trust === 'trusted' });
+  return interrupt(state, { kind: 'handoff', handoff, from, isTrusted: trust === 'trusted' });
 }
 
 function leaveTheWeb(state, url) {

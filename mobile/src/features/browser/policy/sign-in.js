@@ -11,19 +11,21 @@ const REFUSES_WEB_VIEWS = /^accounts\.google\.com$|(?:^|\.)facebook\.com$/;
 export const addressAsSent = ({ normalizedTarget, fragment }) =>
   normalizedTarget + (fragment ?? '');
 
+function isAppAddress(returnTo) {
+  // Google's popup answers its opener through an address of this made-up scheme.
+  if (!hasWebScheme(returnTo)) return /^(?!storagerelay:)[a-z][\w+.-]*:/i.test(returnTo);
+  const place = locate(returnTo);
+  return place !== null && isPrivateAddress(place.address);
+}
+
 /** Null unless the place is an OAuth authorization request. */
 function readRequest({ address: { host, query } }) {
-  const [returnTo] = valuesOf(query, 'redirect_uri');
+  if (valuesOf(query, 'client_id').length === 0) return null;
+  const [returnTo = ''] = valuesOf(query, 'redirect_uri');
+  const refusesUs = REFUSES_WEB_VIEWS.test(host);
   // A pushed request (RFC 9126) keeps its return address on the provider's server.
-  const isRequest =
-    valuesOf(query, 'client_id').length > 0 &&
-    Boolean(returnTo ?? valuesOf(query, 'request_uri')[0]);
-  if (!isRequest) return null;
-  const web = returnTo && hasWebScheme(returnTo) ? locate(returnTo) : null;
-  const isAppAddress = web
-    ? isPrivateAddress(web.address)
-    : /^[a-z][\w+.-]*:/i.test(returnTo ?? '');
-  return { returnsToApp: isAppAddress, refusesUs: REFUSES_WEB_VIEWS.test(host) };
+  const isRequest = refusesUs || returnTo !== '' || valuesOf(query, 'request_uri').length > 0;
+  return isRequest ? { returnsToApp: isAppAddress(returnTo), refusesUs } : null;
 }
 
 /**

@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { routeForUncheckedLink } from '@/features/browser/unchecked-links';
+import { routeForUncheckedLink } from '@/features/browser/opening';
 import { retryScan } from '@/features/checks/checks.service';
 import { useScan } from '@/features/checks/hooks/useScan';
 import { useSession } from '@/features/session/session.store';
