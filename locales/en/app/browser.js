@@ -225,6 +225,7 @@ export default {
       frame: 'The page',
     },
     unproven: {
+      checkFirst: 'If “Check this page” finds this site Safe, you can try again here.',
       title: 'We cannot say that this site is safe.',
     },
     dialog: {

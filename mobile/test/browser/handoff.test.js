@@ -221,6 +221,15 @@ describe('dialogs, uploads and downloads', () => {
     expect(visit.shown.noticeExit.trust).toBe('unproven');
   });
 
+  test('work once a check that the notice suggests finds the site Safe', () => {
+    const visit = openVisit({ scan: null });
+    visit.put(TICKET);
+    expect(visit.shown.wouldCheckHelp).toBe(true);
+    visit.send('checked', { scan: scanOf(GARDEN, 'safe') });
+    visit.put(TICKET);
+    expect(visit).toMatchObject({ answers: [false, true], shown: { wouldCheckHelp: false } });
+  });
+
   test("a refused dialog's words are quoted, unless the site has shown a warning sign", () => {
     const visit = openVisit({ verdict: 'unknown' });
     visit.put({ kind: 'alert', text: 'Enter\nyour \u202ename' });

@@ -48,6 +48,9 @@ export function BlockedNotices({ browser }) {
               {line}
             </AppText>
           ))}
+          {browser.wouldCheckHelp && (
+            <AppText variant="caption">{t('browser.unproven.checkFirst')}</AppText>
+          )}
         </View>
         <IconButton icon="x" label={t('browser.dismiss')} onPress={dismissNotices} />
       </View>

@@ -8,6 +8,7 @@ import { stepsBehind } from './view';
 const FITS_ON_A_LINE = 24;
 // Another browser would only finish what these set out to do.
 const NEVER_ELSEWHERE = ['install', 'risky', 'dialCode', 'deviceLink'];
+const NEEDS_TRUST = ['dialog', 'files', 'download'];
 
 /** The address bar's text. Only `prefix` is ever cut, and from the front: `domain` stays whole. */
 export function shownAddress({ address, name }) {
@@ -47,6 +48,12 @@ function noticeExit(state) {
   return exitTo(state, notices.at(-1).place ?? page);
 }
 
+/** Whether a Safe check of this page would let it do what it was just refused. */
+function wouldCheckHelp(state, banner) {
+  const isUnproven = banner?.kind === 'unchecked' && trustIn(state, state.page) === 'unproven';
+  return isUnproven && state.notices.some(({ what }) => NEEDS_TRUST.includes(what));
+}
+
 function promptOf(state) {
   const prompt = currentPrompt(state);
   return prompt?.kind === 'signIn' ? { ...prompt, exit: exitTo(state, prompt.from) } : prompt;
@@ -59,13 +66,14 @@ export function present(state) {
   const isShowing = Boolean(view?.isLive && (page || isUnnamed) && !isCovered && !failure);
   const isNamed = isShowing && !isUnnamed;
   const isKnown = isNamed && !page.isLost;
+  const banner = isNamed ? bannerFor(state) : null;
   return {
     view: view?.isLive ? view : null,
     isShowing,
     isAwaitingCommit: !isUnnamed && isAwaitingCommit(state),
     address: isKnown ? shownAddress(page) : null,
     url: isKnown ? page.url : null,
-    banner: isNamed ? bannerFor(state) : null,
+    banner,
     isChecking: isKnown && isUnderWay(checkAskedAt(state, page)),
     evidence: isKnown ? findingAt(state, page)?.judgement.evidence : undefined,
     realSite: realSiteIn(state)?.name,
@@ -74,6 +82,7 @@ export function present(state) {
     prompt: promptOf(state),
     notices: state.notices,
     noticeExit: noticeExit(state),
+    wouldCheckHelp: wouldCheckHelp(state, banner),
     isLoading: state.isLoading,
     progress: state.progress,
     canGoBack: state.canGoBack || stepsBehind(state).length > 0 || Boolean(state.failure && page),
