@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '3b4f638e';
+export const RULES_VERSION = '31708a32';
