@@ -88,6 +88,21 @@ describe('the generated Android project', () => {
     }
   });
 
+  test('links the listeners that wipe at launch and allow split screen', () => {
+    const listeners = modules.flatMap(({ projects = [] }) => projects.flatMap((p) => p.packages));
+    assert.deepEqual(listeners.filter((name) => name?.startsWith('org.urlsafetychecker')).sort(), [
+      'org.urlsafetychecker.browsingdata.BrowsingDataPackage',
+      'org.urlsafetychecker.sharesheet.ShareSheetPackage',
+    ]);
+  });
+
+  test('bundles again when the engine, the locales or a setting has changed', async () => {
+    const [inputs] = /createBundle[^]*?\n\}/.exec(await project.read('app/build.gradle'));
+    for (const name of ["'../engine'", "'../locales'", "'.env'", 'EXPO_PUBLIC_']) {
+      assert.ok(inputs.includes(name), name);
+    }
+  });
+
   test("asks for no more than it uses, the Expo modules' own manifests included", async () => {
     const files = sourceDirs().map((dir) => path.join(dir, 'src/main/AndroidManifest.xml'));
     const libraries = await Promise.all(files.filter(fs.existsSync).map(readXml));

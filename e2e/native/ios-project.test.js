@@ -37,16 +37,32 @@ describe('the generated iOS project', () => {
     assert.ok(!schemesOf(project.app).includes('https'));
   });
 
-  test('asks only for the camera, in five languages', async () => {
+  test('gives its purpose for the camera and the photo picker only, in five languages', async () => {
     const asked = Object.keys(project.app.info).filter((key) => key.endsWith('UsageDescription'));
-    // expo-dev-client adds the second, and takes it out of release builds.
-    assert.deepEqual(asked, ['NSCameraUsageDescription', 'NSLocalNetworkUsageDescription']);
+    assert.deepEqual(asked.sort(), [
+      'NSCameraUsageDescription',
+      // expo-dev-client adds this one, and takes it out of release builds.
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
 
     const texts = await Promise.all(
       LANGUAGES.map((code) => project.read(`${APP}/Supporting/${code}.lproj/InfoPlist.strings`)),
     );
-    texts.forEach((text) => assert.match(text, /^NSCameraUsageDescription = ".*QR.*";$/));
+    for (const text of texts) {
+      assert.match(text, /^NSCameraUsageDescription = ".*QR.*";$/m);
+      assert.match(text, /^NSPhotoLibraryUsageDescription = ".*QR.*";$/m);
+    }
     assert.equal(new Set(texts).size, LANGUAGES.length);
+  });
+
+  test('starts React Native from a scene, as iOS 27 demands', async () => {
+    const { UISceneConfigurations } = project.app.info.UIApplicationSceneManifest;
+    const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+    const appDelegate = await project.read(`${APP}/AppDelegate.swift`);
+    assert.match(appDelegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(appDelegate, /startReactNative/);
   });
 
   test('allows http for web content and the local network only', () => {
@@ -74,13 +90,15 @@ describe('the generated iOS project', () => {
     assert.deepEqual([...new Set(versions)], ['16.4']);
   });
 
-  test('keeps scans out of backups at launch', async () => {
+  test('keeps scans out of backups at launch, and can wipe a visit', async () => {
     const modules = await linkedModules('apple');
     assert.ok(modules.some((one) => one.appDelegateSubscribers?.includes('NoBackupSubscriber')));
+    const classes = modules.flatMap((one) => one.modules.map((module) => module.class));
+    assert.ok(classes.includes('BrowsingDataModule'));
   });
 });
 
-test('IOS_DEFAULT_BROWSER=1 adds the browser entitlement and the web schemes', async (t) => {
+test('IOS_DEFAULT_BROWSER=1 adds the entitlement and the web schemes, and drops Photos', async (t) => {
   const project = await generate({ IOS_DEFAULT_BROWSER: '1' });
   t.after(project.remove);
 
@@ -90,4 +108,9 @@ test('IOS_DEFAULT_BROWSER=1 adds the browser entitlement and the web schemes', a
   });
   assert.deepEqual(project.extension.entitlements, APP_GROUP);
   assert.deepEqual(schemesOf(project.app).slice(-2), ['http', 'https']);
+
+  assert.equal(project.app.info.NSPhotoLibraryUsageDescription, undefined);
+  assert.doesNotMatch(await project.read(`${APP}/Supporting/hi.lproj/InfoPlist.strings`), /Photo/);
+  const [, appTarget] = (await project.read('Podfile')).split(/^target /m);
+  assert.match(appTarget, /use_expo_modules!\(exclude: \["expo-image-picker"\]\)/);
 });

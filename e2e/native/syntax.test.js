@@ -15,6 +15,9 @@ test('there are sources in both languages, and a broken one is noticed', async (
   assert.deepEqual(new Set(sources.map(path.extname)), new Set(['.kt', '.swift']));
   assert.notDeepEqual(await syntaxFaults('a.kt', 'class A { fun b( }'), []);
   assert.notDeepEqual(await syntaxFaults('a.swift', 'class A { func b( }'), []);
+  const objC = '@implementation A\n#if TARGET_OS_IOS\n- (void)b { [self c]; }\n#endif\n@end';
+  assert.deepEqual(await syntaxFaults('a.m', objC), []);
+  assert.notDeepEqual(await syntaxFaults('a.m', objC.replace('c]', 'c')), []);
 });
 
 for (const file of sources) {

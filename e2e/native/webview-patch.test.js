@@ -29,3 +29,14 @@ for (const section of sections) {
     });
   }
 }
+
+test('both halves of each private name agree', () => {
+  const patch = sections.join('');
+  const count = (text, name) => text.split(name).length - 1;
+  // Once for each platform.
+  assert.equal(count(patch, '"webview-patch"'), 2);
+  assert.equal(count(read('src/lib/webview-patch.js'), "'webview-patch'"), 1);
+  for (const source of [patch, read('modules/browsing-data/ios/BrowsingDataModule.swift')]) {
+    assert.equal(count(source, '"WipeBrowsingData"'), 1);
+  }
+});
