@@ -11,6 +11,8 @@ function purposeStrings(language) {
   const { permissions } = require(path.join(LOCALES, language, 'app/common.js')).default;
   return {
     NSCameraUsageDescription: permissions.camera,
+    // A long press on a page's image offers to save it, and iOS ends an app that lacks this.
+    NSPhotoLibraryAddUsageDescription: permissions.saveImage,
     // Never shown, but Apple wants it for the picker's code, and forbids it to a default browser.
     ...(!iosDefaultBrowser && { NSPhotoLibraryUsageDescription: permissions.photos }),
   };
@@ -61,6 +63,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     infoPlist: {
+      ...english,
       CFBundleAllowMixedLocalizations: true,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoadsInWebContent: true,

@@ -9,6 +9,8 @@ const SERVER = 'https://backend.example';
 // Metro caches a file with the address already written in, so these bundles get their own cache.
 const CACHE = path.join(APP_DIR, '../.cache/native-bundles');
 const env = { EXPO_PUBLIC_API_URL: SERVER, TMPDIR: CACHE, TEMP: CACHE };
+// One core's worth, since the other suites run beside this one, and each worker must warm up.
+const ONE_WORKER = ['--max-workers', '1'];
 const TEST_CODE = /(^|\/)(test|e2e)\/|stand-in|\.web\.jsx?$/;
 
 function readBundle(file) {
@@ -33,7 +35,15 @@ describe('the release bundles', () => {
     dir = await makeScratchDir();
     fs.mkdirSync(CACHE, { recursive: true });
     // Hermes's compiler is not published for every machine, and bytecode could not be searched.
-    const options = ['--no-bytecode', '--source-maps', '--output-dir', dir];
+    // Minifying adds nothing to these tests but time.
+    const options = [
+      '--no-bytecode',
+      '--no-minify',
+      '--source-maps',
+      ...ONE_WORKER,
+      '--output-dir',
+      dir,
+    ];
     await runExpo(['export', '--platform', 'android', '--platform', 'ios', ...options], { env });
     const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(dir, 'metadata.json'), 'utf8'));
     for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
@@ -44,7 +54,9 @@ describe('the release bundles', () => {
     const share = path.join(dir, 'share.js');
     const entry = ['--entry-file', 'index.share.js', '--platform', 'ios', '--dev', 'false'];
     const output = ['--bundle-output', share, '--sourcemap-output', `${share}.map`];
-    await runExpo(['export:embed', ...entry, ...output], { env });
+    await runExpo(['export:embed', ...entry, '--minify', 'false', ...ONE_WORKER, ...output], {
+      env,
+    });
     bundles.share = readBundle(share);
   });
   after(() => removeDir(dir));

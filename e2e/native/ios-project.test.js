@@ -37,12 +37,13 @@ describe('the generated iOS project', () => {
     assert.ok(!schemesOf(project.app).includes('https'));
   });
 
-  test('gives its purpose for the camera and the photo picker only, in five languages', async () => {
+  test('gives its purpose for the camera and pictures only, in five languages', async () => {
     const asked = Object.keys(project.app.info).filter((key) => key.endsWith('UsageDescription'));
     assert.deepEqual(asked.sort(), [
       'NSCameraUsageDescription',
       // expo-dev-client adds this one, and takes it out of release builds.
       'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
 
@@ -110,7 +111,10 @@ test('IOS_DEFAULT_BROWSER=1 adds the entitlement and the web schemes, and drops 
   assert.deepEqual(schemesOf(project.app).slice(-2), ['http', 'https']);
 
   assert.equal(project.app.info.NSPhotoLibraryUsageDescription, undefined);
-  assert.doesNotMatch(await project.read(`${APP}/Supporting/hi.lproj/InfoPlist.strings`), /Photo/);
+  assert.doesNotMatch(
+    await project.read(`${APP}/Supporting/hi.lproj/InfoPlist.strings`),
+    /NSPhotoLibraryUsage/,
+  );
   const [, appTarget] = (await project.read('Podfile')).split(/^target /m);
   assert.match(appTarget, /use_expo_modules!\(exclude: \["expo-image-picker"\]\)/);
 });

@@ -1,6 +1,11 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { setFlagsFromString } from 'node:v8';
 import { Language, Parser } from 'web-tree-sitter';
+
+// Optimising these large grammars takes far longer than our few files take to parse.
+setFlagsFromString('--no-wasm-dynamic-tiering');
+setFlagsFromString('--no-wasm-tier-up');
 
 const require = createRequire(import.meta.url);
 const GRAMMARS = { '.java': 'java', '.kt': 'kotlin', '.m': 'objc', '.swift': 'swift' };

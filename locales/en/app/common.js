@@ -45,6 +45,8 @@ export default {
     },
   },
   permissions: {
+    saveImage:
+      'This saves the picture that you chose to your photos. The app cannot see your other photos.',
     camera: 'The camera is used only to read QR codes. No picture is saved or sent.',
     photos:
       'Only the picture that you choose is read, to find its QR code. It is not sent anywhere.',
