@@ -14,21 +14,21 @@ const PLACEHOLDER = /%\{(\w+)\}/;
 const piecesByTemplate = new Map();
 const catalogues = new Map();
 
-/** A language's texts for verdicts, from all of its areas, by `section.key`. */
+/** A language's texts for verdicts, from all of its areas, by section and then key. */
 function catalogueOf(language) {
   if (!catalogues.has(language)) {
-    const sections = locales[language].verdicts.flatMap(Object.entries);
-    const texts = sections.flatMap(([section, byKey]) =>
-      Object.entries(byKey).map(([key, text]) => [`${section}.${key}`, text]),
-    );
-    catalogues.set(language, new Map(texts));
+    const catalogue = new Map();
+    for (const [section, byKey] of locales[language].verdicts.flatMap(Object.entries)) {
+      catalogue.set(section, new Map([...(catalogue.get(section) ?? []), ...Object.entries(byKey)]));
+    }
+    catalogues.set(language, catalogue);
   }
   return catalogues.get(language);
 }
 
 /** The template under `section` and `key`; undefined if this release lacks it. */
 export const templateOf = (section, key, language) =>
-  catalogueOf(LANGUAGES.includes(language) ? language : 'en').get(`${section}.${key}`);
+  catalogueOf(LANGUAGES.includes(language) ? language : 'en').get(section)?.get(key);
 
 /** The template with its `%{name}`s replaced; undefined if a value is missing. */
 export function fill(template, values) {

@@ -9,8 +9,20 @@ const HOST_OPTIONS = { allowPrivateDomains: true, extractHostname: false, valida
 const isKnownEnding = ({ isIcann, isPrivate, publicSuffix }) =>
   isIcann === true || isPrivate === true || publicSuffix === 'example';
 
+// Most links are already as the URL standard writes them, and seeing so costs far less than parsing.
+const ALREADY_NORMAL =
+  /^(https?:)\/\/((?:[a-z\d-]+\.)+[a-z][a-z\d-]*)(\/[\w./~%!$&()*+,;=:@-]*)(\?[\w./~%!$&()*+,;=:@?-]+)?$/;
+const NEEDS_PARSING = /xn--|\/(?:\.|%2e)/i;
+
+function readUrl(href, base) {
+  const match = ALREADY_NORMAL.exec(href);
+  if (match === null || NEEDS_PARSING.test(href)) return URL.parse(href, base);
+  const [, protocol, hostname, pathname, search = ''] = match;
+  return { href, protocol, username: '', password: '', hostname, port: '', pathname, search };
+}
+
 function split(href, base) {
-  const url = URL.parse(href, base);
+  const url = readUrl(href, base);
   if (url === null) return null;
   const scheme = url.protocol.slice(0, -1);
   if (scheme !== 'https' && scheme !== 'http') return null;

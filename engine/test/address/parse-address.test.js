@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 
 import { parseAddress } from '../../address/parse-address.js';
 
@@ -45,6 +46,18 @@ test('resolves against a base, and refuses what is not a web address', () => {
   for (const text of ['ftp://kalpit.in/', 'kalpit.in', 'https://', 'https://./', 'https://a b/']) {
     assert.equal(parseAddress(text), null, text);
   }
+});
+
+test('an address that needs no parsing has the parts that parsing gives it', () => {
+  const pieces = (...some) => fc.string({ unit: fc.constantFrom(...some), maxLength: 5 });
+  const host = pieces('a', 'b.', '1', '1.', '-', '0x', 'xn--', '.');
+  const rest = pieces(...'/./?a1%~!$&()*+,;=:@_-\'^|', '%2e', '%2E', '..');
+  const agrees = fc.property(host, host, rest, rest, (name, ending, path, query) => {
+    const place = `//${name}.${ending}/${path}${query}`;
+    // Only the parser takes a scheme in capitals.
+    assert.deepEqual(parseAddress(`https:${place}`), parseAddress(`HTTPS:${place}`));
+  });
+  fc.assert(agrees, { seed: 1, numRuns: 5000 });
 });
 
 test('one parse does not leak its fragment into the next', () => {
