@@ -19,7 +19,10 @@ function catalogueOf(language) {
   if (!catalogues.has(language)) {
     const catalogue = new Map();
     for (const [section, byKey] of locales[language].verdicts.flatMap(Object.entries)) {
-      catalogue.set(section, new Map([...(catalogue.get(section) ?? []), ...Object.entries(byKey)]));
+      catalogue.set(
+        section,
+        new Map([...(catalogue.get(section) ?? []), ...Object.entries(byKey)]),
+      );
     }
     catalogues.set(language, catalogue);
   }
@@ -28,7 +31,9 @@ function catalogueOf(language) {
 
 /** The template under `section` and `key`; undefined if this release lacks it. */
 export const templateOf = (section, key, language) =>
-  catalogueOf(LANGUAGES.includes(language) ? language : 'en').get(section)?.get(key);
+  catalogueOf(LANGUAGES.includes(language) ? language : 'en')
+    .get(section)
+    ?.get(key);
 
 /** The template with its `%{name}`s replaced; undefined if a value is missing. */
 export function fill(template, values) {

@@ -12,6 +12,8 @@ import { LONGEST_LINE, readLines } from './read-lines.js';
 import { printable } from './terminal.js';
 
 const CHECKS_AT_ONCE = 8;
+// As many lines as this arrive together only from a file or another program.
+const LONG_BATCH = 300;
 
 async function checkOne(input, analyser, { as, language }) {
   const { error, warning, type, target, evidence } =
@@ -26,36 +28,59 @@ async function checkOne(input, analyser, { as, language }) {
   return { input, type, target, verdict, phishingScore, reason, signals, finalUrl, modelVersion };
 }
 
+const newTally = () => ({ risky: 0, unknown: 0, safe: 0, unchecked: 0 });
+
+/** Resolves to the `text` to print for these inputs, and a `tally` of their outcomes. */
+async function checkBatch(inputs, analyser, options) {
+  const format = options.json ? formatJson : formatForPeople;
+  const tally = newTally();
+  let text = '';
+  for (const input of inputs) {
+    const result = await checkOne(input, analyser, options);
+    tally[outcomeOf(result)] += 1;
+    text += format(result, options);
+  }
+  return { text, tally };
+}
+
+/** What a helper thread does with a batch. */
+export const checkOffline = (inputs, options) =>
+  checkBatch(inputs, createAnalyser({ offline: true }), options);
+
 /** Prints each result in the order of the inputs, and resolves to a count of each outcome. */
 async function checkAll(batches, analyser, options) {
-  const tally = { risky: 0, unknown: 0, safe: 0, unchecked: 0 };
-  const format = options.json ? formatJson : formatForPeople;
-  const progress = createProgress(() => formatTally(tally, options.language));
+  const total = newTally();
+  const progress = createProgress(() => formatTally(total, options.language));
+  let helpers;
 
-  async function checkBatch(inputs) {
-    let text = '';
-    for (const input of inputs) {
-      const result = await checkOne(input, analyser, options);
-      tally[outcomeOf(result)] += 1;
-      text += format(result, options.language);
+  async function checkHereOrShare(inputs) {
+    if (!options.hasBlocklist && inputs.length >= LONG_BATCH) {
+      helpers ??= import('./helpers.js').then(({ startHelpers }) => startHelpers(options));
     }
-    progress.update();
-    return text;
+    return (await helpers)?.take(inputs) ?? checkBatch(inputs, analyser, options);
+  }
+
+  async function* print(results) {
+    for await (const { text, tally } of results) {
+      for (const outcome in tally) total[outcome] += tally[outcome];
+      progress.update();
+      yield text;
+    }
   }
 
   // Offline, writing a line costs as much as checking it, so a whole batch is written at once.
   const source = Readable.from(batches, { highWaterMark: 1 });
-  const texts = options.offline
-    ? source.map(checkBatch, { highWaterMark: 0 })
-    : source
-        .flatMap((inputs) => inputs)
-        .map((input) => checkBatch([input]), { concurrency: CHECKS_AT_ONCE });
+  const atOnce = { concurrency: CHECKS_AT_ONCE };
+  const results = options.offline
+    ? source.map(checkHereOrShare, atOnce)
+    : source.flatMap((inputs) => inputs).map((one) => checkBatch([one], analyser, options), atOnce);
   try {
-    await pipeline(texts, process.stdout, { end: false });
+    await pipeline(results, print, process.stdout, { end: false });
   } finally {
     progress.clear();
+    await (await helpers)?.stop();
   }
-  return tally;
+  return total;
 }
 
 /** An argument is never read as a file, which people who have a list expect it to be. */
@@ -90,7 +115,15 @@ export default async function check({ args, options, settings }) {
     const offline = options.offline ?? settings.offline;
     const analyser = createAnalyser({ db, offline, domainAge: settings.domainAge });
     try {
-      report(await checkAll(batches, analyser, { ...options, offline }), options);
+      report(
+        await checkAll(batches, analyser, {
+          ...options,
+          offline,
+          hasBlocklist: Boolean(db),
+          hasColors: process.stdout.hasColors?.(),
+        }),
+        options,
+      );
     } catch (error) {
       // The reader, such as `head`, has seen enough. The rest is unchecked, so this is no success.
       if (error.code !== 'EPIPE') throw error;

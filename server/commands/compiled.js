@@ -4,6 +4,7 @@ import {
   mkdirSync,
   readFileSync,
   renameSync,
+  rmSync,
   statSync,
   writeFileSync,
 } from 'node:fs';
@@ -13,13 +14,14 @@ import { basename, join, relative, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { deserialize, serialize } from 'node:v8';
 import { Script } from 'node:vm';
+import { isMainThread, threadId } from 'node:worker_threads';
 
 // Node needs a quarter of a second to find, read and compile the engine's two hundred modules. So
 // they are joined into one script on first use, which is kept with V8's bytecode until one changes.
 
 const ROOT = resolve(import.meta.dirname, '../..');
 // These read files that lie beside them, or must be the same copy as the one that those use.
-const LEFT_OUT = /(?:^kysely|\/with-database\.js)$/;
+const LEFT_OUT = /(?:^kysely|\/(?:with-database|helpers)\.js)$/;
 const MODEL = /(?:weights|names)\.generated\.js$/;
 
 function attempt(work) {
@@ -90,26 +92,35 @@ async function bundle(entry) {
   return { files, stamp: stampOf(files), code: outputFiles[0].text, models };
 }
 
+function keep(cacheFile, compiled) {
+  const draft = `${cacheFile}.${process.pid}-${threadId}`;
+  attempt(() => {
+    writeFileSync(draft, serialize(compiled));
+    renameSync(draft, cacheFile);
+  });
+  rmSync(draft, { force: true });
+  return compiled;
+}
+
+async function currentBundle(entry, cacheFile) {
+  const kept = attempt(() => deserialize(readFileSync(cacheFile)));
+  const isCurrent = kept?.files && kept.stamp === stampOf(kept.files);
+  return isCurrent ? kept : keep(cacheFile, await bundle(entry));
+}
+
 /** Gives what `import(url)` would, only sooner. Where nothing can be kept, it does just that. */
 export async function importCompiled(url, folder = cacheFolder()) {
   if (!folder || !process.features.require_module) return import(url);
   const entry = fileURLToPath(url);
   const cacheFile = join(folder, `${basename(entry)}.compiled`);
-
-  const kept = attempt(() => deserialize(readFileSync(cacheFile)));
-  const isCurrent = kept?.files && kept.stamp === stampOf(kept.files);
-  const compiled = isCurrent ? kept : await bundle(entry).catch(() => undefined);
+  const compiled = await currentBundle(entry, cacheFile).catch(() => undefined);
   if (!compiled) return import(url);
 
   const script = new Script(compiled.code, { filename: cacheFile, cachedData: compiled.bytecode });
-  if (script.cachedDataRejected !== false) {
+  if (script.cachedDataRejected !== false && isMainThread) {
     // At the end, when the bytecode of every function that ran is there to keep.
     process.once('exit', () =>
-      attempt(() => {
-        const draft = `${cacheFile}.${process.pid}`;
-        writeFileSync(draft, serialize({ ...compiled, bytecode: script.createCachedData() }));
-        renameSync(draft, cacheFile);
-      }),
+      keep(cacheFile, { ...compiled, bytecode: script.createCachedData() }),
     );
   }
   const module = {};

@@ -32,12 +32,12 @@ function describeVerdict({ verdict, target, finalUrl, reason, signals, phishingS
   ].filter(Boolean);
 }
 
-export function formatForPeople(result, language) {
+export function formatForPeople(result, { language, hasColors }) {
   const outcome = outcomeOf(result);
   const { mark, style } = LOOKS[outcome];
   const badge = `${mark} ${serverTexts(language).command[outcome]}`;
   const lines = result.error ? describeError(result) : describeVerdict(result, language);
-  const heading = process.stdout.hasColors?.() ? styleText(style, badge) : badge;
+  const heading = hasColors ? styleText(style, badge, { validateStream: false }) : badge;
   return `${heading}  ${lines.map(printable).join('\n  ')}\n\n`;
 }
 

@@ -51,7 +51,7 @@ test('resolves against a base, and refuses what is not a web address', () => {
 test('an address that needs no parsing has the parts that parsing gives it', () => {
   const pieces = (...some) => fc.string({ unit: fc.constantFrom(...some), maxLength: 5 });
   const host = pieces('a', 'b.', '1', '1.', '-', '0x', 'xn--', '.');
-  const rest = pieces(...'/./?a1%~!$&()*+,;=:@_-\'^|', '%2e', '%2E', '..');
+  const rest = pieces(..."/./?a1%~!$&()*+,;=:@_-'^|", '%2e', '%2E', '..');
   const agrees = fc.property(host, host, rest, rest, (name, ending, path, query) => {
     const place = `//${name}.${ending}/${path}${query}`;
     // Only the parser takes a scheme in capitals.
