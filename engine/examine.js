@@ -14,11 +14,9 @@ import { claimsOfName } from './signals/sender-name.js';
 const MOST_OTHER_LINKS = 10;
 const OTHER_ENTRY = { link: 'email', email: 'link' };
 
-const toCheck = (input, otherLinks = [], evidence) => ({
-  ...input,
-  otherLinks,
-  ...(evidence && { evidence }),
-});
+// Not a spread: V8 takes microseconds over one that goes on to add a field, and every link is here.
+const toCheck = (input, otherLinks = [], evidence) =>
+  Object.assign({}, input, { otherLinks }, evidence && { evidence });
 
 const isDoubtful = ({ danger }) => danger >= DANGER.unknown;
 const asOtherLink = (link) => ({ ...link.input, isDoubtful: isDoubtful(link) });

@@ -9,14 +9,18 @@ const INNOCENT = `finance delivery goggle googly paypay cloud email canada canar
   metatask coinbasic macrosoft flipcard flipart bookmyshop airtex airtek`.split(/\s+/);
 const NOT_TYPOS = new Set([...INNOCENT, ...KEYWORDS.map(({ text }) => text)]);
 
-// One slip leaves either the first two letters or the last two as they were.
-const pairAt = (word, at) => (word.charCodeAt(at) << 8) | word.charCodeAt(at + 1);
-const firstPair = (word) => pairAt(word, 0);
-const lastPair = (word) => -pairAt(word, word.length - 2);
+// One slip leaves either the first two letters or the last two as they were, and changes the
+// length by one at most.
+const pairAt = (word, at, length) =>
+  (length << 16) + ((word.charCodeAt(at) << 8) | word.charCodeAt(at + 1));
+const firstPair = (word, length = word.length) => pairAt(word, 0, length);
+const lastPair = (word, length = word.length) => -pairAt(word, word.length - 2, length);
 
 const KEYWORDS_BY_PAIR = new Map();
 for (const keyword of KEYWORDS.filter(({ text }) => text.length >= SHORTEST_KEYWORD)) {
-  for (const pair of [firstPair(keyword.text), lastPair(keyword.text)]) {
+  const { text } = keyword;
+  const lengths = [text.length - 1, text.length, text.length + 1];
+  for (const pair of lengths.flatMap((each) => [firstPair(text, each), lastPair(text, each)])) {
     KEYWORDS_BY_PAIR.set(pair, [...(KEYWORDS_BY_PAIR.get(pair) ?? []), keyword]);
   }
 }

@@ -12,7 +12,9 @@ const BATCHES_EACH = 2;
 
 function startHelper(options) {
   const worker = new Worker(new URL(import.meta.url), {
- workerData: options, resourceLimits: { maxYoungGenerationSizeMb: 12 } });
+    workerData: options,
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+  });
   const waiting = [];
   let isReady = false;
   worker.once('message', () => {

@@ -38,7 +38,7 @@ export function saveScanRow(db, scanRow, madeBy) {
     if (change === undefined) return undefined;
     const isCleared = isPast(clearedBefore) && madeBy < clearedBefore;
     const row = isCleared ? { ...scanRow, ...ERASED } : scanRow;
-    const inserted = await insertScan(trx, { ...row, change });
+    const inserted = await insertScan(trx, Object.assign(row, { change }));
     return inserted.length > 0 ? row : findScanRow(trx, row);
   });
 }

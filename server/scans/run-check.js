@@ -34,9 +34,7 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
   const { id = randomUUID(), type, target, language } = check;
   const judgement = await analyser.analyse({ type, target, userId });
   const { reasonKey, reasonValues, finalUrl } = judgement;
-  const row = toRow({
-    ...check,
-    ...judgement,
+  const row = toRow(check, judgement, {
     userId,
     id,
     domain: domainOf(check, finalUrl),
@@ -50,7 +48,7 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
 
 /** Answers `POST /scans/check`. An id seen before gets its stored verdict, and costs no check. */
 export async function runCheck(services, userId, request) {
-  const check = { ...request, target: readTarget(request) };
+  const check = Object.assign({}, request, { target: readTarget(request) });
   const earlier = check.id && (await findScanRow(services.db, { userId, id: check.id }));
   const row = earlier ?? (await judgeAndSave(services, userId, check));
   if (!row) throw notSignedIn();
