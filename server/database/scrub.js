@@ -1,18 +1,24 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { isSqlite } from './database.js';
 import { isOutage } from './outage.js';
 
+// Long enough to outlast our own copying of the log, or another process's passing query.
+const PAUSES_MS = [0, 10, 30, 100];
 const RETRY_MS = 500;
 const retries = new WeakMap();
 
 async function emptyLog(db) {
   try {
-    const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
-    return rows[0].busy === 0;
+    for (const pause of PAUSES_MS) {
+      await sleep(pause);
+      const { rows } = await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      if (rows[0].busy === 0) return true;
+    }
   } catch (error) {
-    if (isOutage(error)) return false;
-    throw error;
+    if (!isOutage(error)) throw error;
   }
+  return false;
 }
 
 /**

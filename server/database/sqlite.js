@@ -4,7 +4,7 @@ import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteAdapter, SqliteDialect } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { sqliteFile } from './location.js';
-import { openLog } from './sqlite-log.js';
+import { createCopier, createFlusher } from './sqlite-log.js';
 import { isLocked } from './outage.js';
 
 const MOST_CACHED_STATEMENTS = 200;
@@ -14,6 +14,8 @@ const PRAGMAS = [
   'journal_mode = wal',
   // Not `full`, whose wait for the disk stops the process: releaseConnection waits for it instead.
   'synchronous = normal',
+  // Ten times the length at which the copier starts, so this is only for when that fails.
+  'wal_autocheckpoint = 10000',
   'foreign_keys = on',
   'secure_delete = on',
 ];
@@ -26,7 +28,8 @@ class TurnTakingDriver {
   #dataDir;
   #lockWaitMs;
   #database;
-  #log;
+  #flusher;
+  #copier;
   #hasWritten = false;
   // Preparing a statement costs more than running most of ours.
   #statements = new LRUCache({
@@ -45,10 +48,16 @@ class TurnTakingDriver {
   async init() {
     mkdirSync(this.#dataDir, { recursive: true, mode: 0o700 });
     this.#database = new Database(sqliteFile(this.#dataDir), { timeout: 0 });
-    this.#log = openLog(this.#database.name);
+    const { name } = this.#database;
+    this.#flusher = createFlusher(name);
+    this.#copier = createCopier(name, () => this.#runPragmas(['wal_checkpoint(passive)']));
+    await this.#runPragmas(PRAGMAS);
+  }
+
+  async #runPragmas(pragmas) {
     await this.acquireConnection();
     try {
-      for (const pragma of PRAGMAS) await this.#execute(CompiledQuery.raw(`pragma ${pragma}`));
+      for (const pragma of pragmas) await this.#execute(CompiledQuery.raw(`pragma ${pragma}`));
     } finally {
       this.#passTurn();
     }
@@ -62,9 +71,13 @@ class TurnTakingDriver {
 
   /** Kysely awaits this, so a write resolves only when not even a power cut can lose it. */
   releaseConnection() {
-    const flushing = this.#hasWritten ? this.#log.flush() : undefined;
-    this.#passTurn();
-    return flushing;
+    try {
+      if (!this.#hasWritten) return undefined;
+      this.#copier.copyIfLong(this.#statements.memo('pragma wal_checkpoint(noop)').get().log);
+      return this.#flusher.flush();
+    } finally {
+      this.#passTurn();
+    }
   }
 
   #passTurn() {
@@ -83,7 +96,8 @@ class TurnTakingDriver {
   }
 
   async destroy() {
-    await this.#log.close();
+    await this.#copier.close();
+    await this.#flusher.close();
     this.#database.close();
   }
 

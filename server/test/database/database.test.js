@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
-import { it } from 'node:test';
+import { open as openFile } from 'node:fs/promises';
+import { it, test } from 'node:test';
+import { sql } from 'kysely';
 import { findOrCreateUser } from '../../accounts/users.js';
 import { commit } from '../../database/commit.js';
 import { openDatabase } from '../../database/database.js';
+import { isOutage } from '../../database/outage.js';
 import { runCommand } from '../support/command.js';
-import { describeOnBothDatabases } from '../support/databases.js';
+import { describeOnBothDatabases, scratchFolder } from '../support/databases.js';
+import { eventually } from '../support/eventually.js';
 
 const emailsIn = async (db) =>
   (await db.selectFrom('users').select('email').orderBy('email').execute()).map((it) => it.email);
@@ -51,4 +55,28 @@ describeOnBothDatabases('the database', (newLocation) => {
     );
     assert.deepEqual(await emailsIn(db), ['a', 'b']);
   });
+});
+
+test('no write to SQLite succeeds unless the disk has taken it', async (t) => {
+  const db = await openDatabase({ dataDir: scratchFolder() });
+  t.after(() => db.destroy());
+  const file = await openFile(import.meta.filename);
+  await file.close();
+  const failure = Object.assign(new Error('The disk failed'), { code: 'EIO' });
+  t.mock.method(Object.getPrototypeOf(file), 'datasync', () => Promise.reject(failure));
+
+  const add = (trx) => findOrCreateUser(trx, { email: 'a', language: 'en' });
+  await assert.rejects(add(db), isOutage);
+  await assert.rejects(commit(db, add), isOutage);
+  await assert.doesNotReject(emailsIn(db));
+});
+
+test('SQLite’s log is copied into its file in the background, and starts afresh', async (t) => {
+  const db = await openDatabase({ dataDir: scratchFolder() });
+  t.after(() => db.destroy());
+  const write = (bytes) => sql`insert into trial_writes values (zeroblob(${bytes}))`.execute(db);
+  const log = async () => (await sql`pragma wal_checkpoint(noop)`.execute(db)).rows[0];
+  await write(5e6);
+  await eventually(async () => (await log()).checkpointed > 1000);
+  await eventually(async () => (await write(1)) && (await log()).log < 100);
 });
