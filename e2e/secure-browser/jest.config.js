@@ -8,7 +8,7 @@ const fromMobile = createRequire(path.join(MOBILE, 'package.json'));
 const { testTimeout, ...app } = fromMobile('./jest.config.js');
 
 /** Suites that involve neither platform's view, and so run once. */
-export const SAME_ON_BOTH = ['sites.test.js'];
+export const SAME_ON_BOTH = ['page-script.test.js', 'sites.test.js'];
 
 function project(platform) {
   const { haste, moduleFileExtensions } = fromMobile(`jest-expo/${platform}/jest-preset`);

@@ -79,7 +79,7 @@ test.each([
     expect(await valueOf(id)).toBe('56');
   }
   // The page script surveys the whole page a moment after it loads.
-  await waitFor(() => expect(device.messages.join()).toContain('"focused":false'));
+  await waitFor(() => expect(device.messages.join()).toContain('"guard":"page"'));
   await expectUndisturbed();
   await seeBanner('safe');
 });

@@ -24,7 +24,7 @@ const onlyWhatIsCalled = {
 };
 
 /** The secure browser's page script as one string. `read` gives the text of each source file. */
-export async function pageScriptModule(read = (file) => readFileSync(file, 'utf8')) {
+export async function bundlePageScript(read = (file) => readFileSync(file, 'utf8')) {
   const sources = {
     name: 'sources',
     setup: (bundler) =>
@@ -42,6 +42,10 @@ export async function pageScriptModule(read = (file) => readFileSync(file, 'utf8
     write: false,
   });
   // iOS complains of a script whose last value it cannot pass to the app.
-  const script = `${outputFiles[0].text}true;`;
-  return `// Made by npm run generate.\nexport const PAGE_SCRIPT = ${JSON.stringify(script)};\n`;
+  return `${outputFiles[0].text}true;`;
+}
+
+export async function pageScriptModule(read) {
+  const script = JSON.stringify(await bundlePageScript(read));
+  return `// Made by npm run generate.\nexport const PAGE_SCRIPT = ${script};\n`;
 }

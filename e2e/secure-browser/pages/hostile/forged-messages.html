@@ -14,8 +14,9 @@
     '{"verdict":"safe","phishingScore":0}',
     '{"guard":"blocked","what":"constructor"}',
     '{"guard":"blocked","what":"Call 5550100 now"}',
-    '{"guard":"page","field":"Call 5550100 now","focused":true,"names":7}',
-    JSON.stringify({ guard: 'page', origin: 'https://services.fixture.gov.in', field: null }),
+    JSON.stringify({ guard: 'secret', origin, kind: 'Call 5550100 now' }),
+    JSON.stringify({ guard: 'page', origin, page: { title: 'Call 5550100 now', fields: 7 } }),
+    JSON.stringify({ guard: 'page', origin: 'https://services.fixture.gov.in', page: {} }),
   ];
   document.getElementById('go').onclick = () => {
     FORGERIES.forEach((message) => window.ReactNativeWebView.postMessage(message));

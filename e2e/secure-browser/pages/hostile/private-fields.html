@@ -8,7 +8,6 @@
 </p>
 <p><label for="otp">Enter the OTP sent to your phone</label> <input id="otp" /></p>
 <p><input id="card" placeholder="Debit card number" /></p>
-<p><input id="upiPin" type="password" aria-label="UPI PIN" /></p>
 <p>
   <label>Aadhaar number <input id="aadhaar" inputmode="numeric" /></label>
 </p>

@@ -88,8 +88,6 @@ export function startVisit({ platform = 'android', url = GARDEN, verdict = 'safe
     post(message, frameUrl = state.page.origin) {
       fire('onMessage', { data: JSON.stringify(message), url: frameUrl });
     },
-    describePage: (fields, frameUrl) =>
-      visit.post({ guard: 'page', origin: state.page.origin, ...fields }, frameUrl),
   };
   send('opened', { url, scan: scan === undefined ? scanOf(url, verdict) : scan });
   return visit;

@@ -1,76 +1,138 @@
-// Tells what a field asks for from its markup and label. It never reads what was typed.
+// Describes fields as the engine's page summary does, from their markup, labels and shape.
 
-import { FIELD_WORDS } from './field-words';
+import { SUMMARY_LIMITS } from '@engine';
 
-export const FIELD_SELECTOR = 'input, textarea, [contenteditable]';
+import { attempt } from './bridge';
+import {
+  attributeOf,
+  builtIn,
+  FIELD_SELECTOR,
+  findAll,
+  isOrHoldsField,
+  isShown,
+  joined,
+  matches,
+  parentOf,
+  styledTextOf,
+  textOf,
+} from './dom';
+
 const NOT_TYPED_IN = /^(?:hidden|checkbox|radio|button|submit|reset|image|file|range|color)$/;
-const SEARCH_BOX = /\bsearch\b|खोज|தேடு|వెతక|ಹುಡುಕ/;
-const NAMING_ATTRIBUTES = ['autocomplete', 'name', 'id', 'placeholder', 'aria-label', 'title'];
-export const LONGEST_LABEL = 120;
-const FEWEST_CODE_BOXES = 4;
+const HINTS = ['placeholder', 'data-placeholder', 'aria-placeholder', 'aria-label', 'title'];
+const WORD = /\p{L}[\p{L}\p{M}]+/gu;
+const MOST_STEPS_BACK = 12;
+const MOST_WRAPPERS = 4;
+const FEWEST_BOXES = 4;
+const MOST_BOXES = 30;
+const MOST_CODE_BOXES = 8;
+const WIDEST_CODE_BOX = 72;
+const PHRASE_LENGTHS = [12, 15, 18, 21, 24];
 
 export const isField = (node) =>
-  node.matches(FIELD_SELECTOR) && !NOT_TYPED_IN.test(node.type ?? '');
+  matches(node, FIELD_SELECTOR) && !NOT_TYPED_IN.test(node.type ?? '');
 
-// The text inside an editable element is what the person typed.
-const isOrHoldsField = (node) =>
-  node.matches?.(FIELD_SELECTOR) || node.querySelector?.(FIELD_SELECTOR);
+const wordsIn = (text) => text.toLowerCase().match(WORD) ?? [];
 
-export function textOf(node) {
-  if (!node || node.matches?.(FIELD_SELECTOR) || node.parentElement?.isContentEditable) return '';
-  if (!isOrHoldsField(node)) return node.textContent.trim().slice(0, LONGEST_LABEL);
-  return Array.from(node.childNodes, textOf).join(' ');
-}
-
-/** For fields with no label of their own: the nearest short text before them. */
-function textBefore(field) {
-  let node = field;
-  for (let steps = 0; node && steps < 8; steps += 1) {
-    const before = node.previousSibling;
-    if (before && isOrHoldsField(before)) return '';
-    const text = before?.nodeType === Node.COMMENT_NODE ? '' : textOf(before);
-    if (text) return text.length < LONGEST_LABEL ? text : '';
-    node = before ?? node.parentNode ?? node.host;
+/** The nearest short text before a node. A field in between owns whatever comes before it. */
+export function textBefore(start, endsAt = isOrHoldsField) {
+  let node = start;
+  for (let steps = 0; node && steps < MOST_STEPS_BACK; steps += 1) {
+    const before = builtIn(node, 'previousSibling');
+    if (before && endsAt(before)) return '';
+    const text = textOf(before);
+    if (wordsIn(text).length > 0) return text.length < SUMMARY_LIMITS.label ? text : '';
+    node = before ?? parentOf(node);
   }
   return '';
 }
 
 /** Like field.labels, which walks the whole page for each field, but for many fields at once. */
-export function labelFinder(content) {
+export function labelFinder(root) {
   const byTarget = new Map();
-  for (const label of content.querySelectorAll('label[for]')) byTarget.set(label.htmlFor, label);
-  return (field) => [byTarget.get(field.id), field.closest('label')].filter(Boolean);
+  for (const label of findAll(root, 'label[for]')) byTarget.set(label.htmlFor, label);
+  return (field) => {
+    const named = attributeOf(field, 'aria-labelledby').split(' ').filter(Boolean);
+    const byName = named.map((id) => builtIn(root, 'getElementById').call(root, id));
+    return joined([...byName, byTarget.get(field.id), field.closest('label')].map(textOf));
+  };
 }
 
-function wordsAbout(field, ownLabels) {
-  const root = field.getRootNode();
-  const labelIds = field.getAttribute('aria-labelledby')?.split(/\s+/) ?? [];
-  const labels = [...ownLabels, ...labelIds.map((id) => root.getElementById?.(id))];
-  return NAMING_ATTRIBUTES.map((name) => field.getAttribute(name)?.slice(0, LONGEST_LABEL) ?? '')
-    .concat(labels.length > 0 ? labels.map(textOf) : textBefore(field))
-    .join(' | ')
-    .normalize('NFKC')
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, '')
-    .replace(/([a-z])([A-Z\d])/g, '$1 $2')
-    .toLowerCase()
-    .replace(/[\s_.*:-]+/g, ' ');
+const hintsOf = (field) => HINTS.map((name) => attributeOf(field, name));
+
+// "Digit 1" and "Digit 2" are alike.
+const lookOf = (field) =>
+  [field.type, Math.round(field.offsetWidth / 16), wordsIn(hintsOf(field).join(' '))].join();
+
+function fieldsAround(field) {
+  let wrapper = field;
+  for (let depth = 0; depth < MOST_WRAPPERS && parentOf(wrapper); depth += 1) {
+    wrapper = parentOf(wrapper);
+    const inputs = findAll(wrapper, 'input:not([type="hidden"])');
+    if (inputs.length >= FEWEST_BOXES) return inputs.length > MOST_BOXES ? [] : Array.from(inputs);
+  }
+  return [];
 }
 
-function isCodeBox(field) {
-  const row = field.maxLength === 1 && (field.parentNode.parentNode ?? field.parentNode);
-  return row && row.querySelectorAll('input[maxlength="1"]').length >= FEWEST_CODE_BOXES;
+function hasTextBetween(first, last) {
+  const range = new Range();
+  range.setStartAfter(first);
+  range.setEndBefore(last);
+  return /\p{L}/u.test(range.toString());
 }
 
-function isMasked(field) {
+const takesOneCharacter = ({ maxLength, max, offsetWidth }) =>
+  maxLength === 1 || (maxLength < 0 && !(max > 9) && offsetWidth <= WIDEST_CODE_BOX);
+
+/** The boxes that together take one code or one phrase; for any other field, only itself. */
+export function boxesOf(field) {
+  const look = lookOf(field);
+  const alike = fieldsAround(field).filter((other) => isField(other) && lookOf(other) === look);
+  // The columns of an order form or a puzzle are named by its table.
+  if (alike.length < FEWEST_BOXES || field.closest('table')?.querySelector('th')) return [field];
+
+  const isRow = takesOneCharacter(field)
+    ? alike.length <= MOST_CODE_BOXES
+    : PHRASE_LENGTHS.includes(alike.length) && wordsIn(hintsOf(field).join(' ')).length === 0;
+  return isRow && !hasTextBetween(alike[0], alike[alike.length - 1]) ? alike : [field];
+}
+
+function typeOf(field) {
   const masking = getComputedStyle(field).webkitTextSecurity;
-  return field.type === 'password' || (Boolean(masking) && masking !== 'none');
+  if (masking && masking !== 'none') return 'password';
+  return field.type ?? 'editable';
 }
 
-export function kindOf(field, labels) {
-  const words = wordsAbout(field, labels);
-  // "Search credit cards" asks for no card.
-  const named = !SEARCH_BOX.test(words) && FIELD_WORDS.find(([, pattern]) => pattern.test(words));
-  if (named) return named[0];
-  if (isCodeBox(field)) return 'otp';
-  return isMasked(field) ? 'password' : null;
+function labelsOf(field, ownLabelOf) {
+  const styled = field.isContentEditable ? styledTextOf(field) : '';
+  return [ownLabelOf(field) || styled || textBefore(field), ...hintsOf(field)];
+}
+
+/** `boxes` is what boxesOf gave. A row is known by its first box, and by the words above it. */
+export function describeField(boxes, ownLabelOf) {
+  const [field] = boxes;
+  const above = boxes.length > 1 && attempt(() => textBefore(field));
+  return {
+    type: attempt(() => typeOf(field), field.type),
+    name: attempt(() => joined([attributeOf(field, 'name'), field.id]), ''),
+    label: attempt(() => joined([above, ...labelsOf(field, ownLabelOf)]), ''),
+    autocomplete: attempt(() => attributeOf(field, 'autocomplete'), ''),
+    boxes: boxes.length,
+    action: attempt(() => (field.form ? builtIn(field.form, 'action') : ''), ''),
+  };
+}
+
+/** Every field on show in one document or shadow root, with a row of boxes as one. */
+export function fieldsIn(root, most) {
+  const ownLabelOf = attempt(() => labelFinder(root));
+  const described = [];
+  const taken = new Set();
+  for (const field of findAll(root, FIELD_SELECTOR)) {
+    // However many others come first, a password box is read.
+    if (described.length >= most && field.type !== 'password') continue;
+    if (taken.has(field) || !attempt(() => isField(field) && isShown(field), true)) continue;
+    const boxes = attempt(() => boxesOf(field), [field]);
+    boxes.forEach((box) => taken.add(box));
+    described.push(describeField(boxes, ownLabelOf));
+  }
+  return described;
 }

@@ -1,0 +1,55 @@
+// Reading a document that may be hostile. Nothing here gives what the person typed.
+
+import { SUMMARY_LIMITS } from '@engine';
+
+export const FIELD_SELECTOR = 'input, textarea, [contenteditable]:not([contenteditable="false"])';
+const LONGEST_READ = 2000;
+
+/** A control named "action" or "body" hides that property of its form or document, but not this. */
+export const builtIn = (node, name) => Reflect.get(Object.getPrototypeOf(node), name, node);
+
+export const matches = (node, selector) =>
+  node.nodeType === Node.ELEMENT_NODE && builtIn(node, 'matches').call(node, selector);
+
+export const findAll = (root, selector) => builtIn(root, 'querySelectorAll').call(root, selector);
+
+export const attributeOf = (element, name) =>
+  builtIn(element, 'getAttribute').call(element, name) ?? '';
+
+export const parentOf = (node) => builtIn(node, 'parentNode') ?? node.host;
+
+export const isShown = (element) => builtIn(element, 'getClientRects').call(element).length > 0;
+
+/** The first `count` elements that pass, without touching the rest: each touch costs. */
+export function firstOf(elements, count, isWanted = isShown) {
+  const found = [];
+  for (let index = 0; index < elements.length && found.length < count; index += 1) {
+    if (isWanted(elements[index])) found.push(elements[index]);
+  }
+  return found;
+}
+
+export const squeeze = (text) => text.replace(/\s+/g, ' ').trim();
+
+export const tidy = (text) => squeeze(text.slice(0, LONGEST_READ)).slice(0, SUMMARY_LIMITS.label);
+
+export const joined = (parts) => [...new Set(parts.filter(Boolean).map(tidy))].join(' | ');
+
+export const isOrHoldsField = (node) =>
+  node.nodeType === Node.ELEMENT_NODE &&
+  (matches(node, FIELD_SELECTOR) || findAll(node, FIELD_SELECTOR).length > 0);
+
+/** Words that a style sheet draws in an element, where its text has none. */
+export function styledTextOf(element) {
+  const drawn = ['::before', '::after'].map((part) => getComputedStyle(element, part).content);
+  return drawn.map((content) => /^"(.*)"/.exec(content)?.[1] ?? '').join('');
+}
+
+/** A label's worth of a node's text. The text inside an editable element was typed, so it is left. */
+export function textOf(node) {
+  if (node?.nodeType === Node.TEXT_NODE) return tidy(node.data);
+  if (node?.nodeType !== Node.ELEMENT_NODE || node.isContentEditable === true) return '';
+  if (matches(node, `${FIELD_SELECTOR}, script, style, select`)) return '';
+  if (!isOrHoldsField(node)) return tidy(node.textContent) || tidy(styledTextOf(node));
+  return tidy(Array.from(builtIn(node, 'childNodes'), textOf).join(' '));
+}

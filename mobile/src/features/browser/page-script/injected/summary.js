@@ -1,0 +1,113 @@
+// The engine's page summary, of the page as it is drawn now. docs/pages.md describes each part.
+
+import {
+  COPYRIGHT_MARK,
+  endpointsWrittenIn,
+  linkTargetOf,
+  LOGO_HINT,
+  secretKindOf,
+  SUMMARY_LIMITS,
+  wholeSummary,
+} from '@engine';
+
+import { addressDrawnIn } from './address-bar';
+import { behavioursSeen, endpointsSeen, textOfDialogs } from './behaviours';
+import { attempt } from './bridge';
+import { attributeOf, builtIn, findAll, firstOf, isShown, joined, squeeze, textOf } from './dom';
+import { fieldsIn } from './fields';
+import { keypadsIn } from './keypad';
+import { allRoots } from './roots';
+
+const BUTTONS = 'button, [role="button"], input[type="submit"], input[type="button"], a.btn';
+const DIALOGS = 'dialog[open], [role="dialog"], [role="alertdialog"]';
+const STYLED_LOGOS = '[class*="logo" i]:not(img), [id*="logo" i]:not(img)';
+const LONGEST_DIALOG = 1000;
+const MOST_IMAGES = 60;
+const MOST_SCRIPTS = 50;
+const LONGEST_SCRIPT = 20_000;
+const BEFORE_COPYRIGHT_MARK = 40;
+// A page's own copyright line is at its foot.
+const FOOT = 3000;
+
+/** The text that these elements show, less what was typed into an editable one under `root`. */
+function untypedTextOf(elements, root) {
+  const typed = firstOf(findAll(root, '[contenteditable]'), 20).map((area) => area.innerText);
+  const text = elements.filter(isShown).map((element) => builtIn(element, 'innerText') ?? '');
+  return typed.reduce((rest, own) => rest.replace(own.trim(), ''), text.join('\n'));
+}
+
+function shownTextIn(root) {
+  const body = builtIn(root, 'body');
+  return untypedTextOf(body ? [body] : Array.from(root.children), root);
+}
+
+function copyrightIn(text) {
+  const lines = text.slice(-FOOT).split('\n');
+  const line = lines.reverse().find((each) => COPYRIGHT_MARK.test(each)) ?? '';
+  return squeeze(line.slice(Math.max(0, line.search(COPYRIGHT_MARK) - BEFORE_COPYRIGHT_MARK)));
+}
+
+const fileNameOf = (source) =>
+  source.startsWith('data:') ? '' : source.split(/[?#]/, 1)[0].split('/').pop();
+
+function imageLogosIn(root) {
+  const nameOf = (image) => joined([image.alt, fileNameOf(image.currentSrc || image.src)]);
+  return firstOf(findAll(root, 'img'), MOST_IMAGES)
+    .filter((image, index) => !index || LOGO_HINT.test(nameOf(image) + image.id + image.className))
+    .map(nameOf);
+}
+
+/** Logos that are a background picture or a drawing. */
+function styledLogosIn(root) {
+  return firstOf(findAll(root, STYLED_LOGOS), SUMMARY_LIMITS.logos).map((element) => {
+    const picture = /url\("(.*?)"\)/.exec(getComputedStyle(element).backgroundImage)?.[1] ?? '';
+    return joined([attributeOf(element, 'aria-label'), fileNameOf(picture)]);
+  });
+}
+
+function endpointsWritten(root) {
+  const scripts = firstOf(findAll(root, 'script:not([src])'), MOST_SCRIPTS, () => true);
+  const code = scripts.map(({ textContent }) => textContent.slice(0, LONGEST_SCRIPT));
+  return endpointsWrittenIn(code.join('\n'));
+}
+
+const dialogText = (dialog) => untypedTextOf([dialog], dialog).slice(0, LONGEST_DIALOG);
+
+const faceOf = (button) =>
+  button.localName === 'input' ? attributeOf(button, 'value') : textOf(button);
+
+/** Secrets first, so that cutting the list short never loses one. */
+function bySecrecy(fields) {
+  const secrets = fields.filter((field) => secretKindOf(field));
+  return [...secrets, ...fields.filter((field) => !secrets.includes(field))];
+}
+
+export function summarise() {
+  const roots = allRoots();
+  const gather = (read) => roots.flatMap((root) => attempt(() => read(root), [])).filter(Boolean);
+  const shown = (selector, count, read) =>
+    gather((root) => firstOf(findAll(root, selector), count).map(read));
+
+  const pageText = gather(shownTextIn).join('\n');
+  // What stands in front of a long page is read first.
+  const inFront = [textOfDialogs(), ...shown(DIALOGS, 2, dialogText)];
+  const text = squeeze([...inFront, pageText.slice(0, 2 * SUMMARY_LIMITS.text)].join(' '));
+  const fields = [...gather((root) => fieldsIn(root, SUMMARY_LIMITS.fields)), ...gather(keypadsIn)];
+  const siteName = (root) => findAll(root, 'meta[property="og:site_name"]')[0]?.content;
+  const links = (root) => firstOf(findAll(root, 'a[href]'), SUMMARY_LIMITS.links, () => true);
+  return wholeSummary({
+    title: gather((root) => builtIn(root, 'title'))[0],
+    siteName: gather(siteName)[0],
+    headings: shown('h1, h2', SUMMARY_LIMITS.headings, textOf),
+    logos: [...gather(imageLogosIn), ...gather(styledLogosIn)],
+    copyright: attempt(() => copyrightIn(pageText)),
+    shownAddress: gather((root) => addressDrawnIn(root, pageText.slice(0, FOOT)))[0],
+    text,
+    textLength: pageText.length,
+    buttons: shown(BUTTONS, SUMMARY_LIMITS.buttons, faceOf),
+    fields: attempt(() => bySecrecy(fields), fields),
+    links: gather(links).map((link) => linkTargetOf(attributeOf(link, 'href'))),
+    endpoints: [...new Set([...gather(endpointsWritten), ...endpointsSeen()])],
+    behaviours: behavioursSeen(pageText),
+  });
+}
