@@ -87,9 +87,8 @@ describe('the release bundles', () => {
     );
   });
 
-  test('the share extension carries neither the model nor the heavy libraries', () => {
-    assert.notDeepEqual(matching(bundles.ios.ownFiles, /engine\/model\//), []);
-    assert.deepEqual(matching(bundles.share.ownFiles, /engine\/model\//), []);
+  test('the share extension carries the models, to judge as the app does, but no heavy library', () => {
+    assert.notDeepEqual(matching(bundles.share.ownFiles, /engine\/model\//), []);
     for (const name of ['react-native-reanimated', 'react-native-webview']) {
       assert.ok(bundles.ios.packages.has(name) && !bundles.share.packages.has(name), name);
     }

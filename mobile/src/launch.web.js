@@ -20,4 +20,6 @@ if (share) {
   });
 } else {
   require('expo-router/entry');
+  // A phone has the models in its bundle. Here they are fetched ahead, for checks made offline.
+  window.addEventListener('load', () => import('@/late-chunk').catch(() => {}));
 }

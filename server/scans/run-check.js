@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { errorText, parseAddress, readInput, reasonText } from '../../engine/index.js';
+import { withEvidence } from '../../engine/judge.js';
 import { notSignedIn, Refusal } from '../http/refusal.js';
 import { checksPerUser, spend } from '../limits/rate-limits.js';
 import { findScanRow, saveScanRow } from './history.js';
@@ -31,8 +33,9 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
     const message = `The limit is ${settings.checksPerMinute} checks a minute. Try again in ${retryAfter} s.`;
     throw new Refusal(429, 'too-many-checks', message, { retryAfter });
   }
-  const { id = randomUUID(), type, target, language } = check;
-  const judgement = await analyser.analyse({ type, target, userId });
+  const { id = randomUUID(), type, target, language, evidence } = check;
+  // Added afterwards, so that nothing which the analyser remembers can pass it to another check.
+  const judgement = withEvidence(await analyser.analyse({ type, target, userId }), evidence);
   const { reasonKey, reasonValues, finalUrl } = judgement;
   const row = toRow(check, judgement, {
     userId,
@@ -53,11 +56,15 @@ export async function runCheck(services, userId, request) {
   const row = earlier ?? (await judgeAndSave(services, userId, check));
   if (!row) throw notSignedIn();
   if (isTombstone(row)) throw new Refusal(410, 'scan-deleted', 'This scan has been deleted.');
-  // One address must never be given another's verdict.
-  if (row.target !== check.target) {
-    throw new Refusal(409, 'id-in-use', 'This id belongs to the scan of another target.');
-  }
   const scan = toScan(row);
+  // One check must never be given another's verdict.
+  if (scan.target !== check.target || !isDeepStrictEqual(scan.evidence, check.evidence)) {
+    throw new Refusal(
+      409,
+      'id-in-use',
+      'This id belongs to the scan of another target, or with other evidence.',
+    );
+  }
   if (earlier)
     scan.reason = reasonText(scan.reasonKey, scan.reasonValues, check.language) ?? scan.reason;
   return scan;

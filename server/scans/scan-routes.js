@@ -1,4 +1,5 @@
 import { LANGUAGES, SCAN_SOURCES, SCAN_TYPES } from '../../engine/index.js';
+import { BRAND_IDS, EVIDENCE_CODES } from '../../engine/judge.js';
 import { Refusal } from '../http/refusal.js';
 import { objectOf, textMatching } from '../http/schemas.js';
 import { spend, UNKNOWN_DELETIONS } from '../limits/rate-limits.js';
@@ -14,6 +15,14 @@ const ID = textMatching(/^[\w-]{1,64}$/, 'a UUID, or up to 64 letters, digits an
 const CURSOR = textMatching(CURSOR_PATTERN, 'a nextCursor that GET /scans gave');
 const LIMIT = textMatching(/^([1-9]\d{0,2}|1000)$/, 'a whole number from 1 to 1000');
 const TIME = { type: 'string', format: 'date-time', description: 'an ISO 8601 time with a zone' };
+// Only codes that the engine knows, so that no words can be sent or stored here.
+const EVIDENCE = objectOf(
+  {
+    findings: { type: 'array', items: { enum: EVIDENCE_CODES }, maxItems: EVIDENCE_CODES.length },
+    brand: { enum: BRAND_IDS },
+  },
+  ['findings'],
+);
 const CHECK = objectOf(
   {
     target: { type: 'string' },
@@ -21,6 +30,7 @@ const CHECK = objectOf(
     source: { enum: SCAN_SOURCES },
     language: { enum: LANGUAGES },
     id: ID,
+    evidence: EVIDENCE,
     createdAt: TIME,
     sentAt: TIME,
   },

@@ -49,12 +49,6 @@ export default {
     wifi: 'This code joins a Wi-Fi network. It was not saved or sent. Join only if you know whose network it is.',
     network: 'Network',
     upi: {
-      sends: 'This code SENDS money',
-      sendsAmount: 'This code SENDS %{rupees}',
-      advice:
-        'Scanning it in a payment app takes money from your account. You never scan a code or enter your PIN to receive money.',
-      payee: 'The money goes to',
-      amount: 'Amount',
       name: 'Name in the code (anyone can write this)',
       note: 'Note in the code (anyone can write this)',
     },
@@ -71,7 +65,7 @@ export default {
         unchecked: 'Do not open it yet',
       },
       email: {
-        safe: 'This address looks fine',
+        safe: 'Now check the links in the email',
         risky: 'Do not reply or pay',
         unknown: 'Confirm who sent it first',
         unchecked: 'Do not reply yet',
@@ -95,6 +89,12 @@ export default {
     domain: 'Domain',
     source: 'Came from',
     time: 'Time',
+    otherLinks: {
+      title: 'Other links that came with it',
+      unchecked: 'Not checked yet. Tap to check',
+      doubtful: 'Looks doubtful. Tap to check',
+    },
+    checkLinks: 'Check a link from this email',
     goBack: 'Go back',
     retry: 'Retry',
     openSecure: 'Open in secure browser',
@@ -132,7 +132,7 @@ export default {
     call: 'Call 1930',
     website: 'Open cybercrime.gov.in',
     reportSender:
-      'Report the message or call, and the number that it came from, to Chakshu, the government’s service against fraud calls and messages.',
+      'Report the message or call, and the number that it came from, to Chakshu at sancharsaathi.gov.in, the government’s service against fraud calls and messages.',
     chakshu: 'Open Chakshu',
     noDialler: 'This phone could not start the call. Dial 1930 yourself.',
   },

@@ -14,10 +14,6 @@ export default {
     offline:
       'We cannot reach the server right now. This check is saved, and will finish when you open the app with a connection.',
     notCheckedTitle: 'Nothing was checked',
-    noLink: 'There is no web link in what you shared. A message can still be a scam without one.',
-    paymentTitle: 'This link SENDS money',
-    paymentBody:
-      'It is a UPI payment. You never open such a link or enter your PIN to receive money.',
   },
   defaultBrowser: {
     purpose:

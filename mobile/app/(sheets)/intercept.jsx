@@ -19,19 +19,24 @@ export default function InterceptScreen() {
   if (stage === 'judged') {
     return (
       <Screen header={<DetailHeader title={t('result.title')} onBack={goBack} />}>
-        <ScanResult scan={interception.scan} />
+        <ScanResult scan={interception.scan} isInSheet />
       </Screen>
     );
   }
+  const isUnchecked = stage === 'unchecked';
+  const cancel = (
+    <Button
+      kind={isUnchecked ? 'neutral' : 'outline'}
+      label={t('common.cancel')}
+      onPress={goBack}
+    />
+  );
   return (
-    <BottomSheet onClose={goBack}>
-      {stage === 'unchecked' ? (
-        <UncheckedChoice {...interception} onCancel={goBack} />
+    <BottomSheet onClose={goBack} footer={cancel}>
+      {isUnchecked ? (
+        <UncheckedChoice {...interception} />
       ) : (
-        <>
-          <Checking target={interception.scan?.normalizedTarget} />
-          <Button kind="outline" label={t('common.cancel')} onPress={goBack} />
-        </>
+        <Checking target={interception.scan?.normalizedTarget} />
       )}
     </BottomSheet>
   );

@@ -1,21 +1,55 @@
-import { View } from 'react-native';
+import { Modal, View } from 'react-native';
 
+import { Warning } from '@/components/result/Warning';
+import { AppText } from '@/components/shared/AppText';
+import { BottomSheet } from '@/components/shared/BottomSheet';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
+import { Icon } from '@/components/shared/Icon';
 import { IconButton } from '@/components/shared/IconButton';
 import { Segments } from '@/components/shared/Segments';
 import { TextField } from '@/components/shared/TextField';
+import { Touchable } from '@/components/shared/Touchable';
 import { CHECK_KINDS } from '@/constants/check-kinds';
 import { useCheckForm } from '@/features/checks/hooks/useCheckForm';
+import { RECOVERY_ACTIONS } from '@/features/checks/recovery';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
-import { PasteButton } from './PasteButton';
+function PasteButton({ onPress }) {
+  const { tw } = useTheme();
+  const label = useTranslate()('check.paste');
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={tw('flex-row items-center gap-1.5 rounded-tile bg-brand-tint px-3')}
+    >
+      <Icon name="clipboard" size={16} color="brand-ink" />
+      <AppText variant="tag" color="brand-ink">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function WarningSheet({ warned, onClose }) {
+  const t = useTranslate();
+  const done = <Button kind="neutral" label={t('share.done')} onPress={onClose} />;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={t('result.title')} onRequestClose={onClose}>
+      <BottomSheet onClose={onClose} footer={done}>
+        <Warning {...warned} recoveryActions={RECOVERY_ACTIONS} />
+      </BottomSheet>
+    </Modal>
+  );
+}
 
 export function CheckForm() {
   const { tw } = useTheme();
   const t = useTranslate();
-  const { kind, chooseKind, text, setText, paste, submit, error } = useCheckForm();
+  const { kind, chooseKind, text, setText, paste, submit, error, warned, closeWarning } =
+    useCheckForm();
   const tabs = CHECK_KINDS.map((tab) => ({
     value: tab.kind,
     icon: tab.icon,
@@ -41,6 +75,7 @@ export function CheckForm() {
         />
         <Button icon="search" label={t('check.submit')} onPress={submit} />
       </Card>
+      {warned && <WarningSheet warned={warned} onClose={closeWarning} />}
     </View>
   );
 }

@@ -1,11 +1,11 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { View } from 'react-native';
 
 import { HistoryLoad } from '@/components/history/EmptyHistory';
 import { EmptyState } from '@/components/shared/EmptyState';
 import { ScanRow } from '@/components/shared/ScanRow';
 import { SectionTitle } from '@/components/shared/SectionTitle';
-import { useRecentScans } from '@/features/checks/hooks/useRecentScans';
+import { useRecentScans } from '@/features/checks/hooks/useScan';
 import { useHistoryLoad } from '@/features/history/hooks/useHistoryLoad';
 import { useTranslate } from '@/i18n';
 import { resultRoute } from '@/lib/navigation';
@@ -14,7 +14,7 @@ import { useTheme } from '@/theme/useTheme';
 export function RecentScans() {
   const { tw } = useTheme();
   const t = useTranslate();
-  const scans = useRecentScans();
+  const scans = useRecentScans({ isActive: useIsFocused() });
   const load = useHistoryLoad();
   return (
     <View style={tw('gap-3')}>

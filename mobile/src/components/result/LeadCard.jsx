@@ -9,7 +9,7 @@ import { useTheme } from '@/theme/useTheme';
 import { Addresses } from './Addresses';
 
 /** The top of a result: its state, what to do, and the address that it is about. */
-export function LeadCard({ scan, headline, beside, children }) {
+export function LeadCard({ scan, headline, beside, action, children }) {
   const { tw } = useTheme();
   const state = stateOf(scan);
   return (
@@ -23,6 +23,7 @@ export function LeadCard({ scan, headline, beside, children }) {
       <AppText role="heading" variant="title" aria-live="polite">
         {headline}
       </AppText>
+      {action}
       <Addresses scan={scan} />
       {children}
     </Card>

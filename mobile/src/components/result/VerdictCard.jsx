@@ -7,12 +7,13 @@ import { useTranslate } from '@/i18n';
 import { Gauge } from './Gauge';
 import { LeadCard } from './LeadCard';
 
-export function VerdictCard({ scan }) {
+export function VerdictCard({ scan, action }) {
   const t = useTranslate();
   const language = useLanguage();
   return (
     <LeadCard
       scan={scan}
+      action={action}
       headline={t(`result.advice.${scan.type}.${scan.verdict}`)}
       beside={<Gauge score={scan.phishingScore} verdict={scan.verdict} />}
     >

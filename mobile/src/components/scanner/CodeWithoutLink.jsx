@@ -1,5 +1,6 @@
-import { errorText } from '@engine';
+import { errorText, hasWebScheme } from '@engine';
 
+import { Warning } from '@/components/result/Warning';
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
 import { Card } from '@/components/shared/Card';
@@ -7,17 +8,15 @@ import { DetailHeader } from '@/components/shared/DetailHeader';
 import { Fact } from '@/components/shared/Fact';
 import { Notice } from '@/components/shared/Notice';
 import { Screen } from '@/components/shared/Screen';
+import { RECOVERY_ACTIONS } from '@/features/checks/recovery';
 import { useLanguage } from '@/features/preferences/preferences.store';
 import { useTranslate } from '@/i18n';
 import { copyText } from '@/lib/clipboard';
 import { goBack } from '@/lib/navigation';
 
-import { PaymentCode } from './PaymentCode';
-
 function Explanation({ found: { text, error, code } }) {
   const t = useTranslate();
   const language = useLanguage();
-  if (code?.kind === 'upi') return <PaymentCode payment={code} />;
   if (code?.kind === 'identity') return <Notice icon="user">{t('scanner.identity')}</Notice>;
   if (code?.kind === 'wifi') {
     return (
@@ -40,12 +39,18 @@ export function CodeWithoutLink({ found, onScanAgain }) {
   const t = useTranslate();
   return (
     <Screen header={<DetailHeader title={t('scanner.title')} onBack={goBack} />}>
-      <Card>
+      {!hasWebScheme(found.text) && (
         <AppText role="heading" variant="heading" aria-live="polite">
           {t('scanner.noLink')}
         </AppText>
-        <Explanation found={found} />
-      </Card>
+      )}
+      {found.warning ? (
+        <Warning {...found} recoveryActions={RECOVERY_ACTIONS} />
+      ) : (
+        <Card>
+          <Explanation found={found} />
+        </Card>
+      )}
       <Button kind="neutral" icon="maximize" label={t('scanner.scanAgain')} onPress={onScanAgain} />
       <Button
         kind="outline"

@@ -1,4 +1,4 @@
-import { AppRegistry, Platform, ScrollView } from 'react-native';
+import { AppRegistry, Platform, ScrollView, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { BottomSheet } from '@/components/shared/BottomSheet';
@@ -9,15 +9,13 @@ import { useTheme } from '@/theme/useTheme';
 import { SharedCheck } from './SharedCheck';
 
 /** iOS sizes the sheet and dims the app behind it. Its lower edge may lie below the screen's. */
-function ExtensionPanel({ children }) {
+function ExtensionPanel({ footer, children }) {
   const { tw } = useTheme();
   return (
-    <ScrollView
-      style={tw('rounded-t-sheet bg-card')}
-      contentContainerStyle={tw('gap-3 px-5 pb-24 pt-5')}
-    >
-      {children}
-    </ScrollView>
+    <View style={tw('flex-1 rounded-t-sheet bg-card')}>
+      <ScrollView contentContainerStyle={tw('gap-3 px-5 pb-3 pt-5')}>{children}</ScrollView>
+      <View style={tw('border-t border-line px-5 pb-24 pt-3')}>{footer}</View>
+    </View>
   );
 }
 
@@ -26,11 +24,9 @@ function ShareRoot({ text, host }) {
   if (!useShareHost(host)) return null;
   return (
     <SafeAreaProvider>
-      <Frame onClose={host.close}>
-        <ErrorBoundary>
-          <SharedCheck text={text} host={host} />
-        </ErrorBoundary>
-      </Frame>
+      <ErrorBoundary>
+        <SharedCheck text={text} host={host} Frame={Frame} />
+      </ErrorBoundary>
     </SafeAreaProvider>
   );
 }

@@ -8,12 +8,12 @@ const isJudgement = (reply) =>
   reply.phishingScore <= 100 &&
   typeof reply.reason === 'string';
 
-/** Sends only the normalised target: never the fragment, nor the message around a link. */
+/** Sends the normalised target and the codes of what was found: never the fragment, nor words. */
 export async function requestVerdict(scan, language) {
-  const { id, userId, type, source, normalizedTarget: target } = scan;
+  const { id, userId, type, source, normalizedTarget: target, evidence } = scan;
   const [createdAt, sentAt] = [scan.createdAt, Date.now()].map(isoTime);
   const reply = await callAsUser(userId, 'POST', '/scans/check', {
-    body: { id, target, type, source, language, createdAt, sentAt },
+    body: { id, target, type, source, language, createdAt, sentAt, evidence },
   });
   if (!isJudgement(reply)) throw new ApiError('refused');
   return reply;

@@ -11,26 +11,17 @@ const callHelpline = () =>
 const reportAt = (address) => () =>
   openInSystemBrowser(address).catch(() => showErrorToast(translate('leaving.noBrowser')));
 
-/** What someone who has been cheated should do, most urgent first. Keys are under `recovery`. */
-export const RECOVERY_STEPS = [
-  { key: 'bank' },
-  { key: 'helpline', action: { key: 'call', icon: 'phone', onPress: callHelpline } },
-  { key: 'password' },
-  { key: 'identity' },
-  {
-    key: 'report',
-    action: {
-      key: 'website',
-      icon: 'external-link',
-      onPress: reportAt('https://cybercrime.gov.in/'),
-    },
+/** The buttons of the recovery steps, by step. `label` is a text under `recovery`. */
+export const RECOVERY_ACTIONS = {
+  helpline: { label: 'call', icon: 'phone', onPress: callHelpline },
+  report: {
+    label: 'website',
+    icon: 'external-link',
+    onPress: reportAt('https://cybercrime.gov.in/'),
   },
-  {
-    key: 'reportSender',
-    action: {
-      key: 'chakshu',
-      icon: 'external-link',
-      onPress: reportAt('https://sancharsaathi.gov.in/sfc/'),
-    },
+  reportSender: {
+    label: 'chakshu',
+    icon: 'external-link',
+    onPress: reportAt('https://sancharsaathi.gov.in/sfc/'),
   },
-];
+};

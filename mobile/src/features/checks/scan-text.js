@@ -6,6 +6,11 @@ const DOTTED_WORD = /[^\s.]+(?:\.[^\s.]+)+/g;
 export const reasonOf = (scan, language) =>
   reasonText(scan.reasonKey, scan.reasonValues, language) ?? scan.reason;
 
+/** The verdict to act on. The phone's own warning counts as Risky, though it gives no badge. */
+export const cautionOf = (scan) => (scan.phoneWarning ? 'risky' : scan.verdict);
+
+export const mayHaveCheated = (scan) => ['risky', 'unknown'].includes(cautionOf(scan));
+
 /** A link that redirects opens on the site that was judged. Older scans have no `openUrl`. */
 export const addressToOpen = (scan) =>
   (scan.openUrl ?? scan.finalUrl ?? scan.normalizedTarget) + scan.fragment;

@@ -7,8 +7,9 @@ const WAITS_MS = 30 * 60 * 1000;
 
 /**
  * The latest thing to come from outside, until the app can show it. It is either
- * `{ link, source }`, to be checked, or `{ scanId }`, checked already. It is stored because the
- * system may end the app while its user fetches the sign-in code.
+ * `{ link, source }` or `{ input, source }` (an examined message), to be checked, or `{ scanId }`,
+ * checked already. It is stored because the system may end the app while its user fetches
+ * the sign-in code.
  */
 export const useArrival = create(
   persist(() => ({ arrival: null }), {

@@ -1,6 +1,6 @@
-import { errorText, readInput } from '@engine';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { errorText } from '@engine';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useLanguage } from '@/features/preferences/preferences.store';
@@ -9,15 +9,19 @@ import { readClipboard } from '@/lib/clipboard';
 import { resultRoute } from '@/lib/navigation';
 
 import { startCheck } from '../checks.service';
+import { examineText } from '../on-phone';
 
+/** `warned` is what was examined, while its warning shows. */
 export function useCheckForm() {
   const t = useTranslate();
   const language = useLanguage();
-  const [kind, setKind] = useState('link');
+  // In the route, so that a sender's Result can lead to the Link tab.
+  const kind = useLocalSearchParams().kind === 'email' ? 'email' : 'link';
   const [drafts, setDrafts] = useState({ link: '', email: '' });
-  // Either `{ key }` for a text of the app's, or `{ code }` for one of the engine's.
+  // `{ key }` for a text of the app's, or what the engine found in place of something to check.
   const [problem, setProblem] = useState(null);
-  const [isSaving, setIsSaving] = useState(false);
+  // Two taps can come before the state changes.
+  const isBusy = useRef(false);
   const text = drafts[kind];
 
   function setText(typed) {
@@ -28,7 +32,7 @@ export function useCheckForm() {
   function chooseKind(chosen) {
     setProblem(null);
     if (chosen === 'qr') router.push('/scanner');
-    else setKind(chosen);
+    else router.setParams({ kind: chosen });
   }
 
   async function paste() {
@@ -37,26 +41,27 @@ export function useCheckForm() {
     else setProblem({ key: 'check.nothingToPaste' });
   }
 
-  async function submit() {
-    if (isSaving) return;
-    const input = readInput(text, kind);
-    if (input.error) {
-      setProblem(text.trim() ? { code: input.error } : { key: `check.${kind}.empty` });
-      return;
-    }
-    setIsSaving(true);
-    try {
-      const scanId = await startCheck(input, 'manual');
-      Keyboard.dismiss();
-      setText('');
-      router.push(resultRoute(scanId));
-    } catch {
-      setProblem({ key: 'common.saveFailed' });
-    } finally {
-      setIsSaving(false);
-    }
+  async function check() {
+    if (!text.trim()) return setProblem({ key: `check.${kind}.empty` });
+    const input = await examineText(text, kind);
+    if (input.warning) Keyboard.dismiss();
+    if (input.error) return setProblem(input);
+    const scanId = await startCheck(input, 'manual');
+    Keyboard.dismiss();
+    setText('');
+    return router.push(resultRoute(scanId));
   }
 
-  const error = problem && (problem.key ? t(problem.key) : errorText(problem.code, language));
-  return { kind, chooseKind, text, setText, paste, submit, error };
+  async function submit() {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    await check().catch(() => setProblem({ key: 'common.saveFailed' }));
+    isBusy.current = false;
+  }
+
+  const warned = problem?.warning ? problem : null;
+  const error =
+    problem && !warned ? (problem.key ? t(problem.key) : errorText(problem.error, language)) : null;
+  const closeWarning = () => setProblem(null);
+  return { kind, chooseKind, text, setText, paste, submit, error, warned, closeWarning };
 }

@@ -8,16 +8,26 @@ import { copyText } from '@/lib/clipboard';
 import { browserRoute, goBack, resultRoute } from '@/lib/navigation';
 import { toastIfUnsaved } from '@/lib/unsaved';
 
-import { recheckScan, retryScan } from '../checks.service';
-import { addressToCopy, addressToOpen, deletionQuestion, verdictMessage } from '../scan-text';
+import { recheckScan, retryScan, startCheck } from '../checks.service';
+import {
+  addressToCopy,
+  addressToOpen,
+  cautionOf,
+  deletionQuestion,
+  verdictMessage,
+} from '../scan-text';
 import { queueDeletion } from '../scans.repository';
+import { useLeaveOnce } from './useLeaveOnce';
 import { useSystemBrowser } from './useSystemBrowser';
 
-export function useResultActions(scan) {
+export function useResultActions(scan, { isInSheet }) {
   const t = useTranslate();
   const language = useLanguage();
   const { ask, question } = useConfirmation();
   const openInSystemBrowser = useSystemBrowser(ask);
+  const leave = useLeaveOnce();
+  // On iOS whatever is pushed onto a sheet becomes a sheet too, which a swipe would close.
+  const goTo = isInSheet ? router.replace : router.push;
 
   async function share() {
     const message = verdictMessage(scan, t, language);
@@ -37,11 +47,14 @@ export function useResultActions(scan) {
   return {
     question,
     share,
-    openSecure: () => router.push(browserRoute(scan.id)),
-    openSystem: () => openInSystemBrowser(addressToOpen(scan), scan.verdict),
+    goBack,
+    openSecure: () => leave(() => goTo(browserRoute(scan.id))),
+    openSystem: () => openInSystemBrowser(addressToOpen(scan), cautionOf(scan)),
     copy: () => copyText(addressToCopy(scan)),
     retry: toastIfUnsaved(() => retryScan(scan)),
-    recheck: toastIfUnsaved(async () => router.replace(resultRoute(await recheckScan(scan)))),
+    recheck: () => leave(async () => router.replace(resultRoute(await recheckScan(scan)))),
+    checkOther: (link) => leave(async () => goTo(resultRoute(await startCheck(link, 'manual')))),
+    checkLinks: () => router.dismissTo({ pathname: '/check', params: { kind: 'link' } }),
     remove: toastIfUnsaved(remove),
   };
 }

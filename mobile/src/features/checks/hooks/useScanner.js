@@ -1,4 +1,3 @@
-import { readInput } from '@engine';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
@@ -9,11 +8,12 @@ import { scanFromURLAsync } from '@/lib/qr-camera';
 import { showErrorToast } from '@/lib/toast';
 
 import { startCheck } from '../checks.service';
+import { examineCodes } from '../on-phone';
 
 // On Android `data` is a display string, and `raw` is what the code really holds.
 const textOf = (barcode) => barcode.raw ?? barcode.data;
 
-/** `found` is null while looking, then `{ text }`, with `error` and `code` if it holds no link. */
+/** `found` is null while looking, then the code's `text` with what the engine made of it. */
 export function useScanner() {
   const t = useTranslate();
   const [found, setFound] = useState(null);
@@ -25,12 +25,11 @@ export function useScanner() {
     setFound(null);
   }
 
-  async function examine(text) {
-    const input = readInput(text, 'qr');
-    setFound({ text, error: input.error, code: input.code });
-    if (input.error) return;
+  async function examine(barcodes) {
     try {
-      router.replace(resultRoute(await startCheck(input, 'qr')));
+      const input = await examineCodes(barcodes.map(textOf));
+      setFound(input);
+      if (!input.error) router.replace(resultRoute(await startCheck(input, 'qr')));
     } catch {
       showErrorToast(t('common.saveFailed'));
       lookAgain();
@@ -40,15 +39,15 @@ export function useScanner() {
   function onBarcodeScanned(barcode) {
     if (!isLooking.current) return;
     isLooking.current = false;
-    examine(textOf(barcode));
+    examine([barcode]);
   }
 
   async function scanPicture() {
     isLooking.current = false;
     try {
       const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-      const [barcode] = canceled ? [] : await scanFromURLAsync(assets[0].uri, ['qr']);
-      if (barcode) return await examine(textOf(barcode));
+      const barcodes = canceled ? [] : await scanFromURLAsync(assets[0].uri, ['qr']);
+      if (barcodes.length > 0) return await examine(barcodes);
       if (!canceled) showErrorToast(t('scanner.noCodeInPicture'));
     } catch {
       showErrorToast(t('scanner.unreadablePicture'));

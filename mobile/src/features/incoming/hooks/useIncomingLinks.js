@@ -7,7 +7,7 @@ import { reportError } from '@/lib/crash-reports';
 import { showErrorToast } from '@/lib/toast';
 
 import { takeArrival, useArrival } from '../arrival.store';
-import { showArrival } from '../show-arrival';
+import { showArrival } from '../interception';
 
 // These routes are about to redirect, and would replace whatever had been put on top of them.
 const ON_THE_WAY_IN = [undefined, '(guest)', 'signed-in', '+not-found'];

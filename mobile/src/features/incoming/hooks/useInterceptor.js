@@ -10,7 +10,7 @@ import { translate } from '@/i18n';
 import { browserRoute } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
-import { cancelAutoOpen, useInterception } from '../interception.store';
+import { cancelAutoOpen, useInterception } from '../interception';
 import { useReturnToSender } from './useReturnToSender';
 
 /** A Safe link opens by itself only as the direct answer to the tap, with its user watching. */
@@ -51,15 +51,16 @@ function stageOf(scan) {
 
 /** `stage` is 'checking', 'judged', 'unchecked', or 'gone' when there is nothing to show. */
 export function useInterceptor() {
-  const { scanId, link, error } = useInterception();
+  const { scanId, link, refused } = useInterception();
   const scan = useScan(scanId);
   const isOpening = useAutoOpen(scan);
   useReturnToSender(scanId);
 
-  if (error) {
+  if (refused) {
     // A link that does not parse has no page to open.
-    const openAnyway = error === 'too-long' && (() => router.replace(routeForUncheckedLink(link)));
-    return { stage: 'unchecked', error, openAnyway };
+    const openAnyway =
+      refused.error === 'too-long' && (() => router.replace(routeForUncheckedLink(link)));
+    return { stage: 'unchecked', refused, openAnyway };
   }
   return {
     stage: isOpening ? 'checking' : stageOf(scan),

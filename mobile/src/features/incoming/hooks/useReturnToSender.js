@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { useInterception } from '../interception.store';
+import { useInterception } from '../interception';
 
 /**
  * Going back from a tapped link's screen, by any button, returns to the app where it was tapped.

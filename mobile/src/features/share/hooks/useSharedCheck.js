@@ -1,41 +1,40 @@
-import { readInput } from '@engine';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { retryScan, startCheck } from '@/features/checks/checks.service';
 import { useScan } from '@/features/checks/hooks/useScan';
+import { examineText } from '@/features/checks/on-phone';
 import { currentUserId, useUserId } from '@/features/session/session.store';
 
-/** Only the link goes further than this hook; the message around it is dropped here. */
+async function checkShared(text, host) {
+  const input = await examineText(text, 'share');
+  if (input.error) return { input };
+  if (currentUserId()) return { input, scanId: await startCheck(input, 'share') };
+  host.leaveForApp({ input, source: 'share' });
+  return { input };
+}
+
+/** Only the links and the findings go further than this hook; the message is dropped here. */
 export function useSharedCheck(text, host) {
-  const input = useMemo(() => readInput(text, 'share'), [text]);
   const isSignedIn = Boolean(useUserId());
-  const [started, setStarted] = useState({});
-  const scan = useScan(started.scanId);
+  const [{ input, scanId, fault }, setStarted] = useState({});
+  const scan = useScan(scanId);
 
   useEffect(() => {
-    if (input.error) return;
-    if (!currentUserId()) {
-      host.leaveForApp({ link: input.opens ?? input.target, source: 'share' });
-      return;
-    }
-    startCheck(input, 'share').then(
-      (scanId) => setStarted({ scanId }),
-      (error) => setStarted({ error }),
-    );
-  }, [input, host]);
+    checkShared(text, host).then(setStarted, (error) => setStarted({ fault: error }));
+  }, [text, host]);
 
   useEffect(() => {
     if (scan) host.handOverScan?.(scan);
   }, [scan, host]);
 
-  if (started.error) throw started.error;
+  if (fault) throw fault;
   return {
     input,
-    isSignedIn,
     scan,
+    mustSignIn: !isSignedIn && Boolean(input?.target),
     retry: () => retryScan(scan),
     openInApp() {
-      if (started.scanId) host.leaveForApp({ scanId: started.scanId });
+      if (scanId) host.leaveForApp({ scanId });
       host.openApp();
     },
   };
