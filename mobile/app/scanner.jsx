@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { CameraRefused } from '@/components/scanner/CameraRefused';
 import { CodeWithoutLink } from '@/components/scanner/CodeWithoutLink';
 import { Viewfinder } from '@/components/scanner/Viewfinder';
-import { useCameraAccess } from '@/features/checks/hooks/useCameraAccess';
-import { useScanner } from '@/features/checks/hooks/useScanner';
+import { useCameraAccess, useScanner } from '@/features/checks/hooks/useScanner';
 import { FixedScheme } from '@/theme/useTheme';
 
 export default function ScannerScreen() {

@@ -1,10 +1,11 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useTranslate } from '@/i18n';
+import { whenBackInTouch } from '@/lib/connection';
 import { resultRoute } from '@/lib/navigation';
-import { scanFromURLAsync } from '@/lib/qr-camera';
+import { pickPicture } from '@/lib/pick-picture';
+import { scanFromURLAsync, useCameraPermissions } from '@/lib/qr-camera';
 import { showErrorToast } from '@/lib/toast';
 
 import { startCheck } from '../checks.service';
@@ -12,6 +13,34 @@ import { examineCodes } from '../on-phone';
 
 // On Android `data` is a display string, and `raw` is what the code really holds.
 const textOf = (barcode) => barcode.raw ?? barcode.data;
+
+// Android's reader of pictures needs Google Play. This is how Expo spells MLKitUnavailable.
+const NO_READER = 'ERR_M_LKIT_UNAVAILABLE';
+
+/** `{ barcodes }`, or `{ problem }` with a text's key, or neither if no picture was chosen. */
+async function readPicture() {
+  let picture;
+  try {
+    picture = await pickPicture();
+    if (!picture) return {};
+    const barcodes = await scanFromURLAsync(picture, ['qr']);
+    return barcodes.length > 0 ? { barcodes } : { problem: 'noCodeInPicture' };
+  } catch (error) {
+    const isPhonesFault = !picture || error.code === NO_READER;
+    return { problem: isPhonesFault ? 'cannotReadPictures' : 'unreadablePicture' };
+  }
+}
+
+/** Asks once, and gives 'asking', 'granted' or 'denied'. */
+export function useCameraAccess() {
+  const [permission, , refresh] = useCameraPermissions({ request: true, get: false });
+
+  // Someone sent to Settings comes back with the answer changed.
+  useEffect(() => whenBackInTouch(refresh), [refresh]);
+
+  if (!permission) return 'asking';
+  return permission.granted ? 'granted' : 'denied';
+}
 
 /** `found` is null while looking, then the code's `text` with what the engine made of it. */
 export function useScanner() {
@@ -44,14 +73,9 @@ export function useScanner() {
 
   async function scanPicture() {
     isLooking.current = false;
-    try {
-      const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-      const barcodes = canceled ? [] : await scanFromURLAsync(assets[0].uri, ['qr']);
-      if (barcodes.length > 0) return await examine(barcodes);
-      if (!canceled) showErrorToast(t('scanner.noCodeInPicture'));
-    } catch {
-      showErrorToast(t('scanner.unreadablePicture'));
-    }
+    const { barcodes, problem } = await readPicture();
+    if (barcodes) return examine(barcodes);
+    if (problem) showErrorToast(t(`scanner.${problem}`));
     return lookAgain();
   }
 
