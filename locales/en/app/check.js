@@ -32,7 +32,8 @@ export default {
     fromPicture: 'From a picture',
     noCodeInPicture: 'No QR code was found in that picture.',
     unreadablePicture: 'That picture could not be read. Try a screenshot of the code.',
-    cannotReadPictures: 'This phone cannot read a code from a saved picture. Show the code on another screen and point the camera at it.',
+    cannotReadPictures:
+      'This phone cannot read a code from a saved picture. Show the code on another screen and point the camera at it.',
     deniedTitle: 'The camera is turned off',
     deniedBody:
       'We need the camera to read QR codes. No photo is taken or kept. Allow the camera in Settings, or choose a saved picture.',

@@ -36,6 +36,6 @@ function ShareRoot({ text, host }) {
  * `host` is what differs between the platforms: see features/share.
  */
 export function registerShareSheet(name, host) {
-  const ShareSheet = ({ text, url }) => <ShareRoot text={url ?? text} host={host} />;
+  const ShareSheet = ({ text, url }) => <ShareRoot text={url ?? text ?? ''} host={host} />;
   AppRegistry.registerComponent(name, () => ShareSheet);
 }
