@@ -32,6 +32,9 @@ test('the frame has an opaque origin, states its limits, and loses Safe when it 
 
   await button(page, 'Reload').click();
   await part(page, 'browser-banner-safe').waitFor();
+
+  await button(page, 'Close the secure browser').click();
+  await see(page, 'cannot erase a site');
 });
 
 test('a Risky page scrolls to its end, but runs no script and takes no typing until it is unlocked', async (t) => {
