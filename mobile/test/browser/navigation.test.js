@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import {
   FAMILIAR,
   GARDEN,
@@ -271,4 +273,51 @@ describe('a sign-in', () => {
     const unknown = startVisit({ url: FOR_AN_APP, verdict: 'unknown' });
     expect(unknown.shown.prompt.exit.trust).toBe('unproven');
   });
+});
+
+test.each(['android', 'ios'])('on %s, no order of events breaks the promises', (platform) => {
+  const SIGN_IN = `${LIBRARY}authorize?client_id=7&redirect_uri=notes-app:back`;
+  const page = fc.constantFrom(GARDEN, `${GARDEN}two`, LIBRARY, FAMILIAR, SCAM, SIGN_IN);
+  const link = fc.oneof(page, fc.constantFrom('tel:1930', `${GARDEN}a.apk`, 'http://10.0.0.1/'));
+  const verdict = fc.constantFrom('safe', 'unknown', 'risky', null);
+  const controls =
+    'accepted declined wentBack reloaded stopped unlockAsked realSiteChosen signInLeft touched commitOverdue noticeReviewed crashed';
+  const step = fc.oneof(
+    fc.constantFrom(...controls.split(' ')).map((type) => (visit) => visit.send(type)),
+    link.map((url) => (visit) => visit.ask(url)),
+    link.map((url) => (visit) => visit.arrive(url)),
+    link.map((url) => (visit) => visit.fire('onError', { url, code: -1202 })),
+    link.map((url) => (visit) => visit.put({ kind: 'download', url, name: 'a.pdf' })),
+    fc.constant((visit) => visit.put({ kind: 'confirm', text: 'Sure?' })),
+    fc.constant((visit) => visit.shown.view && visit.load()),
+    fc
+      .constantFrom('risky', 'unknown')
+      .map((one) => (visit) => visit.shown.url && visit.judge(one)),
+    fc
+      .tuple(page, verdict)
+      .map((scan) => (visit) => visit.send('checked', { scan: scanOf(...scan) })),
+  );
+  fc.assert(
+    fc.property(
+      page,
+      verdict,
+      fc.array(step, { maxLength: 30, size: 'max' }),
+      (url, first, steps) => {
+        const visit = startVisit({ platform, url, verdict: first });
+        let hasUnlocked = false;
+        for (const take of steps) {
+          const before = { ...visit.shown, links: visit.appLinks.length };
+          take(visit);
+          const { view, banner, prompt, isShowing, failure, ending, url: shown } = visit.shown;
+          hasUnlocked ||= prompt?.kind === 'unlock';
+          if (view?.isLookOnly && banner) expect(['risky', 'ledHere']).toContain(banner.kind);
+          if (shown === SCAM && !hasUnlocked) expect(view.isLookOnly).toBe(true);
+          if (visit.appLinks.length > before.links) expect(before.prompt.kind).toBe('handoff');
+          // There is always a page, a load, a question or an explanation.
+          expect(Boolean(isShowing || view || prompt || failure || ending)).toBe(true);
+        }
+      },
+    ),
+    { seed: 3, numRuns: 60 },
+  );
 });
