@@ -7,7 +7,7 @@ import { readEntry } from './read-entry.js';
 import { readList } from './read-list.js';
 
 // Many short reads and writes, in index order, so that a running server's own get their turn.
-const RANGES = 64;
+const RANGE_SIZE = 10_000;
 const BATCH_SIZE = 5000;
 const FILE_PROBLEMS = {
   EACCES: 'you may not read it',
@@ -47,55 +47,59 @@ async function readFingerprints(filePath) {
   return list;
 }
 
-/** Groups fingerprints by the range of the index in which they lie. */
-function byRange(fingerprints) {
-  const ranges = Array.from({ length: RANGES }, () => []);
-  for (const each of fingerprints)
-    ranges[Math.floor(each / (FINGERPRINT_COUNT / RANGES))].push(each);
-  return ranges;
-}
+// The fingerprints are integers that we made, and binding each would take most of an import's time.
+const insert = (listId, batch) => sql`
+  insert into blocklist_entries values ${sql.raw(batch.map((each) => `(${each},${listId})`).join())}
+  on conflict do nothing`;
+const remove = (listId, batch) => sql`
+  delete from blocklist_entries
+  where list_id = ${listId} and fingerprint in (${sql.raw(batch.join())})`;
 
-async function inBatches(fingerprints, write) {
-  for (let start = 0; start < fingerprints.length; start += BATCH_SIZE) {
-    await write(fingerprints.slice(start, start + BATCH_SIZE));
+const lacking = (held, fingerprints) => [...fingerprints].filter((each) => !held.has(each));
+
+async function inBatches(db, statement, listId, fingerprints) {
+  const sorted = fingerprints.sort((one, other) => one - other);
+  for (let start = 0; start < sorted.length; start += BATCH_SIZE) {
+    await statement(listId, sorted.slice(start, start + BATCH_SIZE)).execute(db);
   }
 }
 
-/** Makes the list hold just these fingerprints. Counts the `entries` that are new and that stay. */
-async function replaceContents(db, listId, { entries = [], others = [] }) {
-  // These are integers that we made, and binding each one would take most of an import's time.
-  const insert = (batch) => {
-    const rows = sql.raw(batch.map((each) => `(${each},${listId})`).join());
-    return sql`insert into blocklist_entries values ${rows} on conflict do nothing`.execute(db);
-  };
-  const remove = (batch) =>
-    sql`
-      delete from blocklist_entries where list_id = ${listId} and fingerprint in (${sql.raw(batch.join())})
-    `.execute(db);
+/** Cuts the index into ranges of a size that is quick to read, each with its part of the list. */
+async function rangesOf(db, { entries = [], others = [] }) {
+  const { stored } = await db
+    .selectFrom('blocklistEntries')
+    .select(({ fn }) => fn.countAll().as('stored'))
+    .executeTakeFirstOrThrow();
+  const count = 1 + Math.floor((stored + entries.length + others.length) / RANGE_SIZE);
+  const width = Math.ceil(FINGERPRINT_COUNT / count);
+  const ranges = Array.from({ length: count }, (_, at) => ({
+    from: at * width,
+    to: (at + 1) * width,
+    entries: [],
+    others: [],
+  }));
+  const rangeOf = (fingerprint) => ranges[(fingerprint - (fingerprint % width)) / width];
+  for (const each of entries) rangeOf(each).entries.push(each);
+  for (const each of others) rangeOf(each).others.push(each);
+  return ranges;
+}
 
+/** Makes the list hold just these fingerprints. Counts the `entries` that are new and that stay. */
+async function replaceContents(db, listId, contents) {
   const counts = { added: 0, kept: 0 };
-  const othersByRange = byRange(others);
-  for (const [range, entriesHere] of byRange(entries).entries()) {
+  for (const { from, to, entries, others } of await rangesOf(db, contents)) {
     const rows = await db
       .selectFrom('blocklistEntries')
       .select('fingerprint')
       .where('listId', '=', listId)
-      .where('fingerprint', '>=', (range * FINGERPRINT_COUNT) / RANGES)
-      .where('fingerprint', '<', ((range + 1) * FINGERPRINT_COUNT) / RANGES)
+      .where('fingerprint', '>=', from)
+      .where('fingerprint', '<', to)
       .execute();
     const stored = new Set(rows.map((row) => row.fingerprint));
-    const wanted = new Set(entriesHere);
-    for (const each of wanted) counts[stored.has(each) ? 'kept' : 'added'] += 1;
-    for (const each of othersByRange[range]) wanted.add(each);
-
-    await inBatches(
-      Array.from(Float64Array.from([...wanted].filter((each) => !stored.has(each))).sort()),
-      insert,
-    );
-    await inBatches(
-      [...stored].filter((each) => !wanted.has(each)),
-      remove,
-    );
+    for (const each of new Set(entries)) counts[stored.has(each) ? 'kept' : 'added'] += 1;
+    const wanted = new Set([...entries, ...others]);
+    await inBatches(db, insert, listId, lacking(stored, wanted));
+    await inBatches(db, remove, listId, lacking(wanted, stored));
   }
   return counts;
 }

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { readdirSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { runCommand, startServeCommand } from '../support/command.js';
+import { runCommand } from '../support/command.js';
 import { scratchFolder } from '../support/databases.js';
 
 test('a mistake is one plain message and a failing exit code', async () => {
@@ -35,7 +37,10 @@ test('announce and blocklist refuse a folder in which no server keeps its data',
 });
 
 test('serve says when its port is taken', async (t) => {
-  const { port } = new URL((await startServeCommand(t)).url);
+  const other = createServer().listen(0, '127.0.0.1');
+  t.after(() => other.close());
+  await once(other, 'listening');
+  const port = String(other.address().port);
   const { exitCode, stderr } = await runCommand(['serve', '--port', port]);
   assert.deepEqual(
     [exitCode, stderr],

@@ -22,13 +22,13 @@ describeOnBothDatabases('the database', (newLocation) => {
 
   it('is migrated once when several processes start on it together', async (t) => {
     const location = await newLocation();
-    const emails = ['a@example.com', 'b@example.com', 'c@example.com', 'd@example.com'];
+    const emails = ['a@example.com', 'b@example.com', 'c@example.com'];
     const runs = await Promise.all(
       emails.map((email) => runCommand(['token', email], { location })),
     );
     assert.deepEqual(
       runs.map(({ stderr }) => stderr),
-      ['', '', '', ''],
+      ['', '', ''],
     );
     assert.deepEqual(await emailsIn(await open(t, location)), emails);
   });

@@ -6,11 +6,11 @@ import pg from 'pg';
 import { openDatabase } from '../../database/database.js';
 import { sqliteFile } from '../../database/location.js';
 import { apiClient } from '../support/api.js';
-import { runCommand, startServeCommand, tokenFor } from '../support/command.js';
+import { runCommand, startServeCommand } from '../support/command.js';
 import { describeOnPostgres, scratchFolder } from '../support/databases.js';
 import { freePort } from '../support/free-port.js';
 import { startRelay } from '../support/relay.js';
-import { startServer } from '../support/server.js';
+import { newToken, startServer } from '../support/server.js';
 import { visitSignIn } from '../support/sign-in-page.js';
 
 const SHORT_WAITS = { lockWaitMs: 100, answerWaitMs: 1000 };
@@ -23,7 +23,7 @@ function assertUnavailable({ status, body, headers }) {
 describeOnPostgres('a server that loses its database', (newLocation) => {
   it('answers 503, signs nobody out, and carries on when it returns', async (t) => {
     const location = await newLocation();
-    const token = await tokenFor('asha@example.com', { location });
+    const token = await newToken(location);
     const relay = await startRelay(t, location.databaseUrl);
     const server = await startServeCommand(t, { location: { databaseUrl: relay.databaseUrl } });
     const phone = apiClient(server.url, token);

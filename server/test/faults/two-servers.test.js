@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { apiClient } from '../support/api.js';
-import { startServeCommand, tokenFor } from '../support/command.js';
+import { startServeCommand } from '../support/command.js';
 import { describeOnPostgres } from '../support/databases.js';
+import { newToken, startServer } from '../support/server.js';
 import { visitSignIn } from '../support/sign-in-page.js';
 
 describeOnPostgres('two servers on one database', (newLocation) => {
+  /** One is in a process of its own, so that they can share nothing but the database. */
   async function startBoth(t, env) {
     const options = { location: await newLocation(), env };
-    const servers = await Promise.all([
-      startServeCommand(t, options),
-      startServeCommand(t, options),
-    ]);
-    const token = await tokenFor('asha@example.com', options);
+    const servers = await Promise.all([startServeCommand(t, options), startServer(t, options)]);
+    const token = await newToken(options.location);
     return { servers, phones: servers.map(({ url }) => apiClient(url, token)) };
   }
 

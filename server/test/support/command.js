@@ -7,13 +7,19 @@ import { outputMatching } from './output.js';
 
 export const BIN = fileURLToPath(new URL('../../bin.js', import.meta.url));
 
+// Under the suite's runner, which says why it sets this.
+const QUICK_FLAGS = process.execArgv.filter((flag) => flag === '--no-opt');
+
 /** Sees only the given settings, never those of whoever runs the tests. */
 export function spawnCommand(
   args,
   { location = { dataDir: scratchFolder() }, env, cwd, bin = BIN } = {},
 ) {
   const settings = { DATA_DIR: location.dataDir, DATABASE_URL: location.databaseUrl, OFFLINE: '1' };
-  return spawn(process.execPath, [bin, ...args], { cwd, env: { ...settings, ...env } });
+  return spawn(process.execPath, [...QUICK_FLAGS, bin, ...args], {
+    cwd,
+    env: { ...settings, ...env },
+  });
 }
 
 async function outcomeOf(child) {

@@ -1,10 +1,18 @@
 import { openSession } from '../../accounts/sessions.js';
 import { createAnalyser } from '../../analysis/analyser.js';
 import { buildApp } from '../../app.js';
+import { withDatabase } from '../../commands/with-database.js';
 import { openDatabase } from '../../database/database.js';
 import { readSettings } from '../../settings.js';
 import { apiClient } from './api.js';
 import { scratchFolder } from './databases.js';
+
+/** A token for a server that is yet to start, or that runs in another process. */
+export const newToken = (location) =>
+  withDatabase(
+    location,
+    async (db) => (await openSession(db, { email: 'asha@example.com' })).token,
+  );
 
 /**
  * The real server in this process, on loopback, until the test `t` ends. Unless told otherwise it
