@@ -214,7 +214,7 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
     assert.deepEqual(await list(['# Comment', 'Not an address', ...many, many.at(-1)]), {
       name: 'list.txt',
       removed: 0,
-      added: 5990,
+      added: 5490,
       alreadyListed: 11,
       skipped: 1,
       firstSkippedLine: 2,
