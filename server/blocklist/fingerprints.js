@@ -8,6 +8,7 @@ export const FINGERPRINT_COUNT = 2 ** 52;
 const fingerprint = (kind, text) =>
   Number.parseInt(hash('sha256', `${kind} ${text.normalize()}`).slice(0, 13), 16);
 
+// Not the engine's longer list, which may change: this one decides what is stored.
 const TRACKING = /^(?:utm_\w+|fbclid|gclid|msclkid|igsh(?:id)?|usp)(?:=|$)/i;
 
 const withoutWww = (host) => host.replace(/^www\.(?=.*\.)/, '');

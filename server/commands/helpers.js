@@ -13,6 +13,7 @@ const BATCHES_EACH = 2;
 function startHelper(options) {
   const worker = new Worker(new URL(import.meta.url), {
     workerData: options,
+    execArgv: [],
     resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
   const waiting = [];
