@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '9ea59011';
+export const RULES_VERSION = '851ed0b5';
