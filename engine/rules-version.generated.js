@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '851ed0b5';
+export const RULES_VERSION = '4df37f86';

@@ -155,6 +155,7 @@ export const INDIAN_BRANDS = [
   ['Max Fashion', 'maxfashion.in maxfsn.in', '*maxfashion'],
   ['IndiaMART', 'indiamart.com goim.in', '*indiamart'],
   ['Ola', 'olacabs.com olaca.bs', 'olacabs'],
+  ['Vedantu', 'vedantu.com vdnt.in', '*vedantu'],
   ['DMart', 'dmart.in dmartindia.com', '*dmart'],
   ['BigBasket', 'bigbasket.com', 'bigbasket'],
   ['Blinkit', 'blinkit.com', 'blinkit'],

@@ -15,7 +15,7 @@ export const BUSINESS_SHORTENERS = hosts(
   indmrt.in ir-ctc.in jbo.ng lmgi.in lskt.in mynt.to nobr.kr peasy.in
   shsp.in snpdl.in swig.gy tsky.in xbees.in`,
   // Coaching
-  `byju.me edsm.in edsm.me npfs.in testbk.co tstbk.co uncd.me vdnt.in`,
+  `byju.me edsm.in edsm.me npfs.in testbk.co tstbk.co uncd.me`,
   // Firms that send messages for others
   `1kx.in 1rp.in 9m.io acs4.tc clgd.in cmys.in cplry.com ctml.in db1.in eej.at f49.bz gi9.in gmg.im
   gs.im klr.bz m9m.in mnge.co msg.gd msg.mn nmc.sg nsm.sg owsms.in rml.fm rml.lu rtxt.in shrtsms.in
