@@ -1,87 +1,104 @@
-// Reads everything that a person brought, where it is: the words never leave this function.
+// Reads everything that a person brought, on their own device. Of a message's words and a sender's
+// name, only codes come out.
 
 import { readDangerousCode } from './facts/dangerous-code.js';
 import { findPayment } from './facts/payment-link.js';
 import { withoutInvisible } from './input/clean-text.js';
 import { readWhole } from './input/read-input.js';
+import { judgeEmail } from './judge-email.js';
 import { DANGER, weighLink, weighLinks } from './message/links.js';
 import { codeWarning, isAlarm, paymentWarning, scamWarning } from './message/warning.js';
-import { toEvidence } from './signals/evidence.js';
+import { toEvidence, withEvidence } from './signals/evidence.js';
 import { judgeWords } from './signals/message.js';
-import { claimsOfName } from './signals/sender-name.js';
+import { claimOfName } from './signals/sender-name.js';
+import { RISKY_FROM } from './verdict.js';
 
 // More would not fit a screen. The rest are the least dangerous, and still count for the verdict.
 const MOST_OTHER_LINKS = 10;
 const OTHER_ENTRY = { link: 'email', email: 'link' };
-
-// Not a spread: V8 takes microseconds over one that goes on to add a field, and every link is here.
-const toCheck = (input, otherLinks = [], evidence) =>
-  Object.assign({}, input, { otherLinks }, evidence && { evidence });
+const FROM_LINE = /^[ >]{0,9}from ?:.*@.*$/im;
 
 const isDoubtful = ({ danger }) => danger >= DANGER.unknown;
-const asOtherLink = (link) => ({ ...link.input, isDoubtful: isDoubtful(link) });
 
-function withWarning(input, entry, warning, code = input.code) {
+function toCheck(input, evidence, others = []) {
+  const otherLinks = others
+    .slice(0, MOST_OTHER_LINKS)
+    .map((link) => ({ ...link.input, isDoubtful: isDoubtful(link) }));
+  // Not a spread: V8 takes microseconds over one that goes on to add a field, and every link is here.
+  return Object.assign({}, input, evidence ? { otherLinks, evidence } : { otherLinks });
+}
+
+function toWarn(input, entry, warning, payment) {
   const error = input.error === 'not-web-link' ? input.error : 'no-link';
-  const kept = code ?? (entry === 'qr' ? { kind: 'text' } : undefined);
-  return { error, ...(kept && { code: kept }), warning };
+  const code = payment ?? (entry === 'qr' ? { kind: 'text' } : null);
+  return code ? { error, code, warning } : { error, warning };
+}
+
+function examineSender({ input, senderName }, links) {
+  const claim = senderName && claimOfName(senderName, input.target);
+  return toCheck(input, claim && toEvidence([claim.code], claim.brand), links);
+}
+
+/** The sender of an email that was pasted whole, if that is the thing to check. */
+function senderOfPasted(text, links) {
+  const sender = readWhole(FROM_LINE.exec(text)?.[0].replace(/^[ >]+/, ''), 'email');
+  if (sender.input.error) return null;
+  const examined = examineSender(sender, links);
+  const { phishingScore } = withEvidence(judgeEmail(examined.target), examined.evidence);
+  const outweighsLinks = phishingScore >= RISKY_FROM && links[0]?.danger !== DANGER.risky;
+  return links.length === 0 || outweighsLinks ? examined : null;
 }
 
 function warningFor({ code, payment, words }) {
   if (code) return codeWarning(code);
-  if (payment) return paymentWarning(payment, words.promisesMoney || words.isScam);
+  if (payment) return paymentWarning(payment, words.promisesMoney);
   if (!words.isScam) return null;
   return scamWarning(words.tactics[0], words.destinations.includes('personal-number'));
 }
 
-function evidenceFor({ code, payment, words }, links, hasUnread) {
-  const hasDoubtfulOther = hasUnread || links.slice(1).some(isDoubtful);
+function evidenceFor({ code, payment, words }, { links, hasUnread }) {
   const findings = [
     ...words.tactics,
     ...words.destinations,
+    words.isDoubtful && 'doubtful-wording',
     code?.kind,
     payment && (words.promisesMoney ? 'pay-to-receive' : 'asks-payment'),
     links.some(({ isUnclear }) => isUnclear) && 'unclear-link',
-    hasDoubtfulOther && 'other-link-doubtful',
+    (hasUnread || links.slice(1).some(isDoubtful)) && 'other-link-doubtful',
   ];
   return toEvidence(findings, words.brand);
 }
 
 function examineMessage({ input, message }, entry, text) {
-  const { links, hasUnread } = weighLinks(message.links);
-  // A device-linking code may be written as a link, so it is looked for in the whole text.
   const anywhere = readDangerousCode(text);
-  const isLinking = anywhere?.kind === 'device-link';
-  const found = {
-    code: isLinking ? anywhere : anywhere && readDangerousCode(message.prose),
-    payment: input.code?.kind === 'upi' ? input.code : findPayment(message.prose),
-    words: judgeWords(message.prose, links),
-  };
-  if (links.length > 0 && !isLinking) {
-    const otherLinks = links.slice(1, 1 + MOST_OTHER_LINKS).map(asOtherLink);
-    return toCheck(links[0].input, otherLinks, evidenceFor(found, links, hasUnread));
-  }
-  const warning = warningFor(found);
-  if (warning) return withWarning(input, entry, warning, found.payment ?? input.code);
-  const isProse = input.error === 'invalid-link' && /\s\S+\s/.test(text);
-  return isProse ? { error: 'no-link' } : input;
-}
+  // A device-linking code may be written as a link, which must not be offered for opening.
+  if (anywhere?.kind === 'device-link') return toWarn(input, entry, codeWarning(anywhere));
 
-function examineSender({ input, senderName }) {
-  const claims = senderName ? claimsOfName(senderName, input.target) : [];
-  const codes = claims.map(({ code }) => code);
-  return toCheck(input, [], toEvidence(codes, claims.find(({ brand }) => brand)?.brand));
+  const weighed = weighLinks(message.links);
+  const [first, ...others] = weighed.links;
+  const found = {
+    code: anywhere && readDangerousCode(message.prose),
+    payment: input.code?.kind === 'upi' ? input.code : findPayment(message.prose),
+    words: judgeWords(message.prose, weighed.links),
+  };
+  const warning = first ? null : warningFor(found);
+  if (warning) return toWarn(input, entry, warning, found.payment);
+  const sender = senderOfPasted(text, weighed.links);
+  if (sender) return sender;
+  if (first) return toCheck(first.input, evidenceFor(found, weighed), others);
+  // Three words or more were never meant as a link.
+  return input.error === 'invalid-link' && /\s\S+\s/.test(text) ? { error: 'no-link' } : input;
 }
 
 function examineAs(text, entry) {
   const whole = readWhole(text, entry);
   const { input, message } = whole;
-  if (message) return examineMessage(whole, entry, withoutInvisible(text));
+  if (message) return examineMessage(whole, entry, withoutInvisible(String(text)));
   if (input.code?.kind === 'upi') return { ...input, warning: paymentWarning(input.code, false) };
   if (input.error) return input;
   if (input.type === 'email') return examineSender(whole);
   const code = readDangerousCode(input.opens);
-  return code ? withWarning(input, entry, codeWarning(code)) : toCheck(input);
+  return code ? toWarn(input, entry, codeWarning(code)) : toCheck(input);
 }
 
 /**
@@ -92,33 +109,35 @@ export function examine(text, entry) {
   const examined = examineAs(text, entry);
   if (!examined.error || examined.warning || !(entry in OTHER_ENTRY)) return examined;
   const otherwise = examineAs(text, OTHER_ENTRY[entry]);
-  return otherwise.error && !otherwise.warning ? examined : otherwise;
+  const isBetter = !otherwise.error || otherwise.warning;
+  return isBetter ? otherwise : examined;
 }
 
-function dangerOf(examined) {
-  if (examined.warning) return isAlarm(examined.warning) ? DANGER.risky + 1 : DANGER.unknown + 0.5;
-  if (examined.type !== 'url') return -1;
-  const { danger } = weighLink(examined);
-  return examined.evidence ? Math.max(danger, DANGER.unknown) : danger;
+/** A payment comes before a doubtful link, since a sticker over a shop's code is just that. */
+function dangerOf({ type, warning, evidence, target }) {
+  if (warning) return isAlarm(warning) ? DANGER.risky + 1 : DANGER.unknown + 0.5;
+  if (type !== 'url') return -1;
+  return Math.max(weighLink({ target }).danger, evidence ? DANGER.unknown : 0);
 }
 
 /** Examines every code of one picture, and gives the most dangerous with its `text`. */
 export function examineCodes(texts) {
-  const [first, ...rest] = [...new Set(texts)]
-    .map((text, at) => {
-      const examined = examine(text, 'qr');
-      return { text, at, examined, danger: dangerOf(examined) };
-    })
+  const [{ text, examined }, ...rest] = texts
+    .map((each) => ({ text: each, examined: examine(each, 'qr') }))
+    .map((code, at) => ({ ...code, at, danger: dangerOf(code.examined) }))
     .sort((one, other) => other.danger - one.danger || one.at - other.at);
-  const { text, examined } = first;
   if (examined.error) return { ...examined, text };
 
-  const others = rest
-    .filter((other) => other.examined.type === 'url' && other.examined.target !== examined.target)
-    .flatMap(({ examined: { otherLinks, evidence, ...input }, danger }) => [
-      asOtherLink({ input, danger }),
-      ...otherLinks,
-    ]);
-  const otherLinks = [...examined.otherLinks, ...others].slice(0, MOST_OTHER_LINKS);
-  return { ...examined, otherLinks, text };
+  const byTarget = new Map(examined.otherLinks.map((link) => [link.target, link]));
+  for (const code of rest.filter((each) => each.examined.type === 'url')) {
+    const { type, target, opens, raw, otherLinks } = code.examined;
+    const links = [{ type, target, opens, raw, isDoubtful: isDoubtful(code) }, ...otherLinks];
+    for (const link of links) if (!byTarget.has(link.target)) byTarget.set(link.target, link);
+  }
+  byTarget.delete(examined.target);
+  const others = [...byTarget.values()];
+  const combined = { ...examined, otherLinks: others.slice(0, MOST_OTHER_LINKS), text };
+  if (!others.some((link) => link.isDoubtful)) return combined;
+  const findings = new Set([...(examined.evidence?.findings ?? []), 'other-link-doubtful']);
+  return { ...combined, evidence: { ...examined.evidence, findings: [...findings] } };
 }

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '4df37f86';
+export const RULES_VERSION = 'd23e314e';

@@ -6,7 +6,7 @@ import { CERTAINTY, certaintyOf, withoutGluedText } from './bare-name.js';
 const BETWEEN_WORDS = /([\s"<>`«»।॥\u2013-\u2027\u2190-\u2bff、，！？「」\ud800-\udfff]+)/;
 const ANY_SCHEME = /https?:[/\\]{1,2}|[a-z]:\/\//i;
 const HOST_RUN = /[a-z0-9\u00c0-\u1fff][a-z0-9\u00c0-\u1fff\u200c-\u200d.@_-]*/gi;
-const PATH_OR_PORT = /^(?:\/[a-z0-9?#]|:\d|\?\w+=)/i;
+const PATH_OR_PORT = /^(?:\/[\w?#+@~%]|:\d|\?\w+=)/i;
 // Where one word holds two links, as in a list or in Markdown's [label](target).
 const BEFORE_NEXT_LINK = /([,;|)\]])(?=\(?(?:https?:\/\/|www\.))|(\])(?=\()/gi;
 const SENTENCE_MARKS = ".,;:!?'*|。";
@@ -79,12 +79,14 @@ function linksIn(word, openMarkup, wordBefore) {
 const REST_OF_HOST = /^[.-][a-z0-9][a-z0-9.-]*\.[a-z]{2,}(?:[/?]|\W?$)|^\.[a-z]{2,}\//;
 const REST_OF_PATH =
   /^(?:[/?&=%#_]\w|[a-z0-9][\w%+-]+[/=?&][\w%/-]{2}|[a-z]+:\/\/(?!$)|(?=[\w-]*\d)(?=[\w-]*[a-z])[\w-]{6,}$)/;
+const SHORT_CODE = /^(?=.*(?:\d[a-zA-Z]|[a-z][A-Z\d]|\d{10}))[\w-]{5,}$/;
 
 /** Whether `next` is the other half of a link that a mail program or a screenshot broke in two. */
 function continues(word, gap, next) {
   if (!/^[ \t]*(?:\r?\n[ \t>]*)?$/.test(gap) || /^(?:https?:|www\.)/i.test(next)) return false;
   if (REST_OF_HOST.test(next)) return /[a-z0-9]$/i.test(word);
   if (/^(?:https?:\/\/)?[\w.-]+-$/i.test(word) && /^[a-z0-9-]+\.[a-z]/i.test(next)) return true;
+  if (/^(?:https?:\/\/)?[\w.-]+\/$/i.test(word) && SHORT_CODE.test(next)) return true;
   if (!gap.includes('\n')) return false;
   if (/[-=&%_]$/.test(word)) return /^\w/.test(next);
   return /[\w/?]$/.test(word) && REST_OF_PATH.test(next);

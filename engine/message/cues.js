@@ -60,11 +60,7 @@ function filterByNeighbour(positions, others, reach, isWanted) {
   });
 }
 
-/**
- * Whether a pattern such as "harm account:8 -finished:12" is met: the first cue, with each of the
- * others within so many words of it (anywhere, if no number is given) or, after a minus, not.
- */
-export function meets(cues, pattern) {
+function meetsOne(cues, pattern) {
   const [first, ...conditions] = pattern.split(' ');
   let positions = cues.get(first) ?? [];
   for (const condition of conditions) {
@@ -74,3 +70,9 @@ export function meets(cues, pattern) {
   }
   return positions.length > 0;
 }
+
+/**
+ * Whether one of the patterns is met. In "harm account:8 -finished:12", the first cue must
+ * have each of the others within so many words (anywhere, with no number) or, after a minus, not.
+ */
+export const meets = (cues, patterns) => patterns.some((pattern) => meetsOne(cues, pattern));

@@ -27,7 +27,7 @@ export function weighLink(input) {
 
 /**
  * What `findLinks` found, once each and weighed: the most dangerous first, and otherwise the
- * surest and the earliest. `hasUnread` if one of them was too long to read.
+ * surest and the earliest. `hasUnread` if one of them could not be read.
  */
 export function weighLinks(found) {
   const byTarget = new Map();
@@ -35,7 +35,7 @@ export function weighLinks(found) {
   for (const { link, certainty, isUnclear } of found) {
     if (certainty === CERTAINTY.guess && !imitatesBrand(link)) continue;
     const input = readLink(link);
-    hasUnread ||= input.error === 'too-long';
+    hasUnread ||= input.error !== undefined && certainty === CERTAINTY.certain;
     if (input.error) continue;
     const weighed = byTarget.get(input.target) ?? { ...weighLink(input), at: byTarget.size };
     byTarget.set(input.target, {

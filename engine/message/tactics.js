@@ -1,34 +1,40 @@
-// What scams do, as patterns of cues (see `meets` in cues.js), the most telling first.
-// One that `standsAlone` is worth a warning even where the message gives no way to answer it.
+// What scams do, as patterns of cues (see `meets` in cues.js), the most telling first. Honest firms
+// also do what is under `patterns`; what is under `alone` is a scam with nothing more to go on.
 
 import { meets } from './cues.js';
 
 const TACTICS = [
   {
     code: 'police-threat',
-    standsAlone: true,
-    patterns: [
-      'digitalArrest addressed',
-      'accusation police:20 addressed:15',
-      'accusation parcel:8 addressed:10',
+    alone: [
+      'digitalArrest accused',
+      'accusation police:20 accused:15',
+      'accusation parcel:8 accused:12',
     ],
   },
   {
     code: 'remote-control',
-    standsAlone: true,
-    patterns: ['remoteApp bankMatter', 'install secret:10 disclose:8 bankMatter -refusal:10'],
+    alone: [
+      'remoteApp bankMatter',
+      'remoteApp disclose code',
+      'install code:10 disclose:8 bankMatter -refusal:10',
+    ],
   },
   {
     code: 'otp-request',
-    standsAlone: true,
-    patterns: ['disclose secret:5 -refusal:3 -handover'],
+    alone: [
+      'disclose secret:5 -refusal:3 -handover',
+      'disclose secret byMistake -refusal:3',
+      'disclose code:5 byMistake -refusal:3',
+      'disclose code:5 bankMatter -refusal:3 -handover -routine',
+    ],
   },
   { code: 'power-threat', patterns: ['cutOff supply:10 addressed -planned'] },
   {
     code: 'kyc-demand',
     patterns: [
       'kyc renew:6 harm -finished:4',
-      'kyc renew:5 urgent -finished:6 -advert',
+      'kyc renew:5 urgent -finished -advert',
       'kyc renew:5 intrusion',
       'kyc receive:12 verify -advert -routine',
     ],
@@ -36,7 +42,8 @@ const TACTICS = [
   {
     code: 'account-threat',
     patterns: [
-      'harm account:8 addressed:12 -finished:10 -automatedLine -planned -advert',
+      'harm account:8 addressed:12 -finished:14 -automatedLine -planned -advert',
+      'harm account:8 addressed:12 urgent:8 -finished:6 -automatedLine -planned',
       'intrusion verify addressed -advert -automatedLine',
     ],
   },
@@ -45,13 +52,14 @@ const TACTICS = [
   { code: 'refund-lure', patterns: ['refund claim:10 addressed -advert -finished'] },
   {
     code: 'prize-lure',
+    alone: ['won lottery:12', 'won fee'],
     patterns: [
       'won prize:12 -advert',
       'won money:6 -advert',
       'won prize:12 mobile',
-      'won fee',
       'won premiumRate',
       'points toCash:14 addressed -advert',
+      'points claim:14 urgent mobile -advert',
     ],
   },
   {
@@ -63,12 +71,12 @@ const TACTICS = [
     patterns: [
       'job earn:15 daily:20',
       'job earn:15 money:15 -advert',
-      'earn daily:6 number:4 -advert',
       'job daily:15 money:15',
+      'earn daily:6 number:4 -advert',
     ],
   },
   { code: 'loan-lure', patterns: ['loan noChecks:14 -advert'] },
-  { code: 'relative-in-need', standsAlone: true, patterns: ['newNumber relative needsMoney'] },
+  { code: 'relative-in-need', alone: ['newNumber relative needsMoney'] },
 ];
 
 /** Stands in for a tactic where only the word model objects. */
@@ -76,5 +84,10 @@ export const SCAM_WORDING = 'scam-wording';
 
 export const TACTIC_CODES = [...TACTICS.map(({ code }) => code), SCAM_WORDING];
 
-export const tacticsIn = (cues) =>
-  TACTICS.filter(({ patterns }) => patterns.some((pattern) => meets(cues, pattern)));
+/** The tactics among a message's cues, as `{ code, standsAlone }`. */
+export function tacticsIn(cues) {
+  return TACTICS.flatMap(({ code, alone = [], patterns = [] }) => {
+    const standsAlone = meets(cues, alone);
+    return standsAlone || meets(cues, patterns) ? [{ code, standsAlone }] : [];
+  });
+}

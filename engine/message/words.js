@@ -9,7 +9,7 @@ export const MARKS = { mobile: '#mobile', phone: '#phone', email: '#email', numb
 const APP_LINK = /\b[a-z][a-z0-9]{1,30}:\/\/\S+/g;
 const EMAIL = /@[a-z0-9-]+(?:\.[a-z0-9-]+)+/g;
 const SHORT_CODE = /\b(?:txt|text|send|reply)\b[^.\n]{0,30}? (?:to|2) (?:no:? ?)?\d{5}\b/g;
-const LONG_NUMBER = /\+?\d(?:[ -]?\d){7,}/g;
+const LONG_NUMBER = /\+?\b\d(?:[ -]?\d){8,}|\d{10,}/g;
 // An Indian mobile number with or without its prefix, or any number abroad.
 const MOBILE = /^(?:(?:\+?91|0)?[6-9]\d{9}|\+(?!91)\d{10,13})$/;
 const TOLL_FREE = /^(?:\+?91)?18[06]0/;
@@ -20,10 +20,11 @@ const TOKEN =
   /[a-z]+|[\u0900-\u0963\u0970-\u0dff]+|\d[\d,]*(?:\.\d+)?|#(?:mobile|phone|email)|[%₹£$€।\n]|[.!?](?= )/g;
 const ENDS_SENTENCE = new Set('.!?।\n');
 
-function markFor(written) {
+function markFor(written, at, text) {
   const number = written.replace(/[ -]/g, '');
   if (MOBILE.test(number)) return ` ${MARKS.mobile} `;
-  return number.length > 14 || TOLL_FREE.test(number) ? ' 0 ' : ` ${MARKS.phone} `;
+  const isReference = number.length > 13 || /[a-z]/.test(text[at - 1] ?? '');
+  return isReference || TOLL_FREE.test(number) ? ' 0 ' : ` ${MARKS.phone} `;
 }
 
 /** Hindi is typed with and without nuktas, and with either sign for a nasal vowel. */

@@ -24,6 +24,7 @@ const EVIDENCE = new Map(
     'lure-to-chat': { floor: 84 },
     'personal-number': { floor: 78 },
     'unfamiliar-destination': { floor: 76 },
+    'doubtful-wording': { floor: 35, isDoubtOnly: true },
 
     // What else it holds
     'device-link': { floor: 92 },

@@ -3,49 +3,60 @@
 import { TENANCY } from '../facts/shared-hosts.js';
 import { claimedBrandIn } from '../message/claimed-brand.js';
 import { meets } from '../message/cues.js';
+import { DANGER } from '../message/links.js';
 import { readWords } from '../message/read-words.js';
 import { SCAM_WORDING, tacticsIn } from '../message/tactics.js';
 import trained from '../message/weights.generated.js';
 import { createWordScorer } from '../message/word-model.js';
 
-const PERSONAL_CONTACT = ['mobile contact:7 -automatedLine:6', 'email contact:14 won'];
+const PERSONAL_CONTACT = [
+  'mobile contact:7 -automatedLine:6',
+  'mobile earn:12 daily',
+  'mobile lottery',
+  'email contact:14 won',
+];
 const OTHER_CONTACT = [
   'phone contact:5 -automatedLine:6 -routine',
   'phone premiumRate',
   'email contact:14',
 ];
-const PROMISES_MONEY = 'receive -advert';
+const PROMISES_MONEY = ['receive -advert'];
 // The model has seen few firms' messages, and takes their receipts and adverts for scams.
 const ALLOWANCES = [
   [3, ['routine', 'finished', 'automatedLine']],
   [2, ['advert']],
 ];
+const BETWEEN_FRIENDS = 5;
+// Fewer words than this only point at a link, as friends do.
+const SHORTEST_PITCH = 8;
 
 const isChat = ({ site, address }) =>
   site.tenant?.kind === TENANCY.chat || address.host === 'wa.me';
 const isStranger = (link) => isChat(link) || !(link.site.isFamiliar || link.site.isUnconfirmed);
 const isUnlisted = ({ site }) => site.isTenant || !(site.isEstablished || site.isShortener);
+const isSuspect = (link) => isChat(link) || (isUnlisted(link) && link.danger >= DANGER.unknown);
 
 function allowanceFor(cues) {
   if (cues.has('premiumRate')) return 0;
+  if (cues.has('inFirstPerson') && !cues.has('addressed')) return BETWEEN_FRIENDS;
   const earned = ALLOWANCES.filter(([, signs]) => signs.some((cue) => cues.has(cue)));
   return earned.reduce((sum, [allowance]) => sum + allowance, 0);
 }
 
 /**
  * What can be seen of a message before any threshold is applied; null for a warning against
- * scams. `sendsAway` if it leads to an unlisted site, a chat, or a number or address to answer.
+ * scams. `sendsAway` if it leads to a doubtful site, a chat, or a number or address to answer.
  */
 export function observeWords(prose, links, marginOf) {
-  const { words, cues, advises } = readWords(prose);
-  const has = (patterns) => patterns.some((pattern) => meets(cues, pattern));
   const strangers = links.filter(isStranger);
-  const isPersonal = has(PERSONAL_CONTACT);
+  // Scams also say "beware of fraud", but no bank's warning leads to an unlisted site.
+  const { words, cues, advises } = readWords(prose, { heedsAdvice: !strangers.some(isUnlisted) });
+  const isPersonal = meets(cues, PERSONAL_CONTACT);
   // A bank's warning tells of scams over several sentences, and sends its reader nowhere odd.
   if (advises && !isPersonal && strangers.length === 0) return null;
 
-  const isBusiness = links.length > strangers.length;
-  const hasContact = !isBusiness && (isPersonal || has(OTHER_CONTACT));
+  const isBusiness = links.some(({ site }) => site.brand || site.registry || site.isUnconfirmed);
+  const hasContact = !isBusiness && (isPersonal || meets(cues, OTHER_CONTACT));
   return {
     words,
     cues,
@@ -53,27 +64,36 @@ export function observeWords(prose, links, marginOf) {
     isPersonal,
     found: tacticsIn(cues),
     margin: marginOf(words, cues) - allowanceFor(cues),
-    sendsAway: hasContact || strangers.some((link) => isChat(link) || isUnlisted(link)),
+    sendsAway: hasContact || strangers.some(isSuspect),
   };
 }
 
 function destinationsOf({ strangers, isPersonal }, brand, isPressing) {
   const sites = strangers.filter((link) => !isChat(link));
-  const isDoubtful = sites.length > 0 && (isPressing || sites.some(isUnlisted));
+  const isUnfamiliar = sites.length > 0 && (isPressing || sites.some(isSuspect));
   return [
     brand && sites.length > 0 && 'link-not-brands',
     strangers.some(isChat) && 'lure-to-chat',
     isPersonal && 'personal-number',
-    !brand && isDoubtful && 'unfamiliar-destination',
+    !brand && isUnfamiliar && 'unfamiliar-destination',
   ].filter(Boolean);
 }
 
 const marginOf = createWordScorer(trained);
+const { unlistedFrom, supportsFrom, doubtFrom, scamFrom, aloneFrom } = trained.thresholds;
+
+/** Too little for an alarm, but too much for Safe. The better the site is known, the more it takes. */
+function isDoubtful({ margin, strangers, isPersonal, words }, links) {
+  const isPitch = words.length >= SHORTEST_PITCH && strangers.some(isUnlisted);
+  if (strangers.length > 0) return margin >= (isPitch ? unlistedFrom : doubtFrom);
+  const isOfficial = links.some(({ site }) => site.brand !== null || site.registry !== null);
+  return margin >= scamFrom && (isPersonal || !isOfficial);
+}
 
 /**
  * Judges the words around a message's weighed links. Gives evidence codes as `tactics` and
- * `destinations`, the claimed `brand`, whether it `isScam` even with no link, and whether it
- * `promisesMoney`.
+ * `destinations`, the claimed `brand`, whether it `isScam` even with no link or only
+ * `isDoubtful`, and whether it `promisesMoney`.
  */
 export function judgeWords(prose, links) {
   const seen = observeWords(prose, links, marginOf);
@@ -81,22 +101,21 @@ export function judgeWords(prose, links) {
   const nothing = { tactics: [], destinations: [], isScam: false, promisesMoney };
   if (seen === null) return nothing;
 
-  const { found, margin, sendsAway, strangers } = seen;
-  const { doubtFrom, scamFrom, aloneFrom } = trained.thresholds;
+  const { found, margin, sendsAway } = seen;
   if (found.length === 0 && margin < (sendsAway ? scamFrom : aloneFrom)) {
-    const isDoubtful = margin >= doubtFrom && strangers.length > 0 && sendsAway;
-    return isDoubtful ? { ...nothing, tactics: [SCAM_WORDING] } : nothing;
+    return isDoubtful(seen, links) ? { ...nothing, isDoubtful: true } : nothing;
   }
 
   // Honest firms also block cards and pay refunds, so most tactics need something besides.
-  const isPressing =
-    margin >= doubtFrom || found.length > 1 || found.some(({ standsAlone }) => standsAlone);
+  const isPlain = found.length > 1 || found.some(({ standsAlone }) => standsAlone);
+  const isPressing = isPlain || margin >= supportsFrom;
+  const asksForAction = sendsAway || seen.cues.has('urgent') || seen.cues.has('verify');
   const brand = claimedBrandIn(seen.words, seen.cues.get('brandNoun'));
   return {
     tactics: found.length > 0 ? found.map(({ code }) => code) : [SCAM_WORDING],
     destinations: destinationsOf(seen, brand, isPressing),
     brand,
-    isScam: isPressing || seen.isPersonal,
+    isScam: isPlain || seen.isPersonal || (isPressing && asksForAction),
     promisesMoney,
   };
 }

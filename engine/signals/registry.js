@@ -10,7 +10,7 @@ import {
   unconfirmedOwner,
 } from './address/host.js';
 import { disguisedLetters, fakeOfficialEnding, lureWords, manySubdomains } from './address/name.js';
-import { credentialPath, download, endlessWrapper } from './address/path.js';
+import { credentialPath, deviceLink, download, endlessWrapper } from './address/path.js';
 import {
   askingTheUnaskable,
   backTrap,
@@ -44,7 +44,13 @@ import {
   takesNoMail,
 } from './sender.js';
 
-export const FAMILIAR_LINK_SIGNALS = [textBeforeHost, brandInHandle, endlessWrapper, noTls];
+export const FAMILIAR_LINK_SIGNALS = [
+  deviceLink,
+  textBeforeHost,
+  brandInHandle,
+  endlessWrapper,
+  noTls,
+];
 
 export const LINK_SIGNALS = [
   impersonation,

@@ -36,7 +36,7 @@ const lettersOf = (text) => text.split(/[^a-z]+/).filter(Boolean);
 /** A brand's sister firms and country sites carry its name, and a look-alike is not established. */
 function mayBeBrands(brand, { address, site, provider }) {
   if (provider !== null) return false;
-  if (site.brand === brand) return true;
+  if (site.brand === brand || brand.domains[0].endsWith(`.${address.domain}`)) return true;
   if (site.registry !== null) {
     const isPublicBody = brand.domains.some((domain) => /\.(?:gov|nic)\.in$/.test(domain));
     return site.registry === 'bank' ? !brand.isWorldwide : isPublicBody;
@@ -54,7 +54,9 @@ function claimOfBrand(brand, isOutright, sender) {
 }
 
 function brandInName(name, sender) {
-  const matches = findKeywords(name.replace(/[^a-z0-9]+/g, '-')).filter((each) => each.standsAlone);
+  const matches = findKeywords(name.replace(/@[\w.-]+|[^a-z0-9]+/g, '-')).filter(
+    (each) => each.standsAlone,
+  );
   const claims = matches.flatMap(({ keyword: { brand, isEveryday }, before, after }) => {
     const others = `${before} ${after}`;
     const ownWords = lettersOf(brand.name.toLowerCase());
@@ -118,10 +120,10 @@ function serviceInName(name, { local, address, site, provider }) {
   return posesAsDesk || posesAsBank ? { code: 'name-claims-service' } : null;
 }
 
-const NAME_SIGNALS = [addressInName, brandInName, authorityInName, serviceInName];
+const NAME_SIGNALS = [addressInName, authorityInName, brandInName, serviceInName];
 
-/** What a display name wrongly claims, as `[{ code, brand? }]`, for a normalised address. */
-export function claimsOfName(senderName, target) {
+/** What a display name wrongly claims before a normalised address: `{ code, brand? }`, or null. */
+export function claimOfName(senderName, target) {
   const at = target.lastIndexOf('@');
   const address = parseAddress(`https://${target.slice(at + 1)}`);
   const site = siteOf(address);
@@ -132,5 +134,5 @@ export function claimsOfName(senderName, target) {
     provider: mailProviderOf(address, site),
   };
   const name = withLatinBrands(plainText(senderName)).replace(/[\u00c0-\u052f]+/g, asLatin);
-  return NAME_SIGNALS.map((signal) => signal(name, sender)).filter(Boolean);
+  return NAME_SIGNALS.map((signal) => signal(name, sender)).find(Boolean) ?? null;
 }

@@ -42,7 +42,8 @@ const AUTHORITY_IN_MAILBOX = new RegExp(
     /(?:^|[^a-z])(?:cbi|rbi|ncb|trai)(?:[^a-z]|$|officer|india|gov|delhi|mumbai|dept|help)/,
     /police(?![a-z])|police(?:officer|dep|station|india|cyber|hq)|cyber.?(?:crime|cell|police)/,
     /crime.?branch|narcotics|interpol|enforcement.?dir|(?:supreme|high).?court(?!.*adv)/,
-    /customs.?(?:dep|offic|india)|(?:^|[^a-z])(?:gov|nic)[._-]?in(?![a-z])/,
+    /(?:^|[^a-z])(?:ed|cid|nia).?(?:officer|dep)|customs(?![a-z]|.*(?:broker|agen|clear))/,
+    /customs(?:dep|offic|india)|(?:^|[^a-z])(?:gov|nic)[._-]?in(?![a-z])/,
   ]
     .map(({ source }) => source)
     .join('|'),

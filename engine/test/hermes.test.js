@@ -3,7 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { examined } from './support/examined.js';
 import { runOnHermes } from './support/hermes.js';
+import { HONEST, SCAMS } from './support/messages.js';
 import { awkwardText } from './support/properties.js';
 import { sampleAddresses } from './support/sample-addresses.js';
 import { wholeCheck } from './support/whole-check.js';
@@ -21,9 +23,19 @@ test('Hermes and Node agree on every check', async () => {
     'sbi.kyc@gmail.com',
     ...fc.sample(awkwardText, { seed: 7, numRuns: 150 }),
   ];
+  const messages = [
+    ...HONEST,
+    ...SCAMS.flatMap(([, text]) => [text, `${text} www.jio.com.Thanks bit.ly/a1`]),
+    'upi://mandate?pa=gym@ybl&am=125000&recur=DAILY',
+    'mailto:a%00b@kalpit.in',
+    'Pаytm Care <a@kalpit.in>',
+  ];
   const { reports } = await runOnHermes(`
     import { wholeCheck } from './engine/test/support/whole-check.js';
-    print(JSON.stringify(${JSON.stringify(inputs)}.map(wholeCheck)));
+    import { examined } from './engine/test/support/examined.js';
+    const checks = ${JSON.stringify(inputs)}.map(wholeCheck);
+    print(JSON.stringify(checks.concat(${JSON.stringify(messages)}.map((text) => examined(text)))));
   `);
-  assert.deepEqual(reports[0], JSON.parse(JSON.stringify(inputs.map(wholeCheck))));
+  const onNode = [...inputs.map(wholeCheck), ...messages.map((text) => examined(text))];
+  assert.deepEqual(reports[0], JSON.parse(JSON.stringify(onNode)));
 });

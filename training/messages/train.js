@@ -17,7 +17,9 @@ const PLACEHOLDER = /\barun\b/gi;
 const BUSINESS_WEIGHT = 12;
 const FOLDS = 5;
 // The share of all honest messages that may lie above each threshold.
-const HONEST_ABOVE = { doubtFrom: 0.005, scamFrom: 0.0004, aloneFrom: 0 };
+const HONEST_ABOVE = { supportsFrom: 0.007, doubtFrom: 0.002, scamFrom: 0.0008, aloneFrom: 0 };
+// The share of scams with an unfamiliar link that may lie below `unlistedFrom`.
+const SCAMS_BELOW = 0.01;
 
 const messageIn = (text) => readWhole(text, 'share').message ?? { prose: '', links: [] };
 
@@ -30,31 +32,40 @@ function toExample({ wording, label, kind }) {
 const fitTo = (rows) =>
   fit(rows.filter(({ source }) => !FOR_THRESHOLDS_ONLY.has(source)).map(({ example }) => example));
 
-/** Each honest message as it is seen by a model that was fitted without it. */
-function observeHonest(rows) {
+/** Each message as it is seen by a model that was fitted without it. */
+function observeAll(rows) {
   return Array.from({ length: FOLDS }).flatMap((_, fold) => {
     const isHeldOut = (row, at) => at % FOLDS === fold;
     const marginOf = createWordScorer(fitTo(rows.filter((row, at) => !isHeldOut(row, at))));
-    return rows
-      .filter((row, at) => isHeldOut(row, at) && row.label === 0)
-      .map(({ text }) => messageIn(text))
-      .map(({ prose, links }) => observeWords(prose, weighLinks(links).links, marginOf));
+    return rows.filter(isHeldOut).map(({ text, label }) => {
+      const { prose, links } = messageIn(text);
+      return { label, ...observeWords(prose, weighLinks(links).links, marginOf) };
+    });
   });
 }
 
-function thresholdsFor(honest) {
-  const cutAbove = (name, isCounted) => {
-    const margins = honest
-      .filter((seen) => seen?.found.length === 0 && isCounted(seen))
-      .map(({ margin }) => margin)
-      .sort((one, other) => other - one);
+/** Highest first, of the messages in which no rule found a tactic. */
+const marginsOf = (observed) =>
+  observed
+    .filter(({ found }) => found?.length === 0)
+    .map(({ margin }) => margin)
+    .sort((one, other) => other - one);
+
+function thresholdsFor(observed) {
+  const honest = observed.filter(({ label }) => label === 0);
+  const cutAbove = (name, sendsAway) => {
+    const margins = marginsOf(honest.filter((seen) => seen.sendsAway === sendsAway));
     const highestLeft = margins[Math.floor(HONEST_ABOVE[name] * honest.length)] ?? 0;
     return Math.floor(10 * highestLeft + 1) / 10;
   };
+  const linked = observed.filter(({ label, strangers }) => label === 1 && strangers?.length > 0);
+  const lowestKept = marginsOf(linked).at(-1 - Math.floor(SCAMS_BELOW * linked.length)) ?? 0;
   return {
-    doubtFrom: cutAbove('doubtFrom', ({ sendsAway }) => sendsAway),
-    scamFrom: cutAbove('scamFrom', ({ sendsAway }) => sendsAway),
-    aloneFrom: cutAbove('aloneFrom', ({ sendsAway }) => !sendsAway),
+    unlistedFrom: Math.floor(10 * lowestKept) / 10,
+    supportsFrom: cutAbove('supportsFrom', true),
+    doubtFrom: cutAbove('doubtFrom', true),
+    scamFrom: cutAbove('scamFrom', true),
+    aloneFrom: cutAbove('aloneFrom', false),
   };
 }
 
@@ -63,7 +74,7 @@ function train(folder, { out }) {
     ...row,
     example: toExample(row),
   }));
-  const model = { thresholds: thresholdsFor(observeHonest(rows)), ...fitTo(rows) };
+  const model = { thresholds: thresholdsFor(observeAll(rows)), ...fitTo(rows) };
   const text = `// Made by npm run train:messages.\nexport default ${JSON.stringify(model)};\n`;
   writeFileSync(join(out, 'weights.generated.js'), text);
   console.log(

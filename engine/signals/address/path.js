@@ -1,5 +1,6 @@
 import { percentDecode } from '../../address/parse-address.js';
 import { findKeywords } from '../../brands/find-keywords.js';
+import { readDangerousCode } from '../../facts/dangerous-code.js';
 import { fileKindOf } from '../../facts/file-kind.js';
 import { unwrap } from '../../sites/unwrap.js';
 
@@ -38,4 +39,12 @@ export function download({ address }) {
 export function endlessWrapper({ address }) {
   if (unwrap(address) === null) return null;
   return { signal: 'too-many-redirects', floor: 60, unknown: 'too-many-redirects' };
+}
+
+const LINKS_DEVICES = new Set(['wa.me', 'discord.com', 'discordapp.com', 's.team']);
+
+/** The phone warns of these itself, but a short link or a wrapper may hide one from it. */
+export function deviceLink({ address }) {
+  if (!LINKS_DEVICES.has(address.domain) || readDangerousCode(address.href) === null) return null;
+  return { signal: 'device-link', floor: 92, risky: 'device-link' };
 }

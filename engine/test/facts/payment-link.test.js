@@ -39,3 +39,28 @@ test('links and email addresses are not payments', () => {
   for (const text of ['https://kalpit.in/?pa=a@b', 'tea@kalpit.in', ''])
     assert.equal(readUpi(text), null);
 });
+
+test('reads an AutoPay’s terms, also inside an intent', () => {
+  const query = 'pa=gym@okbank&recur=Half-Yearly&validityend=05032031';
+  for (const link of [
+    `upi://mandate?${query}`,
+    `intent://mandate?${query}#Intent;scheme=upi;end`,
+  ]) {
+    assert.deepEqual(readUpi(link).autopay, { frequency: 'halfyearly', until: '2031-03-05' });
+  }
+});
+
+test('a code is broken without one clear payee and amount, or with a wrong checksum', () => {
+  const bharatQr = '00020101021226280010A0000005240110tea@okbank540540.005909Tea Stall6304';
+  const links = ['pn=Tea', 'pa=tea', 'pa=a@b&PA=c@d', 'pa=a@b&am=1&am=900'];
+  for (const code of [
+    ...links.map((query) => `upi://pay?${query}`),
+    `${bharatQr}ABCD`,
+    bharatQr.slice(0, 30),
+  ]) {
+    assert.equal(readUpi(code).isBroken, true, code);
+  }
+  for (const code of ['upi://pay?pa=12@BANK0000001.ifsc.npci', `${bharatQr}649E`]) {
+    assert.equal(readUpi(code).isBroken, undefined, code);
+  }
+});

@@ -104,6 +104,7 @@ const KINDS = {
   'a malformed sender': [
     ...['abc@@x', 'a@b', 'a b@kalpit.in', 'a..b@kalpit.in', '@kalpit.in', 'a@kalpit.in/x', 'a@1.2.3.4',
       'a@kalpit.in; b@kalpit.in', 'A <a@kalpit.in>, B <b@kalpit.in>', 'kalpit.in',
+      'mailto:a%00b@kalpit.in', 'mailto:a%1Bb@kalpit.in', 'mailto:a%E2%80%AEb@kalpit.in', 'a\ud800@kalpit.in',
     ].map((input) => ['email', input, 'invalid-email']),
   ],
   'no entry given': [

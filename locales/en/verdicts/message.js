@@ -29,6 +29,8 @@ export default {
       'It sends you to someone’s own phone number or email, as scams do. Do not call, reply or pay.',
     'unfamiliar-destination':
       'Its link does not lead to a site that we know, and that is how scams work. Do not open it, pay or enter anything.',
+    'doubtful-wording':
+      'We found nothing wrong with %{site} itself, but we cannot tell who sent this message, or rule out a scam from its words. Open it only if you know the sender, and do not pay or enter details there.',
     'device-link':
       'This code links another device to your account, such as WhatsApp, Telegram or Signal. Whoever holds that device can read your chats and write as you. Scan it only from your own computer’s screen. If you already did, open “Linked devices” in that app and remove it.',
     'call-forwarding':
@@ -101,6 +103,7 @@ export default {
     'lure-to-chat': 'Leads to a private chat',
     'personal-number': 'Gives a personal contact',
     'unfamiliar-destination': 'Leads to an unknown site',
+    'doubtful-wording': 'Not sure about the message',
     'device-link': 'Links another device',
     'call-forwarding': 'Forwards your calls',
     'pay-to-receive': 'Promises money but takes it',

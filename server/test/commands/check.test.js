@@ -44,6 +44,20 @@ test('--as says how to read the input', async () => {
   assert.equal(shared.target, 'https://example.org/bill');
 });
 
+test('the words around a link count, and text with no link may get a warning', async () => {
+  const [message, payment, nothing] = await checkJson([
+    'Your SBI account will be blocked today. Open https://bluehill.example/a',
+    'upi://pay?pa=tea@ybl&am=20',
+    'See you at six',
+  ]);
+  assert.deepEqual([message.verdict, message.signals[0]], ['risky', 'link-not-brands']);
+  assert.deepEqual(Object.keys(payment), ['input', 'error', 'message', 'warning']);
+  assert.equal(payment.warning, 'payment');
+  assert.match(payment.message, /₹20 leaves your account/);
+  assert.deepEqual(Object.keys(nothing), ['input', 'error', 'message']);
+  assert.match(nothing.message, /could still be a scam/);
+});
+
 test('a long list keeps its order, whatever its lines hold', async () => {
   const lines = Array.from({ length: 3000 }, (_, number) =>
     number % 7 === 0 ? `not a link ${number}` : `example.org/${number}`,
