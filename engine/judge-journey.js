@@ -21,6 +21,7 @@ function toStop(hop, index, hops) {
   return {
     ...hop,
     judgement,
+    judgeLink,
     leads: hop.leads?.map(judgeLink) ?? [],
     address,
     site: siteOf(address),

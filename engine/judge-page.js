@@ -5,6 +5,18 @@ import { findingsOf, weigh } from './signals/findings.js';
 import { PAGE_EVIDENCE } from './signals/page.js';
 import { PAGE_SIGNALS } from './signals/registry.js';
 import { siteOf } from './sites/site-of.js';
+import { UNKNOWN_FROM } from './verdict.js';
+
+/** A page on its own, as the one stop of a journey. */
+export const stopOfPage = (address, page) => ({
+  page,
+  address,
+  site: siteOf(address),
+  name: displayHost(address.host),
+  judgement: judgeLink(address.href),
+  judgeLink,
+  isLast: true,
+});
 
 /** A finding travels under its own code only if that code says no more than was found. */
 function evidenceCodeOf({ signal, floor, brand }) {
@@ -20,12 +32,12 @@ function evidenceCodeOf({ signal, floor, brand }) {
 export function judgePage(href, page) {
   const address = parseAddress(href);
   if (address === null) return null;
-  const name = displayHost(address.host);
-  const stop = { page, address, name, site: siteOf(address), judgement: judgeLink(href) };
-  const findings = findingsOf(PAGE_SIGNALS, stop);
-  const { phishingScore, verdict, signals, reasonKey, values } = weigh(findings, 0);
-  if (verdict === 'safe') return null;
+  const findings = findingsOf(PAGE_SIGNALS, stopOfPage(address, page)).filter(
+    ({ floor }) => floor >= UNKNOWN_FROM,
+  );
+  if (findings.length === 0) return null;
 
+  const { phishingScore, verdict, signals, reasonKey, values } = weigh(findings, 0);
   const brand = findings.find((each) => each.brand)?.brand ?? null;
   const codes = [...new Set(findings.map(evidenceCodeOf))];
   const evidence = { findings: codes, ...(brand && { brand: brand.id }) };

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'd23e314e';
+export const RULES_VERSION = '7cbf260a';

@@ -7,6 +7,7 @@ import { verdictFor } from '../engine/verdict.js';
 import { readRoleAddresses, readRows } from './data-folder.js';
 import { figuresOf, printFigures } from './figures.js';
 import { evaluateMessages } from './messages/evaluate.js';
+import { evaluatePages } from './pages/evaluate.js';
 
 /** A refused input stays in the count, as neither caught nor cleared. */
 function judged(row, entry, judge) {
@@ -54,7 +55,7 @@ async function evaluate(folder) {
   printFigures(`Model ${MODEL_VERSION} on dev/, address alone`, figures, { withLimits: true });
   console.log(`  Inputs refused: ${rows.filter(({ verdict }) => verdict === 'refused').length}`);
   printTradeOffs(links);
-  figures.push(...evaluateMessages(folder));
+  figures.push(...evaluateMessages(folder), ...evaluatePages(folder));
   if (!figures.every(({ isMet }) => isMet)) process.exitCode = 1;
 }
 

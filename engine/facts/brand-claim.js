@@ -14,6 +14,7 @@ const COPYRIGHT_WORDS = /©|\(c\)|copyright|all rights? reserved.*|\b(?:19|20)\d
 const LOGO_WORDS =
   /\.\w{3,4}$|logo|icon|brand|header|image|img|white|black|dark|light|colou?r|small|large|main|\d+x?|_/g;
 const SHORTEST_NAME = 4;
+const MOST_PARTS = 4;
 const MOST_WORDS = 12;
 // Honest pages show these on their share, sign-in and pay buttons, and in their maps and videos.
 const SHOWN_BY_ANYONE = new Set(
@@ -26,6 +27,9 @@ const wordsOf = (text) => text.split(WORD_BREAK).filter(Boolean);
 const isStockWord = (word) => STOCK_WORDS.has(word) || baitSpelling(word) >= 0;
 const isBlank = (text) => wordsOf(text).every(isStockWord);
 const readable = (text) => withLatinBrands(plainText(text));
+
+/** The brands that a title names, in any of our scripts. */
+export const brandsOnShow = (title) => brandsNamedIn(readable(title));
 
 const isWordOf = (brand, word) =>
   wordsOf(brand.name.toLowerCase()).includes(word) ||
@@ -42,19 +46,22 @@ function brandSpeakingIn(text) {
   return brandsNamedIn(text).find(isOnlyOf) ?? brandsNamedIn(ownWords.join(' ')).find(isOnlyOf);
 }
 
-/** Whether the text is the site's own name. Its bare address is not: a kit prints that anywhere. */
 function namesSite(text, address) {
   const [written, name] = [text, address.name].map((each) => wordsOf(each).join(''));
   const isLongEnough = Math.min(written.length, name.length) >= SHORTEST_NAME;
   if (!isLongEnough || !(written.includes(name) || name.includes(written))) return false;
-  return !BARE_HOST.test(text) && !isBlank(text) && brandsNamedIn(text).length === 0;
+  return !isBlank(text) && brandsNamedIn(text).length === 0;
 }
+
+/** A title of many parts is a list of topics, which is nobody's name after its first. */
+const withoutLists = (parts) =>
+  parts.length > MOST_PARTS ? [parts[0], parts.slice(1).join(' ')] : parts;
 
 /** Each place where a page gives a name, as the parts of that name. */
 function namesOn({ title, siteName, headings, logos, copyright }) {
   const partsOf = (text) => text.split(TITLE_PARTS).filter((part) => !isBlank(part));
   return {
-    title: partsOf(readable(title)),
+    title: withoutLists(partsOf(readable(title))),
     siteName: partsOf(readable(siteName)),
     heading: headings.slice(0, 3).flatMap((heading) => partsOf(readable(heading))),
     logo: (logos[0] ?? '')
@@ -63,6 +70,12 @@ function namesOn({ title, siteName, headings, logos, copyright }) {
     copyright: partsOf(readable(copyright).replace(COPYRIGHT_WORDS, ' ').replace(/\. /g, '|')),
   };
 }
+
+const ownNamesAmong = ({ title, siteName, logo, copyright }, address) =>
+  [...title, ...siteName, ...logo, ...copyright].filter((part) => namesSite(part, address));
+
+/** Whether a page summary goes by the name of the site that it is on, as a planted one does not. */
+export const namesOwnSite = (page, address) => ownNamesAmong(namesOn(page), address).length > 0;
 
 /**
  * The brand that a page summary presents itself as: `{ brand, isOutright, places }`, or null.
@@ -89,15 +102,15 @@ export function claimedBrand(page, address) {
   const isTitled = places.includes('title');
   const hasOtherName = (place) =>
     names[place].some((part) => !BARE_HOST.test(part) && !brandSpeakingIn(part));
-  const hasOwnName = ['title', 'siteName', 'logo', 'copyright'].some((place) =>
-    names[place].some((part) => namesSite(part, address)),
-  );
+  // The site's bare address is no name, since a kit can print that wherever it is put.
+  const hasOwnName = ownNamesAmong(names, address).some((part) => !BARE_HOST.test(part));
   // A list of the ways to pay names several brands alike.
   const isOneOfMany = !isTitled && second?.[1].length === places.length;
   const isOnlyShown = places.length === 1 && !isTitled && SHOWN_BY_ANYONE.has(brand.id);
   if (hasOwnName || isOneOfMany || (isOnlyShown && places[0] === 'logo')) return null;
   const naming = readable(`${page.title} ${page.headings[0] ?? ''}`);
-  if (says(naming, 'wares') && !places.includes('copyright') && !says(naming, 'prize')) return null;
+  if (says(naming, 'wares') && !places.includes('copyright') && !says(naming, 'giveaway'))
+    return null;
 
   const isOutright = (places.length > 1 || !hasOtherName('title')) && !hasOtherName('siteName');
   return isOutright || !isOnlyShown ? { brand, isOutright, places } : null;

@@ -2,25 +2,43 @@
 
 import { displayHost } from '../address/display-host.js';
 import { parseAddress } from '../address/parse-address.js';
+import { brandRegistering } from '../brands/brand-table.js';
 import { brandsNamedIn } from '../brands/brands.js';
-import { claimedBrand } from '../facts/brand-claim.js';
+import { brandsOnShow, claimedBrand, namesOwnSite } from '../facts/brand-claim.js';
 import { secretKindOf } from '../facts/secret-field.js';
+import { TENANCY } from '../facts/shared-hosts.js';
 import { siteOf } from '../sites/site-of.js';
 import { wholeSummary } from './summary.js';
 import { luresIn, plainText } from './wording-cues.js';
 
 // Firms run Outlook's web mail on their own hosts, under Microsoft's name.
 const OWN_MAIL_SERVER = /^\/owa\//;
+// A site's own pages are not served from its folders for uploads and plug-ins.
+const PLANTED =
+  /\/(?:wp-(?:content|includes|admin)|\.well-known|uploads?|sites\/default\/files)\//i;
 // A scam says what it wants at once, and a long page says everything somewhere.
 const OPENING_LENGTH = 1200;
+const FEWEST_LINKS_HOME = 3;
+// Longer than this, a page is about something, and may quote a scam or carry a sign-in box.
+const SHORT_PAGE = 2500;
 
 const isGovernment = ({ domains }) => domains[0].endsWith('.gov.in');
 
-/** Whether the site is the brand's, though our table may not list it: "amazon.fr". */
-function belongsTo(brand, address, site) {
-  if (site.brand === brand || (site.registry === 'government' && isGovernment(brand))) return true;
-  if (brand.id === 'microsoft' && !site.isTenant && OWN_MAIL_SERVER.test(address.path)) return true;
-  return site.isFamiliar && brandsNamedIn(address.name).includes(brand);
+/** A host puts its own name, and its own sign-in box, round the files and chats that it lets out. */
+function isHostsFrame({ kind }, secrets) {
+  const isHostsBox = ({ type }) => type === 'password' && kind !== TENANCY.named;
+  return secrets.every(isHostsBox);
+}
+
+/** Whether the brand may rightly speak here, though our table may not list the site: "ebay.pl". */
+function belongsTo(brand, { address, site }, secrets) {
+  if (site.isTenant)
+    return brandRegistering(address) === brand && isHostsFrame(site.tenant, secrets);
+  if (site.brand === brand || site.isUnconfirmed) return true;
+  if (site.registry === 'government' && isGovernment(brand)) return true;
+  if (brand.id === 'microsoft' && OWN_MAIL_SERVER.test(address.path)) return true;
+  if (site.isFamiliar) return brandsNamedIn(address.name).includes(brand);
+  return site.isEstablished && brand.keywords.some(({ text }) => text === address.name);
 }
 
 /** The other site that an address as written leads to: `{ address, site, name }`, or null. */
@@ -33,22 +51,39 @@ function recipientOf(written, address, site) {
   return theirs.id === site.id ? null : { address: recipient, site: theirs, name };
 }
 
+const linksHome = ({ links }, { domain }) =>
+  links.filter((host) => `.${host}`.endsWith(`.${domain}`)).length >= FEWEST_LINKS_HOME;
+
 function observe({ page: summary, address, site }) {
   const page = wholeSummary(summary);
   const secrets = page.fields
-    .map((field) => ({ kind: secretKindOf(field), action: field.action }))
+    .map((field) => ({ ...field, kind: secretKindOf(field) }))
     .filter(({ kind }) => kind !== null);
   const recipientsOf = (addresses) =>
     [...new Set(addresses)].map((each) => recipientOf(each, address, site)).filter(Boolean);
   const claim = claimedBrand(page, address);
+  const isOwn = (brand) => belongsTo(brand, { address, site }, secrets);
+  const brandsInTitle = brandsOnShow(page.title);
+  const isBrandsOwn = claim ? isOwn(claim.brand) : brandsInTitle.some(isOwn);
+  const secretsGoTo = recipientsOf(secrets.map(({ action }) => action));
   const opening = plainText(`${page.title}. ${page.text.slice(0, OPENING_LENGTH)}`);
   return {
     page,
+    isShort: page.textLength <= SHORT_PAGE,
     opening,
     lures: luresIn(opening),
+    secrets,
     asksFor: new Set(secrets.map(({ kind }) => kind)),
-    claim: claim && !belongsTo(claim.brand, address, site) ? claim : null,
-    secretsGoTo: recipientsOf(secrets.map(({ action }) => action)),
+    brandsInTitle,
+    isBrandsOwn,
+    claim: isBrandsOwn ? null : claim,
+    isAtHome: !site.isTenant && !claim && (namesOwnSite(page, address) || linksHome(page, address)),
+    isPlanted: PLANTED.test(address.path),
+    secretsGoTo,
+    postsToBrand:
+      claim !== null &&
+      secretsGoTo.length > 0 &&
+      secretsGoTo.every((each) => each.site.brand === claim.brand),
     endpoints: recipientsOf([...page.fields.map(({ action }) => action), ...page.endpoints]),
   };
 }
@@ -56,9 +91,16 @@ function observe({ page: summary, address, site }) {
 const observed = new WeakMap();
 
 /**
- * For a stop `{ page, address, site }`: its whole summary as `page`, the `opening` of its text and
- * the `lures` there, the kinds of secret that it `asksFor`, its `claim` to be a brand that the site
- * is not, and the other sites that its `secretsGoTo` and that are among its `endpoints`.
+ * What was seen at a stop `{ page, address, site }`:
+ *   page, isShort           its whole summary, and whether it has little text
+ *   opening, lures          the start of its text, and the lures there
+ *   secrets, asksFor        its secret fields, and their kinds
+ *   brandsInTitle           the brands that its title names
+ *   isBrandsOwn             whether the brand that it claims or names may rightly speak there
+ *   claim                   its claim to be a brand that the site is not
+ *   isAtHome, isPlanted     whether it names or links to its site, or lies where no page should
+ *   secretsGoTo, endpoints  the other sites that its secret fields go to, and that anything does
+ *   postsToBrand            whether its secrets go to the very brand that it claims to be
  */
 export function seenAt(stop) {
   if (!observed.has(stop)) observed.set(stop, observe(stop));

@@ -1,10 +1,9 @@
 // What a page shows. Each signal reads one stop of a journey that has a page.
 
-import { judgeLink } from '../judge-link.js';
 import { seenAt } from '../page/observe.js';
 import { CHAT_BOT } from '../page/summary.js';
 import { plainText, says } from '../page/wording-cues.js';
-import { RISKY_FROM } from '../verdict.js';
+import { RISKY_FROM, UNKNOWN_FROM } from '../verdict.js';
 import { brandValues, finding } from './findings.js';
 
 const CERTAIN = 90;
@@ -12,12 +11,8 @@ const LIKELY = 80;
 const POSSIBLE = 60;
 const ODD = 55;
 const WARNING_SIGN = { isWarningSign: true };
-// Longer than this, a page is about something, and may quote a scam or carry a sign-in box.
-const SHORT_PAGE = 2500;
-// A site's own pages are not served from its folders for uploads and plug-ins.
-const PLANTED =
-  /\/(?:wp-(?:content|includes|admin)|\.well-known|uploads?|sites\/default\/files)\//i;
 const PHONE_NUMBER = /\d(?:[\s().-]{0,2}\d){9}/;
+const MONEY_SECRETS = ['card', 'atmPin', 'account', 'aadhaar', 'pan'];
 const MOST_ENDPOINTS_JUDGED = 4;
 
 /** The worst thing to give away comes first. */
@@ -49,29 +44,37 @@ export const PAGE_EVIDENCE = {
   'fake-captcha': { floor: CERTAIN },
   'drawn-address-bar': { floor: LIKELY },
   'traps-back': { floor: ODD },
-  'doubtful-page': { floor: ODD },
+  'disguised-words': { floor: RISKY_FROM },
+  'wallet-bait': { floor: RISKY_FROM },
+  'file-bait': { floor: RISKY_FROM },
+  'prize-bait': { floor: RISKY_FROM },
+  'pressing-page': { floor: RISKY_FROM },
+  'kit-form': { floor: RISKY_FROM },
+  'scam-page': { floor: RISKY_FROM },
+  'doubtful-page': { floor: UNKNOWN_FROM },
 };
 
 /** Makes a signal that also gets what was seen of the page, and is silent where there is none. */
-const onPage = (signal) => (stop) => (stop.page ? signal(seenAt(stop), stop) : null);
+export const onPage = (signal) => (stop) => (stop.page ? signal(seenAt(stop), stop) : null);
 
 const found = (code, { name }, more) =>
   finding(code, PAGE_EVIDENCE[code].floor, { site: name }, more);
 
-const isShort = ({ textLength }) => textLength <= SHORT_PAGE;
 const isStranger = ({ site }) => !site.isFamiliar;
 
 /** How far a claim to be a brand can be held against this site; 0 if not at all. */
-function floorOfClaim({ claim, page, secretsGoTo }, { site, address }) {
-  const looksBrokenInto = secretsGoTo.some(isStranger) || PLANTED.test(address.path);
+function floorOfClaim({ claim, isShort, secretsGoTo, isPlanted, postsToBrand }, { site }) {
+  const looksBrokenInto = secretsGoTo.some(isStranger) || isPlanted;
   if (claim.isOutright && looksBrokenInto) return CERTAIN;
   if (site.isFamiliar) {
     // A bank or a payment firm shows its partners' names, and a newspaper writes about them.
-    const mayShowOthers = site.brand !== null || site.registry === 'bank' || !isShort(page);
+    const mayShowOthers = site.brand !== null || site.registry === 'bank' || !isShort;
     return claim.isOutright && !mayShowOthers ? POSSIBLE : 0;
   }
-  // A much-visited site may be a regional domain of the brand that our table lacks.
-  return claim.isOutright && !(site.isEstablished && !site.isTenant) ? CERTAIN : POSSIBLE;
+  // A much-visited site may be a regional domain of the brand that our table lacks, and a form that
+  // goes to the brand itself may be a partner's.
+  const mayBeHonest = (site.isEstablished && !site.isTenant) || postsToBrand;
+  return claim.isOutright && !mayBeHonest ? CERTAIN : POSSIBLE;
 }
 
 const inBrandsName = (code, floor, { brand }, { name }) =>
@@ -79,33 +82,38 @@ const inBrandsName = (code, floor, { brand }, { name }) =>
     ? finding(code, floor, { site: name, ...brandValues(brand) }, { ...WARNING_SIGN, brand })
     : null;
 
+export const brandFormCode = ({ asksFor }) =>
+  FORM_BY_SECRET.find(([kind]) => asksFor.has(kind))?.[1];
+
 export const brandForm = onPage((seen, stop) => {
-  const [, code] = FORM_BY_SECRET.find(([kind]) => seen.asksFor.has(kind)) ?? [];
+  const code = brandFormCode(seen);
   if (!code || !seen.claim) return null;
   return inBrandsName(code, floorOfClaim(seen, stop), seen.claim, stop);
 });
 
 export const brandAppOffer = onPage((seen, stop) => {
-  const { claim, page } = seen;
-  if (!claim?.isOutright || !page.buttons.some((text) => says(plainText(text), 'installApp'))) {
-    return null;
-  }
+  const { claim, page, isShort, lures } = seen;
+  const hasButton = page.buttons.some((text) => says(plainText(text), 'installApp'));
+  if (!claim?.isOutright || !(hasButton || (isShort && lures.has('installApp')))) return null;
   return inBrandsName('brand-app-offer', Math.min(LIKELY, floorOfClaim(seen, stop)), claim, stop);
 });
 
 /** With nothing asked for yet: the first step of a kit, or a shell that a script fills in. */
-export const posingAsBrand = onPage(({ claim, asksFor, page }, stop) => {
-  if (!claim?.isOutright || asksFor.size > 0 || stop.site.isFamiliar || !isShort(page)) return null;
+export const posingAsBrand = onPage(({ claim, asksFor, isShort }, stop) => {
+  if (!claim?.isOutright || asksFor.size > 0 || stop.site.isFamiliar || !isShort) return null;
   return inBrandsName('poses-as-brand', ODD, claim, stop);
 });
 
-export const formPostingElsewhere = onPage(({ secretsGoTo, asksFor }, { site, name }) => {
-  // Shops hand cards straight to a payment firm.
-  const recipient = secretsGoTo.find((each) => isStranger(each) || !asksFor.has('card'));
-  if (!recipient || site.isFamiliar) return null;
-  const values = { site: name, destination: recipient.name };
-  return finding('form-posts-elsewhere', ODD, values, WARNING_SIGN);
-});
+export const formPostingElsewhere = onPage(
+  ({ secretsGoTo, asksFor, postsToBrand, isBrandsOwn }, { site, name }) => {
+    // Shops hand cards straight to a payment firm.
+    const recipient = secretsGoTo.find((each) => isStranger(each) || !asksFor.has('card'));
+    if (!recipient || site.isFamiliar || postsToBrand) return null;
+    if (isBrandsOwn && !isStranger(recipient)) return null;
+    const values = { site: name, destination: recipient.name };
+    return finding('form-posts-elsewhere', ODD, values, WARNING_SIGN);
+  },
+);
 
 /** Small honest sites have their contact forms sent to a chat, but never a secret. */
 export const sendingToChatBot = onPage(({ endpoints, asksFor, claim }, stop) => {
@@ -113,16 +121,15 @@ export const sendingToChatBot = onPage(({ endpoints, asksFor, claim }, stop) => 
   return usesBot && (asksFor.size > 0 || claim) ? found('sends-to-chat-bot', stop) : null;
 });
 
-/** Servers for adverts and statistics have odd names, so only a page with a secret is asked. */
-export const sendingToRiskySite = onPage(({ secretsGoTo, endpoints, asksFor }, stop) => {
-  if (asksFor.size === 0) return null;
+/** Servers for adverts have odd names, so a script's requests count only on a short page with a form. */
+export const sendingToRiskySite = onPage(({ secretsGoTo, endpoints, page, isShort }, stop) => {
+  const isForm = isShort && page.fields.length > 0 && !stop.site.isFamiliar;
   const isRisky = ({ address, site }) => {
     if (!address || site.isFamiliar || site.isEstablished) return false;
-    const { phishingScore, reasonKey } = judgeLink(`${address.scheme}://${address.host}/`);
-    const hasSecret = secretsGoTo.some((each) => each.address?.host === address.host);
-    return phishingScore >= RISKY_FROM && (hasSecret || reasonKey !== 'scam-pattern');
+    const { phishingScore, reasonKey } = stop.judgeLink(`${address.scheme}://${address.host}/`);
+    return phishingScore >= (reasonKey === 'scam-pattern' ? CERTAIN : RISKY_FROM);
   };
-  const strangers = [...secretsGoTo, ...endpoints].filter(isStranger);
+  const strangers = [...secretsGoTo, ...(isForm ? endpoints : [])].filter(isStranger);
   const isSent = strangers.slice(0, MOST_ENDPOINTS_JUDGED).some(isRisky);
   return isSent ? found('sends-to-risky-site', stop) : null;
 });
@@ -135,8 +142,19 @@ export const askingTheUnaskable = onPage(({ asksFor }, stop) => {
   return asksFor.has('recoveryPhrase') ? found('asks-recovery-phrase', stop) : null;
 });
 
-const isLuring = ({ page, lures }, lure) =>
-  isShort(page) && lures.has(lure) && !lures.has('caution');
+/** Much of India's fraud names no brand, and the page model has seen little of it. */
+export const pressingForDetails = onPage(({ asksFor, lures, isShort, isAtHome }, stop) => {
+  if (!isShort || isAtHome || stop.site.isFamiliar) return null;
+  const asksForMoney = MONEY_SECRETS.some((kind) => asksFor.has(kind));
+  const isPressing =
+    lures.has('threat') && (asksForMoney || (lures.has('kyc') && asksFor.size > 0));
+  if (isPressing) return found('pressing-page', stop);
+  if (lures.has('prize') && lures.has('giveaway') && asksForMoney) return found('prize-bait', stop);
+  const wantsEverything = asksFor.size >= 3 && asksFor.has('password') && asksFor.has('card');
+  return wantsEverything ? found('kit-form', stop) : null;
+});
+
+const isLuring = ({ isShort, lures }, lure) => isShort && lures.has(lure) && !lures.has('caution');
 
 export const fakeVirusAlert = onPage((seen, stop) => {
   const hasNumberToCall = seen.lures.has('callNow') && PHONE_NUMBER.test(seen.opening);

@@ -21,10 +21,12 @@ import {
   fakeVirusAlert,
   formPostingElsewhere,
   posingAsBrand,
+  pressingForDetails,
   scanToReceive,
   sendingToChatBot,
   sendingToRiskySite,
 } from './page.js';
+import { pageModel } from './page-model.js';
 import {
   blocklisted,
   newDomain,
@@ -73,7 +75,7 @@ export const LINK_SIGNALS = [
 export const STOP_SIGNALS = [blocklisted, riskyHop, riskyLead, prefersApp];
 
 /** Likewise, for the stop's `page`. */
-export const PAGE_SIGNALS = [
+export const PAGE_RULES = [
   brandForm,
   sendingToChatBot,
   fakeVirusAlert,
@@ -83,10 +85,13 @@ export const PAGE_SIGNALS = [
   drawnAddressBar,
   askingTheUnaskable,
   sendingToRiskySite,
+  pressingForDetails,
   formPostingElsewhere,
   posingAsBrand,
   backTrap,
 ];
+
+export const PAGE_SIGNALS = [...PAGE_RULES, pageModel];
 
 /** The whole journey: `{ stops, ending, domainAgeDays }`. */
 export const ROUTE_SIGNALS = [sentFile, newDomain, unseenEnd, unfamiliarRedirect];

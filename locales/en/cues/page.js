@@ -5,12 +5,19 @@ export default {
   stockWords: `sign log on up to into or and of for a an welcome home homepage page index personal
     retail corporate business internet ltd limited inc corp corporation llc pvt plc co company
     please continue enter details required information site website form step email e filing
-    untitled document loading`,
+    untitled document documents loading docs drive file files webmail mailbox screen wait
+    extension browser chrome desktop live suite start us usa uk en io`,
   // Brands' keywords, by how the language writes them.
-  spellings: {},
+  spellings: {
+    attmail: /\bat ?& ?t\b/,
+    btinternet: /^bt\b/,
+    hmrc: /hm revenue (?:&|and) customs/,
+    facebook: /\bmeta (?:for business|business|platforms|corporation)\b/,
+    incometaxdepartment: /income tax (?:portal|department|e-?filing)/,
+  },
   lures: {
     threat:
-      /(?:account|card|kyc|sim|mailbox|access|wallet|connection|service)s? (?:\w+ ){0,4}(?:blocked|suspended|locked|limited|disabled|deactivated|expired|closed|terminated|disconnected|restricted)|unusual (?:sign.in )?activity|session (?:has )?(?:expired|timed out)/,
+      /(?:account|card|kyc|sim|mailbox|access|wallet|connection|service)s? (?:\w+ ){0,4}(?:blocked|suspended|locked|limited|disabled|deactivated|expired|closed|terminated|disconnected|restricted)|(?:unusual|irregular|suspicious) (?:sign.in )?activity/,
     verify:
       /(?:verify|confirm|validate|update|restore|re-?activate|upgrade|unlock) (?:your |my )?(?:\w+ )?(?:account|identity|kyc|information|details|billing|wallet|mailbox|pan\b|aadhaa?r)|kyc (?:update|verification|pending)|(?:account|e-?mail) (?:verification|validation|upgrade)/,
     prize:
@@ -32,6 +39,8 @@ export default {
       /(?:install|download|update)\b.{0,25}\b(?:app|apk|application)\b|^install(?: now)?$/,
     // A shop that sells these names the brand without being it.
     wares: /gift ?(?:card|voucher)|voucher|coupon|recharge|top.?up/,
+    kyc: /\b(?:e|re)?-?kyc\b/,
+    giveaway: /\b(?:free|win|won|claim|lucky|giveaway|congratulations)\b/,
     // A page that warns of a trick quotes its words.
     caution: /\b(?:scams?|scammers?|fraudsters?|never (?:scan|call|share))\b/,
   },

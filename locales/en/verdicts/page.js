@@ -38,6 +38,20 @@ export default {
       'This page on %{site} tries to stop you from going back. Scam pages do this to keep you there. Do not act on what it says; close it.',
     'doubtful-page':
       'The page on %{site} has some things in common with scam pages, though not enough for us to be sure. Do not enter passwords or pay there unless you know the site.',
+    'disguised-words':
+      'This page on %{site} spells its words with look-alike letters, as scams do to slip past checks. Do not enter anything there.',
+    'wallet-bait':
+      'This page on %{site} is about crypto wallets, and is made like the pages that empty them. Do not connect a wallet or type its recovery phrase there.',
+    'file-bait':
+      'This page on %{site} promises a document or file, and is made like the pages that use one to steal email passwords. Do not sign in or download anything there.',
+    'prize-bait':
+      'This page on %{site} promises a prize, reward or refund, and is made like known scam pages. Do not pay, or give any details, to claim it.',
+    'pressing-page':
+      'This page on %{site} says that your account has a problem or must be verified, and is made like known scam pages. Enter nothing; if you are worried, open the company’s own app or site.',
+    'kit-form':
+      'This page on %{site} asks for a password or other private details, and is made like the fake pages that steal them. Do not enter anything there.',
+    'scam-page':
+      'The page on %{site} and its address, taken together, look like known scams. Do not enter any details or pay anything there.',
     'page-clear':
       'We checked the address and opened the link on %{site}, and found no sign of a scam. No check catches everything, so never share an OTP or PIN because a message asks for it.',
   },
@@ -61,5 +75,13 @@ export default {
     'drawn-address-bar': 'Draws a false address bar',
     'traps-back': 'Stops you from going back',
     'doubtful-page': 'The page raises doubts',
+    'disguised-words': 'Uses look-alike letters on the page',
+    'wallet-bait': 'Baits you with a crypto wallet',
+    'file-bait': 'Baits you with a document',
+    'prize-bait': 'Baits you with a prize',
+    'pressing-page': 'Presses you about your account',
+    'kit-form': 'Asks for secrets as fake pages do',
+    'scam-page': 'The page looks like known scams',
+    'ordinary-page': 'The page looks ordinary',
   },
 };

@@ -10,6 +10,8 @@ export default {
   password: /पासवर्ड|कूटशब्द|एमपिन/,
   barePin: /पिन(?! ?कोड)/,
   postalCode: /पिन ?कोड/,
+  forgotten: /भूल|रीसेट/,
+  userName: /ईमेल|यूज़?र|मोबाइल/,
   search: /खोज/,
   notSecret: /कैप्चा/,
 };

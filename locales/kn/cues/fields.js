@@ -10,6 +10,8 @@ export default {
   password: /ಪಾಸ್ ?ವರ್ಡ್|ಗುಪ್ತಪದ/,
   barePin: /ಪಿನ್(?! ?ಕೋಡ್)/,
   postalCode: /ಪಿನ್ ?ಕೋಡ್/,
+  forgotten: /ಮರೆತ|ಮರುಹೊಂದಿಸ/,
+  userName: /ಮೇಲ್|ಬಳಕೆದಾರ|ಮೊಬೈಲ್/,
   search: /ಹುಡುಕ/,
   notSecret: /ಕ್ಯಾಪ್ಚಾ/,
 };

@@ -10,6 +10,8 @@ export default {
   password: /கடவுச் ?சொல்|பாஸ்வேர்ட/,
   barePin: /பின்(?: |$)(?!கோடு)/,
   postalCode: /பின் ?கோடு|அஞ்சல் குறியீ/,
+  forgotten: /மறந்து|மீட்டமை/,
+  userName: /மின்னஞ்சல்|பயனர்|மொபைல்/,
   search: /தேடு/,
   notSecret: /கேப்ட்சா/,
 };

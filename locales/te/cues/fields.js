@@ -10,6 +10,8 @@ export default {
   password: /పాస్ ?వర్డ్|సంకేతపద/,
   barePin: /పిన్(?! ?కోడ్)/,
   postalCode: /పిన్ ?కోడ్/,
+  forgotten: /మర్చిపో|రీసెట్/,
+  userName: /మెయిల్|యూజర్|మొబైల్/,
   search: /వెతక|శోధ/,
   notSecret: /క్యాప్చా/,
 };

@@ -91,6 +91,8 @@ export function createSummariser() {
   }
 
   function onOpen(tag, attributes) {
+    // Browsers end a list of options at the next field.
+    if (unshownTag === 'select' && tag === 'input') unshownTag = '';
     if (unshownTag || INLINE_TAGS.has(tag)) return;
     endLine();
     if (UNSHOWN_TAGS.has(tag)) [unshownTag, unshownText] = [tag, ''];
