@@ -33,6 +33,14 @@ test('the frame has an opaque origin, states its limits, and loses Safe when it 
   await button(page, 'Reload').click();
   await part(page, 'browser-banner-safe').waitFor();
 
+  await button(page, 'More options').click();
+  await button(page, 'Copy address').click();
+  const banner = await part(page, 'browser-banner').boundingBox();
+  await page.waitForFunction(
+    (bottom) => document.querySelector('[role=status]')?.getBoundingClientRect().top >= bottom,
+    banner.y + banner.height,
+  );
+
   await button(page, 'Close the secure browser').click();
   await see(page, 'cannot erase a site');
 });

@@ -75,11 +75,14 @@ test('a checkout by card, with a 3-D Secure frame, takes one warning for each se
   await expectEndsWith();
 });
 
-test('a look at a Risky advert costs neither the basket nor the payment', async () => {
+test.each([
+  ['a Risky advert', 'advert'],
+  ["an alarm on the shop's own page", 'alarm'],
+])('a look at %s costs neither the basket nor the payment', async (_, link) => {
   await goToCheckout();
   await press('back');
   await seePage(page('shop'));
-  await tap('advert');
+  await tap(link);
   await press('warning.look');
   await see('lookOnly.title');
   await settle();
@@ -178,6 +181,19 @@ test('a bill is posted to a new tab, on a host that an app claims, and Back is o
   await press('back');
   await seePage(page('bill'));
   await expectEndsWith();
+});
+
+test('a second link asks before it ends a visit in which the person has typed', async () => {
+  await visit('journeys/application', { host: FAMILIAR });
+  await fillIn('name', 'Meera');
+  await settle();
+  await tapInAnotherApp(page('shop'));
+  await press('secondLink.stay');
+  expect(await valueOf('name')).toBe('Meera');
+
+  await tapInAnotherApp(page('shop'));
+  await press('secondLink.open');
+  await seePage(page('shop'));
 });
 
 test("an unproven site's document goes to the system browser after its warning", async () => {

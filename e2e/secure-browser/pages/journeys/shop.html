@@ -16,3 +16,4 @@
 <p>
   <a id="advert" href="//sbi-netbanking-kyc-verify.example/hostile/scam-form.html">Sponsored</a>
 </p>
+<p><a id="alarm" href="/hostile/kits/telegram-bot.html">Offers</a></p>
