@@ -53,7 +53,8 @@ function addressIn(cell) {
 function rowOf({ text, line, isComment }, delimiter) {
   const cells = cellsOf(isComment ? text.replace(/^"?#+\s*/, '') : text, delimiter);
   // Among words, only an address with its scheme stands out from a site that a title mentions.
-  const mayHoldOne = (cell, at) => delimiter !== SPACES || at === 0 || hasWebScheme(refang(cell));
+  const mayHoldOne = (cell, at) =>
+    delimiter !== SPACES || at === 0 || addressIn(cells[0]) || hasWebScheme(refang(cell));
   const entries = isComment ? [] : cells.map((cell, at) => mayHoldOne(cell, at) && addressIn(cell));
   return { line, cells, entries, isComment };
 }
@@ -67,6 +68,20 @@ function commonest(values) {
 const isSplit = ({ cells, entries }) =>
   cells.length > 1 && (entries.slice(1).some(Boolean) || !REST_OF_ADDRESS.test(cells[1]));
 
+/** The last row above the data that names a column of addresses, unless it names only the one. */
+function findHeader(rows, dataFrom, width) {
+  // URLhaus writes its header as a comment; any narrower comment that names a column is prose.
+  const isProse = ({ cells, isComment }) => isComment && cells.length < Math.max(3, width);
+  const header = rows.findLast(
+    (row) =>
+      row.line < dataFrom &&
+      !isProse(row) &&
+      !row.entries.some(Boolean) &&
+      row.cells.some(isHeading),
+  );
+  return header?.cells.length > 1 ? header : undefined;
+}
+
 /** The sample as a table with this delimiter, and how many of its rows bear that out. */
 function tryDelimiter(sample, delimiter) {
   const all = sample.map((each) => rowOf(each, delimiter));
@@ -74,15 +89,7 @@ function tryDelimiter(sample, delimiter) {
   if (rows.length === 0) return { support: 0 };
   const width = commonest(rows.map(({ cells }) => cells.length));
   const dataFrom = rows.find(({ cells }) => cells.length === width).line;
-  // URLhaus writes its header as a comment; any narrower comment that names a column is prose.
-  const header = all.findLast(
-    ({ line, cells, entries, isComment }) =>
-      line < dataFrom &&
-      delimiter !== SPACES &&
-      cells.length >= (isComment ? Math.max(3, width) : 2) &&
-      !entries.some(Boolean) &&
-      cells.some(isHeading),
-  );
+  const header = delimiter === SPACES ? undefined : findHeader(all, dataFrom, width);
   const body = rows.filter(({ line }) => line > (header?.line ?? 0));
   const split = body.filter(isSplit).length;
   const isTable = header ? !header.isComment || split > 0 : split > rows.length / 2;

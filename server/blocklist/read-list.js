@@ -9,7 +9,7 @@ const SAMPLE_LINES = 200;
 const COMMENT = /^(?:[#!]|;(?![^\s;]*[.;])|\/\/\s|\[Adblock|sep=.$)/i;
 const JSON_START = /^\s*(?:\{\s*"|\[\s*["{])/;
 // After one of these, words or a date are a note. Anything else may be the rest of the address.
-const NOTE = /\t|\s*[,;|]\s*(?="|\p{Lu}\p{Ll}|\d{4}-\d\d|\S*\s)|\s/u;
+const NOTE = /\t|\s*[,;|]\s*(?="|\p{Lu}\p{Ll}|\d{4}-\d\d|\S*\s|[\p{L}\p{M}]{3,}$)|\s/u;
 const HOST_THEN_NOTE = /^((?:h..ps?:\/\/)?[^\s/,;|]+\.[^\s/,;|]+\/?)[\s,;|]/i;
 
 async function readText(filePath) {

@@ -50,8 +50,10 @@ function cacheFolder() {
 }
 
 /** Changes when any of the files is edited, replaced or moved. */
-const stampOf = (files) =>
-  [ROOT, ...files.map((file) => attempt(() => statSync(join(ROOT, file)).ctimeMs))].join();
+function stampOf(files) {
+  const stats = files.map((file) => attempt(() => statSync(join(ROOT, file))) ?? {});
+  return [ROOT, ...stats.map(({ size, mtimeMs, ino }) => `${size} ${mtimeMs} ${ino}`)].join();
+}
 
 function leaveOut({ onResolve }) {
   onResolve({ filter: LEFT_OUT }, ({ path, resolveDir }) => ({

@@ -233,6 +233,7 @@ describeOnBothDatabases('the blocklist', (newLocation) => {
       ],
       [['http://a.example/,b.example', 'http://c.example/,d.example'], /columns 1 and 2/],
       [['Brand,Official site', 'SBI,sbi.bank.in'], /under "Official site"/],
+      [['a.example b.example'], /columns 1 and 2/],
       [['news.example##.ad'], /holds no web addresses/],
       [['id,url', '1,http://bad.example/', '2,"http://cut.exa'], /Quote Not Closed.*line 3/],
     ];

@@ -66,6 +66,10 @@ const FORMATS = {
     `${PAGES.join('\n')}\n${PAGES[1]}x,Fake bank`,
     [...PAGES, `${PAGES[1]}x`],
   ],
+  'a list under a title and a heading': [
+    `Scam sites, May\nURL\n${URLS.join('\n')}`,
+    ['Scam sites, May', ...URLS],
+  ],
   'an Adblock list': [
     `[Adblock Plus 2.0]\n! Title: feed.example\n||one.example^\n||two.example^$all\nthree.example\n` +
       `news.example##.ad\nnews.example#@#.ad\n||cdn.example^$script,third-party\n/ads/*\n`,
