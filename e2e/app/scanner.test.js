@@ -16,7 +16,7 @@ test('a UPI code says who is paid and how much, and is never stored, sent or bad
   await tab(page, 'QR').click();
 
   await see(page, 'No link in this code');
-  await see(page, 'This code SENDS ₹7,999');
+  await see(page, '₹7,999 leaves your account');
   await see(page, 'refund.desk@examplebank');
   assert.equal(await part(page, 'verdict').count(), 0);
 
