@@ -34,8 +34,10 @@ async function judgeAndSave({ db, analyser, settings }, userId, check) {
     throw new Refusal(429, 'too-many-checks', message, { retryAfter });
   }
   const { id = randomUUID(), type, target, language, evidence } = check;
-  // Added afterwards, so that nothing which the analyser remembers can pass it to another check.
-  const judgement = withEvidence(await analyser.analyse({ type, target, userId }), evidence);
+  // The analyser only decides by the evidence what not to request. It is scored here, so that
+  // nothing which the analyser remembers can pass it to another check.
+  const analysed = await analyser.analyse({ type, target, userId, evidence });
+  const judgement = withEvidence(analysed, evidence);
   const { reasonKey, reasonValues, finalUrl } = judgement;
   const row = toRow(check, judgement, {
     userId,

@@ -111,6 +111,38 @@ describeOnBothDatabases('POST /scans/check', (newLocation) => {
     assert.deepEqual([status, body.error], [409, 'id-in-use']);
   });
 
+  it('lets evidence raise its own scan and no other, and keeps it', async (t) => {
+    const asha = await signedIn(t);
+    const evidence = { findings: ['kyc-demand', 'link-not-brands'], brand: 'hdfc-bank' };
+    const { body: raised } = await asha.check('wikipedia.org', { id: 'raised', evidence });
+    const { body: alone } = await asha.check('wikipedia.org');
+
+    assert.deepEqual([raised.verdict, raised.evidence], ['risky', evidence]);
+    assert.match(raised.reason, /HDFC Bank/);
+    assert.deepEqual([alone.verdict, 'evidence' in alone], ['safe', false]);
+    assert.deepEqual((await asha.pull()).scans, [raised, alone]);
+    assert.deepEqual((await asha.check('wikipedia.org', { id: 'raised', evidence })).body, raised);
+    assert.equal((await asha.check('wikipedia.org', { id: 'raised' })).status, 409);
+    assert.equal((await asha.check('wikipedia.org', { id: alone.id, evidence })).status, 409);
+  });
+
+  it('takes nothing as evidence but known codes, and is never reassured by it', async (t) => {
+    const asha = await signedIn(t, { analyser: standInAnalyser(() => ({ phishingScore: 99 })) });
+    for (const evidence of [
+      'kyc-demand',
+      {},
+      { findings: ['Dear Asha'] },
+      { findings: ['official-site'] },
+      { findings: ['kyc-demand'], brand: 'Dear Asha' },
+      { findings: ['kyc-demand'], phishingScore: 0 },
+    ]) {
+      const { status, body } = await asha.check('example.org', { evidence });
+      assert.deepEqual([status, body.error], [400, 'invalid-request'], JSON.stringify(evidence));
+    }
+    const { body } = await asha.check('example.org', { evidence: { findings: ['kyc-demand'] } });
+    assert.equal(body.phishingScore, 99);
+  });
+
   it('does not bring back a scan that was deleted while it was being checked', async (t) => {
     const { analyser, reached, release } = heldAnalyser();
     const asha = await signedIn(t, { analyser });

@@ -16,6 +16,8 @@ import { RECOVERY_ACTIONS } from '@/features/checks/recovery';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
+const MESSAGE_LINES = 4;
+
 function PasteButton({ onPress }) {
   const { tw } = useTheme();
   const label = useTranslate()('check.paste');
@@ -67,6 +69,10 @@ export function CheckForm() {
           inputMode={kind === 'email' ? 'email' : 'url'}
           autoComplete="off"
           enterKeyHint="go"
+          // A field of one line would drop the line breaks of a pasted message, which are evidence.
+          multiline
+          blurOnSubmit
+          numberOfLines={/\s\S/.test(text.trim()) ? MESSAGE_LINES : 1}
           value={text}
           onChangeText={setText}
           onSubmitEditing={submit}

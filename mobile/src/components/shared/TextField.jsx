@@ -32,7 +32,7 @@ export function TextField({ label, error, trailing, ...inputProps }) {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[
-            tw('min-w-0 flex-1 self-stretch px-3.5 text-ink'),
+            tw('min-w-0 flex-1 px-3.5 text-ink', inputProps.multiline ? 'py-3.5' : 'self-stretch'),
             { fontFamily, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
           ]}
           {...inputProps}
