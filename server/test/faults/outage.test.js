@@ -13,6 +13,8 @@ import { startRelay } from '../support/relay.js';
 import { newToken, startServer } from '../support/server.js';
 import { visitSignIn } from '../support/sign-in-page.js';
 
+// The longest that a proxy is told to wait.
+const IN_GOOD_TIME = { timeout: 15_000 };
 const SHORT_WAITS = { lockWaitMs: 100, answerWaitMs: 1000 };
 
 function assertUnavailable({ status, body, headers }) {
@@ -53,7 +55,7 @@ describeOnPostgres('a server that loses its database', (newLocation) => {
     assert.equal(await server.stop('SIGTERM'), 0);
   });
 
-  it('answers 503 in good time when it falls silent', async (t) => {
+  it('answers 503 in good time when it falls silent', IN_GOOD_TIME, async (t) => {
     t.mock.method(console, 'error', () => {});
     const { databaseUrl } = await newLocation();
     const relay = await startRelay(t, databaseUrl);
@@ -67,19 +69,23 @@ describeOnPostgres('a server that loses its database', (newLocation) => {
     assert.equal((await asha.check('example.org')).status, 200);
   });
 
-  it('answers 503 to the one user whose row stays locked, and serves the others', async (t) => {
-    t.mock.method(console, 'error', () => {});
-    const location = await newLocation();
-    const { signIn } = await startServer(t, { location, waits: SHORT_WAITS });
-    const [asha, ravi] = [await signIn(), await signIn('ravi@example.com')];
-    const other = new pg.Client(location.databaseUrl);
-    await other.connect();
-    await other.query("begin; select from users where email like 'asha@%' for update");
-    assertUnavailable(await asha.check('example.org'));
-    assert.equal((await ravi.check('example.org')).status, 200);
-    await other.end();
-    assert.equal((await asha.check('example.org')).status, 200);
-  });
+  it(
+    'answers 503 to the one user whose row stays locked, and serves the others',
+    IN_GOOD_TIME,
+    async (t) => {
+      t.mock.method(console, 'error', () => {});
+      const location = await newLocation();
+      const { signIn } = await startServer(t, { location, waits: SHORT_WAITS });
+      const [asha, ravi] = [await signIn(), await signIn('ravi@example.com')];
+      const other = new pg.Client(location.databaseUrl);
+      await other.connect();
+      await other.query("begin; select from users where email like 'asha@%' for update");
+      assertUnavailable(await asha.check('example.org'));
+      assert.equal((await ravi.check('example.org')).status, 200);
+      await other.end();
+      assert.equal((await asha.check('example.org')).status, 200);
+    },
+  );
 
   it('is unhealthy while it can store nothing', async (t) => {
     t.mock.method(console, 'error', () => {});
@@ -105,18 +111,22 @@ async function startLockedSqlite(t, waits) {
   return { asha, location, unlock: () => other.exec('commit') };
 }
 
-test('while another process locks SQLite, reads go on and a write waits its turn', async (t) => {
-  const { asha, location, unlock } = await startLockedSqlite(t, { lockWaitMs: 60_000 });
-  const writes = [asha.check('example.org'), asha.call('PUT', '/me', { language: 'ta' })];
-  for (const path of ['/health', '/me', '/scans', '/announcements']) {
-    assert.equal((await asha.call('GET', path)).status, 200, path);
-  }
-  await (await openDatabase(location)).destroy();
-  unlock();
-  for (const { status } of await Promise.all(writes)) assert.equal(status, 200);
-});
+test(
+  'while another process locks SQLite, reads go on and a write waits its turn',
+  IN_GOOD_TIME,
+  async (t) => {
+    const { asha, location, unlock } = await startLockedSqlite(t, { lockWaitMs: 60_000 });
+    const writes = [asha.check('example.org'), asha.call('PUT', '/me', { language: 'ta' })];
+    for (const path of ['/health', '/me', '/scans', '/announcements']) {
+      assert.equal((await asha.call('GET', path)).status, 200, path);
+    }
+    await (await openDatabase(location)).destroy();
+    unlock();
+    for (const { status } of await Promise.all(writes)) assert.equal(status, 200);
+  },
+);
 
-test('a lock on SQLite that lasts is a 503 for every kind of write', async (t) => {
+test('a lock on SQLite that lasts is a 503 for every kind of write', IN_GOOD_TIME, async (t) => {
   t.mock.method(console, 'error', () => {});
   const { asha } = await startLockedSqlite(t, SHORT_WAITS);
   const answers = await Promise.all([
