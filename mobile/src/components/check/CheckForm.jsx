@@ -16,7 +16,14 @@ import { RECOVERY_ACTIONS } from '@/features/checks/recovery';
 import { useTranslate } from '@/i18n';
 import { useTheme } from '@/theme/useTheme';
 
-const MESSAGE_LINES = 4;
+const MOST_LINES = 5;
+const LETTERS_A_LINE = 22;
+
+/** A phone's field grows by itself up to this number, but the web's is exactly so high. */
+function linesFor(text) {
+  const lines = Math.floor(text.length / LETTERS_A_LINE) + text.split('\n').length;
+  return Math.min(lines, MOST_LINES);
+}
 
 function PasteButton({ onPress }) {
   const { tw } = useTheme();
@@ -72,7 +79,7 @@ export function CheckForm() {
           // A field of one line would drop the line breaks of a pasted message, which are evidence.
           multiline
           blurOnSubmit
-          numberOfLines={/\s\S/.test(text.trim()) ? MESSAGE_LINES : 1}
+          numberOfLines={linesFor(text)}
           value={text}
           onChangeText={setText}
           onSubmitEditing={submit}
