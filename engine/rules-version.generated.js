@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '7cbf260a';
+export const RULES_VERSION = '23fae957';

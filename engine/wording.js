@@ -56,11 +56,11 @@ export function fill(template, values) {
  */
 export function reasonText(reasonKey, reasonValues, language) {
   const template = templateOf('reasons', reasonKey, language);
-  const reason = template && fill(template, reasonValues ?? {});
+  const values = reasonValues ?? {};
+  const reason = template && fill(template, values);
   if (!reason) return undefined;
-  const { tactic, checked } = reasonValues ?? {};
-  const opening = tactic && templateOf('tactics', tactic, language);
-  const closing = checked && templateOf('closings', checked, language);
+  const opening = 'tactic' in values && templateOf('tactics', values.tactic, language);
+  const closing = values.checked && templateOf('closings', values.checked, language);
   return `${opening ? `${opening} ` : ''}${reason}${closing ? ` ${closing}` : ''}`;
 }
 

@@ -25,17 +25,25 @@ const TACTICS = [
     alone: [
       'disclose secret:5 -refusal:3 -handover',
       'disclose secret byMistake -refusal:3',
+      'enterPin receive:10 -refusal:6 -routine',
       'disclose code:5 byMistake -refusal:3',
       'disclose code:5 bankMatter -refusal:3 -handover -routine',
     ],
   },
-  { code: 'power-threat', patterns: ['cutOff supply:10 addressed -planned'] },
+  {
+    code: 'power-threat',
+    patterns: [
+      'cutOff supply:10 addressed -planned',
+      'cutOff supply:10 urgent mobile -planned -inFirstPerson',
+    ],
+  },
   {
     code: 'kyc-demand',
     patterns: [
       'kyc renew:6 harm -finished:4',
       'kyc renew:5 urgent -finished -advert',
       'kyc renew:5 intrusion',
+      'kyc renew:4 mobile contact -finished -routine',
       'kyc receive:12 verify -advert -routine',
     ],
   },
@@ -58,13 +66,19 @@ const TACTICS = [
       'won money:6 -advert',
       'won prize:12 mobile',
       'won premiumRate',
+      'prize fee:12 mobile',
+      'giveaway -advert',
       'points toCash:14 addressed -advert',
       'points claim:14 urgent mobile -advert',
     ],
   },
   {
     code: 'investment-lure',
-    patterns: ['sureProfit invest -regulated', 'sureProfit money:4 -regulated -advert'],
+    patterns: [
+      'sureProfit invest -regulated',
+      'sureProfit money:4 -regulated -advert',
+      'invest multiplies:4 mobile -regulated -advert',
+    ],
   },
   {
     code: 'job-lure',

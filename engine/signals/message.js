@@ -11,8 +11,7 @@ import { createWordScorer } from '../message/word-model.js';
 
 const PERSONAL_CONTACT = [
   'mobile contact:7 -automatedLine:6',
-  'mobile earn:12 daily',
-  'mobile lottery',
+  ...['earn', 'lottery', 'sureProfit', 'cutOff', 'held'].map((cue) => `mobile ${cue}:15 -routine`),
   'email contact:14 won',
 ];
 const OTHER_CONTACT = [
@@ -20,6 +19,11 @@ const OTHER_CONTACT = [
   'phone premiumRate',
   'email contact:14',
 ];
+// "Your parcel is at the gate, call me" reads like a scam to the model, but puts nothing at stake.
+const STAKES =
+  `money, premiumRate, harm, cutOff, intrusion, accusation, won, lottery, fee, refund, earn,
+  loan, invest, verify, renew, unpaid, held, secret, claim -mobile, prize -mobile`.split(/,\s+/);
+const REMOTE_APP_LINK = /anydesk|teamviewer|rustdesk|airdroid/i;
 const PROMISES_MONEY = ['receive -advert'];
 // The model has seen few firms' messages, and takes their receipts and adverts for scams.
 const ALLOWANCES = [
@@ -33,6 +37,8 @@ const SHORTEST_PITCH = 8;
 const isChat = ({ site, address }) =>
   site.tenant?.kind === TENANCY.chat || address.host === 'wa.me';
 const isStranger = (link) => isChat(link) || !(link.site.isFamiliar || link.site.isUnconfirmed);
+const isOfficial = ({ site }) => site.brand !== null || site.registry !== null;
+const isBusinessLink = (link) => isOfficial(link) || link.site.isUnconfirmed;
 const isUnlisted = ({ site }) => site.isTenant || !(site.isEstablished || site.isShortener);
 const isSuspect = (link) => isChat(link) || (isUnlisted(link) && link.danger >= DANGER.unknown);
 
@@ -49,30 +55,39 @@ function allowanceFor(cues) {
  */
 export function observeWords(prose, links, marginOf) {
   const strangers = links.filter(isStranger);
-  // Scams also say "beware of fraud", but no bank's warning leads to an unlisted site.
-  const { words, cues, advises } = readWords(prose, { heedsAdvice: !strangers.some(isUnlisted) });
+  const [remoteApp] = links.flatMap(({ address }) => REMOTE_APP_LINK.exec(address.href) ?? []);
+  // Scams also say "beware of fraud", but no bank's warning leads to such a place.
+  const heedsAdvice = !strangers.some(isUnlisted) && remoteApp === undefined;
+  const { words, cues, advises } = readWords(`${prose} ${remoteApp ?? ''}`, { heedsAdvice });
   const isPersonal = meets(cues, PERSONAL_CONTACT);
   // A bank's warning tells of scams over several sentences, and sends its reader nowhere odd.
   if (advises && !isPersonal && strangers.length === 0) return null;
 
-  const isBusiness = links.some(({ site }) => site.brand || site.registry || site.isUnconfirmed);
-  const hasContact = !isBusiness && (isPersonal || meets(cues, OTHER_CONTACT));
+  const isBusiness = links.some(isBusinessLink);
+  const hasStake = meets(cues, STAKES);
+  const hasContact = !isBusiness && hasStake && (isPersonal || meets(cues, OTHER_CONTACT));
   return {
     words,
     cues,
     strangers,
     isPersonal,
+    hasStake,
     found: tacticsIn(cues),
     margin: marginOf(words, cues) - allowanceFor(cues),
     sendsAway: hasContact || strangers.some(isSuspect),
   };
 }
 
-function destinationsOf({ strangers, isPersonal }, brand, isPressing) {
+/** A popular site is still not the brand's, unless the message also links to an official one. */
+const leadsOnlyElsewhere = (links) => links.length > 0 && !links.some(isBusinessLink);
+
+function destinationsOf({ strangers, isPersonal, found }, links, brand, isPressing) {
   const sites = strangers.filter((link) => !isChat(link));
+  const isElsewhere =
+    sites.length > 0 || (found.length > 0 && strangers.length === 0 && leadsOnlyElsewhere(links));
   const isUnfamiliar = sites.length > 0 && (isPressing || sites.some(isSuspect));
   return [
-    brand && sites.length > 0 && 'link-not-brands',
+    brand && isElsewhere && 'link-not-brands',
     strangers.some(isChat) && 'lure-to-chat',
     isPersonal && 'personal-number',
     !brand && isUnfamiliar && 'unfamiliar-destination',
@@ -86,8 +101,7 @@ const { unlistedFrom, supportsFrom, doubtFrom, scamFrom, aloneFrom } = trained.t
 function isDoubtful({ margin, strangers, isPersonal, words }, links) {
   const isPitch = words.length >= SHORTEST_PITCH && strangers.some(isUnlisted);
   if (strangers.length > 0) return margin >= (isPitch ? unlistedFrom : doubtFrom);
-  const isOfficial = links.some(({ site }) => site.brand !== null || site.registry !== null);
-  return margin >= scamFrom && (isPersonal || !isOfficial);
+  return margin >= scamFrom && (isPersonal || !links.some(isOfficial));
 }
 
 /**
@@ -102,7 +116,8 @@ export function judgeWords(prose, links) {
   if (seen === null) return nothing;
 
   const { found, margin, sendsAway } = seen;
-  if (found.length === 0 && margin < (sendsAway ? scamFrom : aloneFrom)) {
+  const isWordedAsScam = sendsAway ? margin >= scamFrom : seen.hasStake && margin >= aloneFrom;
+  if (found.length === 0 && !isWordedAsScam) {
     return isDoubtful(seen, links) ? { ...nothing, isDoubtful: true } : nothing;
   }
 
@@ -113,7 +128,7 @@ export function judgeWords(prose, links) {
   const brand = claimedBrandIn(seen.words, seen.cues.get('brandNoun'));
   return {
     tactics: found.length > 0 ? found.map(({ code }) => code) : [SCAM_WORDING],
-    destinations: destinationsOf(seen, brand, isPressing),
+    destinations: destinationsOf(seen, links, brand, isPressing),
     brand,
     isScam: isPlain || seen.isPersonal || (isPressing && asksForAction),
     promisesMoney,

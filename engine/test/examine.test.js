@@ -56,6 +56,8 @@ const KINDS = {
     ['உங்கள் எஸ்பிஐ கணக்கு முடக்கப்படும் https://bluehill.example/a', 'risky', 'link-not-brands'],
     ['India Post: your parcel is on hold, incomplete address. bit.ly/zq7a', 'risky', 'link-not-brands'],
     ['Beware of fraud your SBI account will be blocked today https://bluehill.example/a', 'risky'],
+    ['Your SBI account will be blocked today. See https://www.wikipedia.org/a', 'risky', 'link-not-brands'],
+    ['Beware of fraud. For your refund, install https://anydesk.com/en', 'unknown', 'remote-control'],
     ['Your traffic challan is pending. Pay now https://bluehill.example/a', 'risky', 'unfamiliar-destination'],
     ['Your SIM will be blocked. Call 9123456780 or see www.jio.com', 'risky', 'personal-number'],
     ['Like videos and earn Rs 50 per like https://wa.me/919123456780', 'risky', 'lure-to-chat'],

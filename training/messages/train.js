@@ -17,7 +17,7 @@ const PLACEHOLDER = /\barun\b/gi;
 const BUSINESS_WEIGHT = 12;
 const FOLDS = 5;
 // The share of all honest messages that may lie above each threshold.
-const HONEST_ABOVE = { supportsFrom: 0.007, doubtFrom: 0.002, scamFrom: 0.0008, aloneFrom: 0 };
+const HONEST_ABOVE = { supportsFrom: 0.007, doubtFrom: 0.002, scamFrom: 0.0005, aloneFrom: 0 };
 // The share of scams with an unfamiliar link that may lie below `unlistedFrom`.
 const SCAMS_BELOW = 0.01;
 

@@ -25,6 +25,7 @@ export const SCAMS = [
   ['otp-request', 'I sent a 6 digit code to your number by mistake, can you send it to me?'],
   ['otp-request', 'Sir jo OTP aaya hai wo bata dijiye'],
   ['otp-request', 'உங்களுக்கு வந்த OTP-ஐ சொல்லுங்கள்'],
+  ['otp-request', 'To get your cashback, enter your UPI PIN and approve the request'],
   ['remote-control', 'Please install AnyDesk so that I can process your refund'],
   ['prize-lure', 'You have won Rs 25,00,000 in the KBC lucky draw'],
   ['prize-lure', 'बधाई हो! आपने 25 लाख की लॉटरी जीती है।'],
@@ -65,6 +66,8 @@ export const HONEST = [
   'Your parcel will be delivered today. Delivery agent 9123456780 will call you',
   'Got an SMS saying your account will be blocked? Beware of such messages. Report them on 1930',
   'बैंक कभी OTP नहीं माँगता। KYC अपडेट के नाम पर खाता बंद होने के संदेश से सावधान रहें',
+  'Your parcel has arrived at the gate, call 9123456780',
+  'This is Kalpit Motors, your car is ready. Please call 9123456780 today',
   'Mom this is my new number, save it',
   'Install AnyDesk and I will fix your printer tonight',
 ];
