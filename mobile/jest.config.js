@@ -4,7 +4,7 @@ const preset = require('jest-expo/jest-preset');
 const fromHere = (file) => path.join(__dirname, file);
 
 const babel = [
-  require.resolve('babel-jest'),
+  fromHere('test/support/transformer.js'),
   {
     configFile: fromHere('babel.config.js'),
     caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
@@ -19,6 +19,8 @@ const ES_MODULES = 'make-plural|i18n-js';
 module.exports = {
   preset: 'jest-expo',
   rootDir: __dirname,
+  // Names the cache of compiled files, which the secure browser's projects share.
+  id: 'url-safety-checker',
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
   testTimeout: 90_000,
   resolver: fromHere('node_modules/react-native-worklets/jest/resolver.js'),

@@ -3,7 +3,6 @@ import path from 'node:path';
 
 const HERE = import.meta.dirname;
 const MOBILE = path.join(HERE, '../../mobile');
-const MUTATING_BABEL = path.join(HERE, 'mutation/transformer.cjs');
 const fromMobile = createRequire(path.join(MOBILE, 'package.json'));
 const { testTimeout, ...app } = fromMobile('./jest.config.js');
 
@@ -14,10 +13,7 @@ function project(platform) {
   const { haste, moduleFileExtensions } = fromMobile(`jest-expo/${platform}/jest-preset`);
   const forPlatform = ([pattern, [babelJest, options]]) => [
     pattern,
-    [
-      process.env.GUARD_OFF ? MUTATING_BABEL : babelJest,
-      { ...options, caller: { ...options.caller, platform } },
-    ],
+    [babelJest, { ...options, caller: { ...options.caller, platform } }],
   ];
   return {
     ...app,

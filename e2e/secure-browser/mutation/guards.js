@@ -8,7 +8,7 @@ export const GUARDS = [POLICY_GUARDS, WATCHING_GUARDS]
   .flatMap(Object.entries)
   .flatMap(([file, rows]) =>
     rows.map(([name, from, to, test]) => {
-      const [, platform, suite, title] = /^(\w+) ([\w-]+): (.+)$/.exec(test);
-      return { name, file, from, to, platform, suite, title };
+      const [, project, suite, title] = /^(\w+) ([\w-]+): (.+)$/.exec(test);
+      return { name, file, from, to, project, suite, title };
     }),
   );

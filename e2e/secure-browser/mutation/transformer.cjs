@@ -1,18 +1,11 @@
-const { createRequire } = require('node:module');
+const app = require('../../../mobile/test/support/transformer');
 
-const fromMobile = createRequire(require.resolve('../../../mobile/package.json'));
-const babelJest = fromMobile('babel-jest');
+const guardOff = JSON.parse(process.env.GUARD_OFF);
 
-const { file, from, to } = JSON.parse(process.env.GUARD_OFF);
-
-const mutate = (source, filename) => (filename === file ? source.replace(from, () => to) : source);
-
-/** babel-jest, with one guard taken out of the source on its way in. No file is changed. */
+/** The app's transformer, which is given one file without its guard. No file is changed. */
 exports.createTransformer = (options) => {
-  const babel = babelJest.createTransformer(options);
-  const mutating =
-    (method) =>
-    (source, filename, ...rest) =>
-      babel[method](mutate(source, filename), filename, ...rest);
+  const babel = app.createTransformer(options);
+  const mutating = (method) => (source, file, details) =>
+    babel[method](file === guardOff.file ? guardOff.source : source, file, details);
   return { getCacheKey: mutating('getCacheKey'), process: mutating('process') };
 };

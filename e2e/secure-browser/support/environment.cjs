@@ -48,6 +48,13 @@ module.exports = class extends ReactNativeEnvironment {
     this.global.chromium = this.global.chromiumProfile.browser();
   }
 
+  /** With a guard turned off, one failure is the answer, and each costs a long wait. */
+  handleTestEvent({ name, test }) {
+    if (!process.env.GUARD_OFF) return;
+    if (name === 'test_fn_failure') this.hasFailed = true;
+    if (name === 'test_start' && this.hasFailed) test.mode = 'skip';
+  }
+
   async teardown() {
     await this.global.chromiumProfile?.close();
     this.global.fixtures?.close();

@@ -1,4 +1,10 @@
-// A phone's Hermes has atob built in; the older command-line VM does not.
+// A phone's Hermes has atob and Array's at built in; the older command-line VM does not.
+
+Object.defineProperty(Array.prototype, 'at', {
+  value(index) {
+    return this[index < 0 ? this.length + index : index];
+  },
+});
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 
