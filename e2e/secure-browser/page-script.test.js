@@ -80,6 +80,16 @@ describe('the summary', () => {
     await untilSummary({ shownAddress });
   });
 
+  test('holds the opening and the foot of a large page', async () => {
+    const rows = '<li><b>Okra</b> seeds</li>'.repeat(2000);
+    await show(`<main style="display: contents"><!-- Note --><p hidden>Gone</p>First<ul>${rows}</ul>
+      <div style="display: contents"><p>© Garden</p></div></main>`);
+    const { text, copyright, textLength } = await untilSummary();
+    expect(text).toMatch(/^First (Okra seeds ){200}/);
+    expect(copyright).toBe('© Garden');
+    expect(textLength).toBeGreaterThan(20_000);
+  });
+
   test('puts an alert and a dialog before a long text', async () => {
     await show(`<p>${'okra '.repeat(2000)}</p><dialog open>In front</dialog>
       <script>alert('Call us')</script>`);

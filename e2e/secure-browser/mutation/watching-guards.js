@@ -30,7 +30,7 @@ export const WATCHING_GUARDS = {
   ],
   [`${SCRIPT}/roots.js`]: [
     ['script: open shadow roots', 'asRoot(element.shadowRoot) ?? ', '', 'ios page-script: an open shadow root'],
-    ['script: closed shadow roots', 'closedRoots.set(this, shadow);', '', 'ios page-script: a closed shadow root'],
+    ['script: closed shadow roots', "['attachShadow']", '[]', 'ios page-script: a closed shadow root'],
     ['script: own frames', ' ?? asRoot(element.contentDocument)', '', 'ios page-script: a frame of its own'],
   ],
   [`${SCRIPT}/fields.js`]: [
@@ -61,10 +61,12 @@ export const WATCHING_GUARDS = {
     ['script: fitting a message', 'if (fits(message)) return message;', 'return message;', 'ios page-script: cut to fit'],
     ['script: a frame that fills the page', 'return isLarge && ', 'return false && ', 'ios kit-tricks: whole-page-frame'],
   ],
-  [`${SCRIPT}/summary.js`]: [
+  [`${SCRIPT}/shown-text.js`]: [
     ['script: typed text in the summary', "rest.replace(own.trim(), '')", 'rest', 'ios page-script: never holds what was typed'],
+  ],
+  [`${SCRIPT}/summary.js`]: [
     ['script: keypads in the summary', ', ...gather(keypadsIn)', '', 'ios page-script: behind a keypad'],
-    ['script: drawn address bars', 'addressDrawnIn(root, pageText.slice(0, FOOT))', "''", 'ios page-script: by a padlock'],
+    ['script: drawn address bars', 'addressDrawnIn(root, opening)', "''", 'ios page-script: by a padlock'],
     ['script: addresses in scripts', '...gather(endpointsWritten), ', '', 'ios page-script: in its script'],
     ['script: open dialogs', ', ...shown(DIALOGS, 2, dialogText)', '', 'ios page-script: before a long text'],
   ],
@@ -75,7 +77,7 @@ export const WATCHING_GUARDS = {
     ['script: writeText', "['writeText']", '[]', 'ios page-script: by writeText'],
     ['script: the copy event', "['setData']", '[]', 'ios page-script: by the copy event'],
     ['script: execCommand', "['execCommand']", '[]', 'ios page-script: by a hidden field'],
-    ['script: copying what is on show', ' && !squeeze(shownText).includes(copiedText)', '', 'ios page-script: by writeText'],
+    ['script: copying what is on show', ' && !squeeze(readShownText()).includes(copiedText)', '', 'ios page-script: by writeText'],
     ['script: a trap on a step back', 'isStepBack || now - lastStepBack < ANSWER_TO_BACK_MS', 'false', 'ios page-script: a moment later'],
     ['script: a burst of history', 'untapped.length >= ENTRIES_IN_A_BURST', 'false', 'ios page-script: a burst'],
     ['script: history after a tap', 'if (now - lastTap < CAUSE_LASTS_MS) return false;', '', 'ios page-script: follow a tap'],

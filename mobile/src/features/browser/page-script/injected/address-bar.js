@@ -2,9 +2,10 @@
 
 import { attributeOf, findAll, firstOf, isShown, parentOf } from './dom';
 
+// A line with only an address, and perhaps a padlock, arrows or the word "Secure".
 const ADDRESS_ALONE =
-  /^(?:[^\p{L}\d\n]|secure\b){0,12}?(https:\/\/)?((?:[a-z\d-]+\.)+[a-z]{2,})(?:\/\S*)?[^\p{L}\d\n]{0,12}$/gimu;
-const PADLOCK = /[🔒🔐🔏]|(?<![a-z])(?:pad)?lock|\bssl\b/iu;
+  /^(?:[^\w\n\u00c0-\u1fff]|secure\b){0,12}?(https:\/\/)?((?:[a-z\d-]+\.)+[a-z]{2,})(?:\/\S*)?[^\w\n\u00c0-\u1fff]{0,12}$/gim;
+const PADLOCK = /🔒|🔐|🔏|(?<![a-z])(?:pad)?lock|\bssl\b/i;
 // An address that is quoted or linked to is the page's subject, and not its claim.
 const QUOTED = 'a[href], pre, code, blockquote, cite, li, td, footer';
 const TOP_OF_PAGE = 64;

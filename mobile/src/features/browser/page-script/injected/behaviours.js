@@ -126,8 +126,8 @@ export const endpointsSeen = () => [...endpoints.values()].reverse();
 export const textOfDialogs = () => dialogTexts.join('\n');
 
 /** Copying a coupon or a command that is on show is what a copy button is for. */
-export function behavioursSeen(shownText) {
-  if (copiedText && !squeeze(shownText).includes(copiedText)) seen.add('writes-clipboard');
+export function behavioursSeen(readShownText) {
+  if (copiedText && !squeeze(readShownText()).includes(copiedText)) seen.add('writes-clipboard');
   copiedText = '';
   return [...seen];
 }

@@ -13,6 +13,10 @@ export const matches = (node, selector) =>
 
 export const findAll = (root, selector) => builtIn(root, 'querySelectorAll').call(root, selector);
 
+/** The browser remembers these lists, so that asking again is free. A shadow root has none. */
+export const findTags = (root, tag) =>
+  builtIn(root, 'getElementsByTagName')?.call(root, tag) ?? findAll(root, tag);
+
 export const attributeOf = (element, name) =>
   builtIn(element, 'getAttribute').call(element, name) ?? '';
 

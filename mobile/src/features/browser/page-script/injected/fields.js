@@ -8,6 +8,7 @@ import {
   builtIn,
   FIELD_SELECTOR,
   findAll,
+  findTags,
   isOrHoldsField,
   isShown,
   joined,
@@ -19,11 +20,13 @@ import {
 
 const NOT_TYPED_IN = /^(?:hidden|checkbox|radio|button|submit|reset|image|file|range|color)$/;
 const HINTS = ['placeholder', 'data-placeholder', 'aria-placeholder', 'aria-label', 'title'];
-const WORD = /\p{L}[\p{L}\p{M}]+/gu;
+// Unicode's own class of letters takes milliseconds to compile, in every page.
+const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/;
+const WORD = new RegExp(`${LETTER.source}{2,}`, 'g');
 const MOST_STEPS_BACK = 12;
 const MOST_WRAPPERS = 4;
 const FEWEST_BOXES = 4;
-const MOST_BOXES = 30;
+const MOST_INPUTS_AROUND = 40;
 const MOST_CODE_BOXES = 8;
 const WIDEST_CODE_BOX = 72;
 const PHRASE_LENGTHS = [12, 15, 18, 21, 24];
@@ -48,12 +51,17 @@ export function textBefore(start, endsAt = isOrHoldsField) {
 
 /** Like field.labels, which walks the whole page for each field, but for many fields at once. */
 export function labelFinder(root) {
-  const byTarget = new Map();
-  for (const label of findAll(root, 'label[for]')) byTarget.set(label.htmlFor, label);
+  let byTarget;
+  function labelFor({ id, previousElementSibling: before }) {
+    if (!id) return null;
+    if (before?.htmlFor === id) return before;
+    byTarget ??= new Map(Array.from(findAll(root, 'label[for]'), (each) => [each.htmlFor, each]));
+    return byTarget.get(id);
+  }
   return (field) => {
     const named = attributeOf(field, 'aria-labelledby').split(' ').filter(Boolean);
     const byName = named.map((id) => builtIn(root, 'getElementById').call(root, id));
-    return joined([...byName, byTarget.get(field.id), field.closest('label')].map(textOf));
+    return joined([...byName, labelFor(field), field.closest('label')].map(textOf));
   };
 }
 
@@ -67,8 +75,10 @@ function fieldsAround(field) {
   let wrapper = field;
   for (let depth = 0; depth < MOST_WRAPPERS && parentOf(wrapper); depth += 1) {
     wrapper = parentOf(wrapper);
-    const inputs = findAll(wrapper, 'input:not([type="hidden"])');
-    if (inputs.length >= FEWEST_BOXES) return inputs.length > MOST_BOXES ? [] : Array.from(inputs);
+    const inputs = findTags(wrapper, 'input');
+    if (inputs.length > MOST_INPUTS_AROUND) break;
+    const fields = Array.from(inputs).filter(isField);
+    if (fields.length >= FEWEST_BOXES) return fields;
   }
   return [];
 }
@@ -77,7 +87,7 @@ function hasTextBetween(first, last) {
   const range = new Range();
   range.setStartAfter(first);
   range.setEndBefore(last);
-  return /\p{L}/u.test(range.toString());
+  return LETTER.test(range.toString().toLowerCase());
 }
 
 const takesOneCharacter = ({ maxLength, max, offsetWidth }) =>
@@ -85,8 +95,10 @@ const takesOneCharacter = ({ maxLength, max, offsetWidth }) =>
 
 /** The boxes that together take one code or one phrase; for any other field, only itself. */
 export function boxesOf(field) {
+  const around = fieldsAround(field);
+  if (around.length === 0) return [field];
   const look = lookOf(field);
-  const alike = fieldsAround(field).filter((other) => isField(other) && lookOf(other) === look);
+  const alike = around.filter((other) => lookOf(other) === look);
   // The columns of an order form or a puzzle are named by its table.
   if (alike.length < FEWEST_BOXES || field.closest('table')?.querySelector('th')) return [field];
 

@@ -1,6 +1,6 @@
 // A keypad drawn from buttons takes a PIN with no field at all.
 
-import { attributeOf, builtIn, findAll, firstOf, isShown, joined, parentOf } from './dom';
+import { attributeOf, builtIn, findTags, firstOf, isShown, joined, parentOf } from './dom';
 import { textBefore } from './fields';
 
 const DIGITS = [...'0123456789'];
@@ -21,7 +21,7 @@ export function keypadOf(key) {
   let wrapper = key;
   for (let depth = 0; depth < MOST_WRAPPERS && parentOf(wrapper); depth += 1) {
     wrapper = parentOf(wrapper);
-    const inside = findAll(wrapper, '*');
+    const inside = findTags(wrapper, '*');
     if (inside.length > MOST_ELEMENTS) return null;
     const keys = Array.from(inside).filter(digitOn);
     const digits = keys.map(digitOn);
@@ -42,7 +42,7 @@ export function describeKeypad(firstKey) {
 
 /** Only a small page is searched. On any other, a keypad is found when a key is touched. */
 export function keypadsIn(root) {
-  const candidates = findAll(builtIn(root, 'body') ?? root, '*');
+  const candidates = findTags(builtIn(root, 'body') ?? root, '*');
   if (candidates.length > MOST_CANDIDATES) return [];
   const isKey = (element) => element.childElementCount < 3 && digitOn(element) === '7';
   const sevens = firstOf(candidates, 4, (element) => isKey(element) && isShown(element));

@@ -1,21 +1,24 @@
 // A page is many trees: its document, its shadow roots, and the frames that it can see into.
 
 import { attempt, replace } from './bridge';
-import { builtIn, findAll } from './dom';
+import { builtIn, findAll, findTags } from './dom';
 
 export const FRAME_SELECTOR = 'iframe, frame, object, embed';
-// Touching an element from script is a survey's main cost, and these never have a shadow root.
-const POSSIBLE_HOSTS = ':not(a, li, ul, img, td, tr, b, i, br, label, option, path)';
+// A shadow root that was made before this script came is searched for among the first elements
+// only, since touching each one costs. The focus leads to any other.
+const MOST_SEARCHED = 1000;
 const MOST_ROOTS = 200;
 
 const closedRoots = new WeakMap();
 const known = new WeakSet();
+let shadowRoots = [];
 let onNewRoot;
 
 function noted(root) {
   if (!root || known.has(root)) return root;
   known.add(root);
   const view = builtIn(root, 'defaultView');
+  if (!view) shadowRoots.push(root);
   replace(
     view?.Element.prototype,
     ['attachShadow'],
@@ -49,20 +52,22 @@ export function focusedElement() {
   return element;
 }
 
-function rootsInside(root) {
-  const found = Array.from(findAll(root, FRAME_SELECTOR), rootInside);
-  const hosts = findAll(root, POSSIBLE_HOSTS);
-  for (let index = 0, count = hosts.length; index < count; index += 1) {
-    const shadow = shadowOf(hosts[index]);
-    if (shadow) found.push(noted(shadow));
+function searchForRoots(root) {
+  const elements = findTags(root, '*');
+  for (let index = 0; index < MOST_SEARCHED && elements[index]; index += 1) {
+    noted(shadowOf(elements[index]));
   }
-  return found.filter(Boolean);
+  return Array.from(findAll(root, FRAME_SELECTOR), rootInside).filter(Boolean);
 }
 
 export function allRoots() {
-  const roots = [document];
-  for (let index = 0; index < roots.length && roots.length < MOST_ROOTS; index += 1) {
-    roots.push(...attempt(() => rootsInside(roots[index]), []));
+  const roots = new Set([document]);
+  // A Set's loop also meets what is added on the way.
+  for (const root of roots) {
+    if (roots.size >= MOST_ROOTS) break;
+    const frames = attempt(() => searchForRoots(root), []);
+    shadowRoots = shadowRoots.filter(({ host }) => host?.isConnected);
+    for (const inner of [...frames, ...shadowRoots]) roots.add(inner);
   }
-  return roots.slice(0, MOST_ROOTS);
+  return [...roots].slice(0, MOST_ROOTS);
 }

@@ -5,7 +5,6 @@ import {
   endpointsWrittenIn,
   linkTargetOf,
   LOGO_HINT,
-  secretKindOf,
   SUMMARY_LIMITS,
   wholeSummary,
 } from '@engine';
@@ -13,10 +12,11 @@ import {
 import { addressDrawnIn } from './address-bar';
 import { behavioursSeen, endpointsSeen, textOfDialogs } from './behaviours';
 import { attempt } from './bridge';
-import { attributeOf, builtIn, findAll, firstOf, isShown, joined, squeeze, textOf } from './dom';
+import { attributeOf, builtIn, findAll, firstOf, joined, squeeze, textOf } from './dom';
 import { fieldsIn } from './fields';
 import { keypadsIn } from './keypad';
 import { allRoots } from './roots';
+import { shownTextIn, wholeTextOf } from './shown-text';
 
 const BUTTONS = 'button, [role="button"], input[type="submit"], input[type="button"], a.btn';
 const DIALOGS = 'dialog[open], [role="dialog"], [role="alertdialog"]';
@@ -26,23 +26,10 @@ const MOST_IMAGES = 60;
 const MOST_SCRIPTS = 50;
 const LONGEST_SCRIPT = 20_000;
 const BEFORE_COPYRIGHT_MARK = 40;
-// A page's own copyright line is at its foot.
-const FOOT = 3000;
 
-/** The text that these elements show, less what was typed into an editable one under `root`. */
-function untypedTextOf(elements, root) {
-  const typed = firstOf(findAll(root, '[contenteditable]'), 20).map((area) => area.innerText);
-  const text = elements.filter(isShown).map((element) => builtIn(element, 'innerText') ?? '');
-  return typed.reduce((rest, own) => rest.replace(own.trim(), ''), text.join('\n'));
-}
-
-function shownTextIn(root) {
-  const body = builtIn(root, 'body');
-  return untypedTextOf(body ? [body] : Array.from(root.children), root);
-}
-
+/** The last one is the page's own; earlier ones belong to its pictures and quotations. */
 function copyrightIn(text) {
-  const lines = text.slice(-FOOT).split('\n');
+  const lines = text.split('\n');
   const line = lines.reverse().find((each) => COPYRIGHT_MARK.test(each)) ?? '';
   return squeeze(line.slice(Math.max(0, line.search(COPYRIGHT_MARK) - BEFORE_COPYRIGHT_MARK)));
 }
@@ -71,16 +58,13 @@ function endpointsWritten(root) {
   return endpointsWrittenIn(code.join('\n'));
 }
 
-const dialogText = (dialog) => untypedTextOf([dialog], dialog).slice(0, LONGEST_DIALOG);
+const dialogText = (dialog) => shownTextIn(dialog).opening.slice(0, LONGEST_DIALOG);
 
 const faceOf = (button) =>
   button.localName === 'input' ? attributeOf(button, 'value') : textOf(button);
 
-/** Secrets first, so that cutting the list short never loses one. */
-function bySecrecy(fields) {
-  const secrets = fields.filter((field) => secretKindOf(field));
-  return [...secrets, ...fields.filter((field) => !secrets.includes(field))];
-}
+/** These go first, so that cutting the list short does not lose them. */
+const looksSecret = ({ type, boxes }) => type === 'password' || type === 'keypad' || boxes > 1;
 
 export function summarise() {
   const roots = allRoots();
@@ -88,10 +72,11 @@ export function summarise() {
   const shown = (selector, count, read) =>
     gather((root) => firstOf(findAll(root, selector), count).map(read));
 
-  const pageText = gather(shownTextIn).join('\n');
+  const texts = gather(shownTextIn);
+  const opening = texts.map((each) => each.opening).join('\n');
   // What stands in front of a long page is read first.
   const inFront = [textOfDialogs(), ...shown(DIALOGS, 2, dialogText)];
-  const text = squeeze([...inFront, pageText.slice(0, 2 * SUMMARY_LIMITS.text)].join(' '));
+  const text = squeeze([...inFront, opening].join(' '));
   const fields = [...gather((root) => fieldsIn(root, SUMMARY_LIMITS.fields)), ...gather(keypadsIn)];
   const siteName = (root) => findAll(root, 'meta[property="og:site_name"]')[0]?.content;
   const links = (root) => firstOf(findAll(root, 'a[href]'), SUMMARY_LIMITS.links, () => true);
@@ -100,14 +85,16 @@ export function summarise() {
     siteName: gather(siteName)[0],
     headings: shown('h1, h2', SUMMARY_LIMITS.headings, textOf),
     logos: [...gather(imageLogosIn), ...gather(styledLogosIn)],
-    copyright: attempt(() => copyrightIn(pageText)),
-    shownAddress: gather((root) => addressDrawnIn(root, pageText.slice(0, FOOT)))[0],
+    copyright: texts.map(({ foot }) => attempt(() => copyrightIn(foot))).find(Boolean),
+    shownAddress: gather((root) => addressDrawnIn(root, opening))[0],
     text,
-    textLength: pageText.length,
+    textLength: texts.reduce((sum, { length }) => sum + length, 0),
     buttons: shown(BUTTONS, SUMMARY_LIMITS.buttons, faceOf),
-    fields: attempt(() => bySecrecy(fields), fields),
+    fields: fields.sort((one, other) => looksSecret(other) - looksSecret(one)),
     links: gather(links).map((link) => linkTargetOf(attributeOf(link, 'href'))),
     endpoints: [...new Set([...gather(endpointsWritten), ...endpointsSeen()])],
-    behaviours: behavioursSeen(pageText),
+    behaviours: behavioursSeen(
+      () => opening + gather((root) => wholeTextOf(builtIn(root, 'body'))),
+    ),
   });
 }
