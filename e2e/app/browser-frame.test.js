@@ -36,9 +36,11 @@ test('the frame has an opaque origin, states its limits, and loses Safe when it 
   await button(page, 'More options').click();
   await button(page, 'Copy address').click();
   const banner = await part(page, 'browser-banner').boundingBox();
+  const toast = await page.getByRole('status').filter({ hasText: 'Copied' }).elementHandle();
+  // It slides in from above.
   await page.waitForFunction(
-    (bottom) => document.querySelector('[role=status]')?.getBoundingClientRect().top >= bottom,
-    banner.y + banner.height,
+    ([element, bottom]) => element.getBoundingClientRect().top >= bottom,
+    [toast, banner.y + banner.height],
   );
 
   await button(page, 'Close the secure browser').click();

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Button } from '@/components/shared/Button';
@@ -39,7 +39,7 @@ export function BlockedNotices({ browser }) {
     >
       <View style={tw('flex-row items-center gap-2.5')}>
         <Icon name="slash" size={18} color="danger-ink" />
-        <View style={tw('flex-1 gap-1')}>
+        <ScrollView style={tw('max-h-48 flex-1')} contentContainerStyle={tw('gap-1')}>
           <AppText variant="overline" color="danger-ink">
             {t('browser.blocked.label')}
           </AppText>
@@ -51,7 +51,7 @@ export function BlockedNotices({ browser }) {
           {browser.wouldCheckHelp && (
             <AppText variant="caption">{t('browser.unproven.checkFirst')}</AppText>
           )}
-        </View>
+        </ScrollView>
         <IconButton icon="x" label={t('browser.dismiss')} onPress={dismissNotices} />
       </View>
       {notices.some(({ prompt }) => prompt) && (
