@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '23fae957';
+export const RULES_VERSION = '77d1e3fd';

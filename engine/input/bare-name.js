@@ -51,7 +51,7 @@ export function certaintyOf(name, hasPath, wordBefore) {
 }
 
 const GLUED_TO_ENDING =
-  /^((?:https?:[/\\]{1,2})?[\w.-]+\.(?:com|in|org|net|io|sbi|COM|IN|ORG|NET))(?=[-.,;&_(]|[A-Z][^A-Z])([^/\\?#@:]+)$/;
+  /^((?:https?:[/\\]{1,2})?[\w.-]{1,253}\.(?:com|in|org|net|io|sbi|COM|IN|ORG|NET))(?=[-.,;&_(]|[A-Z][^A-Z])([^/\\?#@:]{1,100})$/;
 
 /**
  * Takes the next sentence off a name: "www.bank.com.Thank", "bank.com-SBI". Gives `{ link,
