@@ -3,7 +3,7 @@ const preset = require('jest-expo/jest-preset');
 
 const fromHere = (file) => path.join(__dirname, file);
 
-const babel = [
+const transformer = [
   fromHere('test/support/transformer.js'),
   {
     configFile: fromHere('babel.config.js'),
@@ -25,7 +25,7 @@ module.exports = {
   testTimeout: 90_000,
   resolver: fromHere('node_modules/react-native-worklets/jest/resolver.js'),
   setupFiles: [fromHere('test/support/setup.js')],
-  setupFilesAfterEnv: [fromHere('test/support/patience.js')],
+  setupFilesAfterEnv: [fromHere('test/support/setup-after-env.js')],
   // The engine lives outside the app, and takes Babel's helpers from it.
   modulePaths: [fromHere('node_modules')],
   moduleNameMapper: {
@@ -36,8 +36,8 @@ module.exports = {
     '^axios$': fromHere('node_modules/axios/dist/node/axios.cjs'),
   },
   transform: {
-    '\\.[jt]sx?$': babel,
-    '\\.mjs$': babel,
+    '\\.[jt]sx?$': transformer,
+    '\\.mjs$': transformer,
   },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ES_MODULES}|`),

@@ -5,7 +5,7 @@ import { listHistory, PAGE_SIZE } from '@/features/history/history.repository';
 import { useSession } from '@/features/session/session.store';
 import { readAll, write, writeTogether } from '@/lib/database';
 
-import { resetPhone } from '../support/app';
+import { resetPhone } from '../support/phone';
 import { connectionTo } from '../support/sqlite';
 import { storeScan, targetsHere } from './support/scans';
 

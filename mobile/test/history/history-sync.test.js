@@ -12,7 +12,7 @@ import { applyRetention } from '@/features/history/retention';
 import { beginSession, updateUser } from '@/features/session/session.store';
 import { write } from '@/lib/database';
 
-import { withSignedInPhone } from '../support/app';
+import { withSignedInPhone } from '../support/phone';
 import { goOffline, goOnline } from '../support/network';
 import {
   checkElsewhere,
@@ -61,7 +61,13 @@ test("another phone's scan arrives whole, and this phone's is not doubled", asyn
   });
 });
 
-test('a history of several pages is whole only once the last has come', async () => {
+test('a history of several pages arrives in one sync', async () => {
+  await Promise.all(Array.from({ length: 210 }, (_, n) => checkElsewhere(world, link(`site${n}`))));
+  await sync();
+  expect(await targetsHere()).toHaveLength(210);
+});
+
+test('it is whole only once the last has come', async () => {
   for (const name of ['one', 'two']) await checkElsewhere(world, link(name));
   const { body } = await world.backend.call(world.token, 'GET', '/scans?limit=1');
   await storePage(world.user.id, { cursor: '' }, body);

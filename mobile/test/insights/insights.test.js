@@ -3,7 +3,7 @@ import { stackDays } from '@/features/insights/stack-days';
 import { useSession } from '@/features/session/session.store';
 
 import { storeScan } from '../history/support/scans';
-import { resetPhone } from '../support/app';
+import { resetPhone } from '../support/phone';
 
 // In the time zone of whoever runs the test. The span holds a change of clocks in many zones.
 const local = (day, ...time) => new Date(2025, 3, day, ...time).getTime();

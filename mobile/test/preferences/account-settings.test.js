@@ -10,7 +10,7 @@ import {
 } from '@/features/preferences/preferences.store';
 import { beginSession, useSession } from '@/features/session/session.store';
 
-import { withSignedInPhone } from '../support/app';
+import { withSignedInPhone } from '../support/phone';
 import { goOffline, goOnline } from '../support/network';
 
 const world = withSignedInPhone();

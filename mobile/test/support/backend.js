@@ -7,7 +7,7 @@ import { EventEmitter, once } from 'node:events';
  */
 export async function startBackend(env = {}) {
   const child = fork(require.resolve('./backend-process.mjs'), [JSON.stringify(env)]);
-  const answers = new EventEmitter();
+  const answers = new EventEmitter().setMaxListeners(0);
   child.on('message', ({ id, answer }) => answers.emit(id, answer));
   await once(answers, 'ready');
 
