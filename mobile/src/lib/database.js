@@ -1,6 +1,7 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import { create } from 'zustand';
 
+import { setUpFile } from './database-file';
 import { MIGRATIONS } from './migrations';
 import { oneAtATime } from './one-at-a-time';
 
@@ -15,7 +16,8 @@ export function keepDatabaseInMemory() {
 
 async function openAndMigrate() {
   const database = await openDatabaseAsync(name);
-  await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON');
+  await database.execAsync('PRAGMA secure_delete = ON');
+  await setUpFile(database);
   const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
   for (let next = version; next < MIGRATIONS.length; next += 1) {
     await database.withTransactionAsync(() =>
@@ -97,11 +99,11 @@ export function scrubDeletedRows() {
 }
 
 /** Calls `work` once a burst of writes has ended, well after a verdict is drawn. Gives a way to stop. */
-export function afterWrites(work) {
+export function afterWrites(work, quietMs = QUIET_MS) {
   let timer;
   const unsubscribe = useDatabaseRevision.subscribe(() => {
     clearTimeout(timer);
-    timer = setTimeout(work, QUIET_MS);
+    timer = setTimeout(work, quietMs);
   });
   return () => {
     clearTimeout(timer);

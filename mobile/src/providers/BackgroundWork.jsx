@@ -6,6 +6,13 @@ import { runAlerts } from '@/features/alerts/run-alerts';
 import { runPendingQueue } from '@/features/checks/run-scan';
 import { useUserId } from '@/features/session/session.store';
 import { serveShareExtension } from '@/features/share/app-handover';
+import { reportError } from '@/lib/crash-reports';
+import { afterWrites, scrubDeletedRows } from '@/lib/database';
+
+const LOG_QUIET_MS = 5000;
+
+/** So that deleted rows do not linger in the database's log, nor the next launch have to read it. */
+const keepLogEmpty = () => afterWrites(() => scrubDeletedRows().catch(reportError), LOG_QUIET_MS);
 
 /** Each starts work for one user, and gives the function that stops it. */
 const JOBS = [runAlerts, runPendingQueue, runAccountSync];
@@ -15,6 +22,7 @@ export function BackgroundWork() {
 
   useEffect(() => serveShareExtension(), []);
   useEffect(() => runSignOuts(), []);
+  useEffect(() => keepLogEmpty(), []);
 
   useEffect(() => {
     if (!userId) return undefined;

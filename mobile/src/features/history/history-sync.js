@@ -6,8 +6,11 @@ import { ApiError } from '@/lib/api-client';
 import { sendDeletions } from './deletions';
 import { readFeedCursor, storePage } from './feed';
 
-// The most that the server gives. Each page costs a commit, which is the slow part.
-const PAGE_LIMIT = 1000;
+// A commit is the slow part, so on a fast connection one takes several large pages.
+const FIRST_PAGE_SIZE = 200;
+const LATER_PAGE_SIZE = 1000;
+const PAGES_PER_COMMIT = 6;
+const FAST_MS = 1500;
 
 /** The id of the user whose last sync of history failed, or null. */
 export const useFailedSync = create(() => null);
@@ -15,16 +18,30 @@ export const useFailedSync = create(() => null);
 const isPage = (reply) =>
   Array.isArray(reply?.scans) && Array.isArray(reply.deletedIds) && Boolean(reply.nextCursor);
 
-/** Deletions go before each page is pulled, so that the feed cannot bring a deleted scan back. */
+/** The next changes after `cursor`, in the shape of one page. */
+async function pull(userId, { cursor, askedAt }) {
+  const pages = [];
+  let page;
+  do {
+    const query = page
+      ? { cursor: page.nextCursor, limit: LATER_PAGE_SIZE }
+      : { cursor, limit: FIRST_PAGE_SIZE };
+    page = await callAsUser(userId, 'GET', '/scans', { query });
+    if (!isPage(page)) throw new ApiError('refused');
+    pages.push(page);
+  } while (page.hasMore && pages.length < PAGES_PER_COMMIT && Date.now() - askedAt < FAST_MS);
+  const all = (name) => pages.flatMap((each) => each[name]);
+  return { ...page, scans: all('scans'), deletedIds: all('deletedIds') };
+}
+
+/** Deletions go before each pull, so that the feed cannot bring a deleted scan back. */
 async function sendAndPull(userId) {
   let page;
   do {
     await sendDeletions(userId);
-    const cursor = await readFeedCursor(userId);
-    const askedAt = Date.now();
-    page = await callAsUser(userId, 'GET', '/scans', { query: { cursor, limit: PAGE_LIMIT } });
-    if (!isPage(page)) throw new ApiError('refused');
-    await storePage(userId, { cursor, askedAt }, page);
+    const asked = { cursor: await readFeedCursor(userId), askedAt: Date.now() };
+    page = await pull(userId, asked);
+    await storePage(userId, asked, page);
     useFailedSync.setState(null, true);
   } while (page.hasMore);
 }

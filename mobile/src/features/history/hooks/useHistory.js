@@ -64,6 +64,7 @@ export function useHistory() {
     });
     if (!isConfirmed) return;
     await clearHistory(userId);
+    wantSync();
     setView(EVERYTHING);
   }
 
