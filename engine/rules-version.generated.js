@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '77d1e3fd';
+export const RULES_VERSION = 'ddeb4cc5';

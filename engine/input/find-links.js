@@ -92,6 +92,15 @@ function continues(word, gap, next) {
   return /[\w/?]$/.test(word) && REST_OF_PATH.test(next);
 }
 
+function withoutLinks(word, found) {
+  let [kept, from] = ['', 0];
+  for (const { link, certainty } of found) {
+    const at = certainty > CERTAINTY.guess ? word.indexOf(link, from) : -1;
+    if (at !== -1) [kept, from] = [`${kept}${word.slice(from, at)} `, at + link.length];
+  }
+  return kept + word.slice(from);
+}
+
 /** Cutting https://bank.com)@scam.net at its bracket would have us judge the bank instead. */
 const withLinksKeptWhole = (text) =>
   text
@@ -123,10 +132,8 @@ export function findLinks(text) {
         if (joined.length > 0) [pieces[at], pieces[at + 2]] = [word + pieces[at + 2], ''];
         found = (joined.length > 0 ? joined : found).map((one) => ({ ...one, isUnclear: true }));
       }
-      for (const one of found) {
-        links.push(one);
-        if (one.certainty > CERTAINTY.guess) pieces[at] = pieces[at].replace(one.link, ' ');
-      }
+      for (const one of found) links.push(one);
+      pieces[at] = withoutLinks(pieces[at], found);
     }
     if (word[0] === '_' || word[0] === '~') openMarkup = word[0];
     if (word.endsWith(openMarkup)) openMarkup = '';
