@@ -6,7 +6,7 @@ import { filmQrCode, pictureOfQrCode } from '../support/qr-code.js';
 
 async function choosePicture(page, picture) {
   const choosing = page.waitForEvent('filechooser');
-  await button(page, 'From a picture').click();
+  await button(page, 'From gallery').click();
   await (await choosing).setFiles(picture);
 }
 
@@ -31,7 +31,7 @@ test('a code that holds plain text offers to copy it', async (t) => {
   await tab(page, 'QR').click();
 
   await see(page, 'No link in this code');
-  await button(page, 'Copy the text').click();
+  await button(page, 'Copy text').click();
   await see(page, 'Copied');
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   assert.equal(copied, 'Table 14, <b>upstairs</b>');
@@ -40,11 +40,11 @@ test('a code that holds plain text offers to copy it', async (t) => {
 test('a saved picture is read without the camera, and a bad one says what is wrong', async (t) => {
   const { page } = await startSignedIn(t);
   await tab(page, 'QR').click();
-  await see(page, 'The camera is turned off');
+  await see(page, 'Camera permission is off');
 
   const screenshot = { name: 'chat.png', mimeType: 'image/png', buffer: await page.screenshot() };
   await choosePicture(page, screenshot);
-  await see(page, 'No QR code was found in that picture');
+  await see(page, 'No QR code was found in that photo');
 
   await choosePicture(page, await pictureOfQrCode('HTTPS://PRIZE.EXAMPLE/WIN'));
   assert.equal(await part(page, 'target').innerText(), 'https://prize.example/WIN');

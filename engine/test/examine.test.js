@@ -200,7 +200,7 @@ test('a device-linking address is Risky for a server that is led to it', () => {
 test('an AutoPay says how much, how often and until when', () => {
   const link = 'upi://mandate?pa=gym@ybl&am=125000.5&recur=WEEKLY&validityend=05032031';
   assert.match(examined(link).said, /₹1,25,000.50 each time.*every week.*05-03-2031.*gym@ybl/);
-  assert.match(examined('upi://mandate?pa=gym@ybl').said, /whenever they ask.*no end date/);
+  assert.match(examined('upi://mandate?pa=gym@ybl').said, /at any time.*no end date/);
 });
 
 test('in Hindi, a payment leaves the account', () => {

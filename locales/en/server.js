@@ -9,7 +9,7 @@ export default {
     codeIntro: 'The code works for %{minutes} minutes. We sent it to:',
     codeLabel: '6-digit code',
     confirm: 'Sign in',
-    startAgain: 'Get a new code or change the address',
+    startAgain: 'Get a new code or change email address',
     failureTitle: 'Sign-in could not start',
     failureAdvice: 'Close this page and sign in again from the app.',
     problems: {
@@ -20,7 +20,7 @@ export default {
         'We could not send the email because of a problem on our side. Try again in a few minutes.',
       incompleteCode: 'Enter all 6 digits of the code.',
       wrongCode: 'That code is not right. Use the one in the newest email.',
-      spentCode: 'That code has expired or was tried too often. Ask for a new one.',
+      spentCode: 'That code has expired or was tried too many times. Ask for a new one.',
       serverFailed: 'Something went wrong on our side. Try again in a moment.',
     },
   },

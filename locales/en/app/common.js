@@ -46,13 +46,12 @@ export default {
   },
   permissions: {
     saveImage:
-      'This saves the picture that you chose to your photos. The app cannot see your other photos.',
-    camera: 'The camera is used only to read QR codes. No picture is saved or sent.',
-    photos:
-      'Only the picture that you choose is read, to find its QR code. It is not sent anywhere.',
+      'This saves the image you chose to your gallery. The app cannot see your other photos.',
+    camera: 'The camera is used only to read QR codes. No photo is saved or sent.',
+    photos: 'Only the photo you choose is read, to find its QR code. It is not sent anywhere.',
   },
   crash: {
     title: 'Something went wrong',
-    body: 'The fault is in the app, not your phone. Do not open a link until it has been checked.',
+    body: 'The problem is in the app, not your phone. Do not open a link until it has been checked.',
   },
 };

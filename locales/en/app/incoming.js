@@ -12,14 +12,15 @@ export default {
     signInTitle: 'Sign in to check this',
     signInBody: 'Open the app and sign in. We will check it right after. Do not tap it until then.',
     offline:
-      'We cannot reach the server right now. This check is saved, and will finish when you open the app with a connection.',
+      'We cannot reach the server right now. This check is saved, and will finish when you next open the app online.',
     notCheckedTitle: 'Nothing was checked',
   },
   defaultBrowser: {
     purpose:
       'As your default browser, this app checks the links you tap in other apps before they open.',
-    limits: 'Some apps open links by themselves. There, use Share and choose Url Safety Checker.',
-    makeDefault: 'Make it my default browser',
+    limits:
+      'Some apps open links in their own browser. In those apps, tap Share and choose Url Safety Checker.',
+    makeDefault: 'Set as default browser',
     isDefault: 'This app is your default browser.',
     androidSteps: '1. Open Settings.\n2. Tap “Browser app”.\n3. Choose Url Safety Checker.',
     iosSteps: '1. Open Settings.\n2. Tap “Default Browser App”.\n3. Choose Url Safety Checker.',

@@ -2,7 +2,7 @@ export default {
   history: {
     search: 'Search',
     searchExample: 'Link or email address',
-    clearSearch: 'Erase the search',
+    clearSearch: 'Clear search',
     filters: {
       verdict: 'Verdict',
       type: 'Type',
@@ -15,15 +15,15 @@ export default {
     all: 'All',
     noMatches: 'No checks match your search or filters.',
     showEverything: 'Show all checks',
-    startChecking: 'Make a check',
+    startChecking: 'Check now',
     remove: 'Delete %{address}',
     removed: 'Check deleted',
     undo: 'Undo',
     loading: 'Loading your checks…',
     notLoaded: 'We could not load your checks',
     notLoadedBody:
-      'They are safe on our server, but some may be missing here. Check your connection and try again.',
-    loadAgain: 'Load again',
+      'They are still on our server, but some may be missing here. Check your connection and try again.',
+    loadAgain: 'Try again',
     clear: 'Clear all',
     clearTitle: 'Clear your whole history?',
     clearBody:
@@ -34,7 +34,7 @@ export default {
       one: 'Risky link caught this month',
       other: 'Risky links caught this month',
     },
-    noVerdictsYet: 'Your checks have no result yet. They are counted here as soon as they do.',
+    noVerdictsYet: 'Your checks have no results yet. They will be counted here when they finish.',
     perDay: 'Checks per day',
     inThirtyDays: {
       one: '%{number} check in the last 30 days',
@@ -48,8 +48,7 @@ export default {
   },
   inbox: {
     emptyTitle: 'No alerts yet',
-    emptyBody:
-      'Warnings about links that you tap or share will appear here, with our security updates.',
+    emptyBody: 'Alerts about links you tap or share will appear here, along with security updates.',
     hasUnread: 'You have new alerts',
     unread: 'New',
   },
@@ -63,8 +62,8 @@ export default {
       body: 'It looks like a scam, so do not reply or pay. Tap here to see why.',
     },
     allow: 'Allow notifications',
-    notAllowed: 'Until you do, alerts show only inside the app.',
-    browserSettings: "Allow notifications from the icon beside your browser's address bar.",
+    notAllowed: 'Notifications are off, so alerts show only inside the app.',
+    browserSettings: 'Allow notifications from the icon beside your browser’s address bar.',
   },
   settings: {
     groups: {
@@ -75,17 +74,17 @@ export default {
     },
     appearance: {
       title: 'Theme',
-      system: 'Same as the phone',
+      system: 'Same as phone',
       light: 'Light',
       dark: 'Dark',
     },
     notifySuspicious: {
       title: 'Suspicious-link alerts',
-      detail: 'When a link that you tap or share is Risky',
+      detail: 'When a link you tap or share is Risky',
     },
     notifyUpdates: {
       title: 'Security updates',
-      detail: 'News of scams, while the app is open',
+      detail: 'News about scams, while the app is open',
     },
     autoOpenSafe: {
       title: 'Auto-open Safe links',
@@ -101,7 +100,7 @@ export default {
       },
       uncounted: 'Delete checks older than %{days} days?',
       effect:
-        'Checks older than %{days} days will be deleted on all your phones, now and from now on. This cannot be undone.',
+        'Checks older than %{days} days will be deleted on all your phones, now and in future. This cannot be undone.',
       confirm: 'Delete',
     },
     signOut: {
@@ -113,13 +112,13 @@ export default {
     deleteAccount: {
       question: 'Delete your account?',
       effect:
-        'Your account, checks and alerts will be erased from this phone and from our server. This cannot be undone.',
+        'Your account, checks and alerts will be deleted from this phone and from our server. This cannot be undone.',
       confirm: 'Delete account',
       done: 'Your account has been deleted.',
       notDone: 'Your account is not deleted yet',
       unsure: 'Your account may already be deleted',
       unsureBody:
-        'The connection broke before our server could answer. If the account is gone, your checks will be erased from this phone as soon as it is back online.',
+        'The connection was lost before our server replied. If the account is gone, your checks will be deleted from this phone as soon as it is back online.',
       refused: 'Our server could not delete it. Please try again.',
     },
   },

@@ -93,7 +93,7 @@ test('any text is refused, or gives a link of the same scheme', () => {
 
 test('a payment names the amount and the account, not the name that the link claims', () => {
   expect(handoffTitle(readHandoff(PAYMENT), translate)).toBe(
-    'This link SENDS ₹7,999 to prize@okbank',
+    'This link SENDS ₹7,999 from your account to prize@okbank',
   );
 });
 

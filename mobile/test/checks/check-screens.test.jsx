@@ -55,7 +55,7 @@ async function scanPicture(...codes) {
   scanFromURLAsync.mockResolvedValueOnce(codes.map((data) => ({ data })));
   launchApp();
   fireEvent.press(await screen.findByRole('tab', { name: 'QR' }));
-  await press('From a picture');
+  await press('From gallery');
 }
 
 async function checkKnownAddress() {
@@ -241,7 +241,7 @@ describe('with the server out of reach', () => {
     detour.answer = (response) =>
       response.setHeader('Content-Type', 'text/html').end('<h1>Log in</h1>');
     await launchAndCheck(KNOWN);
-    await screen.findByText(/will finish by itself/);
+    await screen.findByText(/will finish automatically/);
     await seeVerdict('Pending');
 
     detour.answer = null;
@@ -291,7 +291,7 @@ describe('with the server out of reach', () => {
 
   test.each([
     [SCAM, 'This link is risky'],
-    [KNOWN, 'This link is not checked'],
+    [KNOWN, 'This link has not been checked'],
   ])('%s warns "%s" before the system browser', async (link, warning) => {
     goOffline();
     await launchAndCheck(link);

@@ -98,7 +98,7 @@ test('a history that cannot load is not shown as empty', async () => {
     ]);
   }
   await world.backend.disturb();
-  await press('button', 'Load again');
+  await press('button', 'Try again');
   await screen.findByText('1 check in the last 30 days');
 });
 
@@ -107,7 +107,7 @@ test('the Dashboard is true with only pending checks, and past the end of the mo
   goOffline();
   await checkHere('https://waiting.example/');
   await launchIntoTab('Dashboard');
-  await screen.findByText(/Your checks have no result yet/);
+  await screen.findByText(/Your checks have no results yet/);
 
   await act(() => storeScan({ verdict: 'risky' }));
   const seeCaught = (count) =>

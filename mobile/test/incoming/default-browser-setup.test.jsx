@@ -22,13 +22,13 @@ describe('on Android', () => {
 
   test("it asks through the system's dialog", async () => {
     DefaultBrowser.requestRole = async () => becomeDefault(true);
-    await press('Make it my default browser');
+    await press('Set as default browser');
     expect(await screen.findByText('This app is your default browser.')).toBeOnTheScreen();
   });
 
   test('when that does not work it leads through Settings, and notices the change', async () => {
     DefaultBrowser.requestRole = async () => {};
-    await press('Make it my default browser');
+    await press('Set as default browser');
     await press('Open Settings');
     expect(Linking.sendIntent).toHaveBeenCalledWith(
       'android.settings.MANAGE_DEFAULT_APPS_SETTINGS',

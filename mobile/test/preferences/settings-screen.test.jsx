@@ -46,7 +46,7 @@ test('every control is saved, and so is the push token', async () => {
   }
   await press('button', 'Keep history for, Forever');
   await press('radio', '365 days');
-  await press('button', 'Theme, Same as the phone');
+  await press('button', 'Theme, Same as phone');
   await press('radio', 'Dark');
   await press('button', 'Language, English');
   await press('radio', /हिन्दी/);

@@ -58,7 +58,7 @@ describeOnBothDatabases('signing in', (newLocation) => {
     const guesses = Array.from({ length: 12 }, () => visit.enterCode(wrongCodeFor(code)));
     const problems = (await Promise.all(guesses)).map((page) => page.problem);
     assert.equal(problems.filter((problem) => /not right/.test(problem)).length, 4);
-    assert.match((await visit.enterCode(code)).problem, /tried too often/);
+    assert.match((await visit.enterCode(code)).problem, /tried too many times/);
   });
 
   it('spends no try on a code with a digit missing, and takes the right code last', async (t) => {
