@@ -5,7 +5,7 @@ import { findingsOf, weigh } from './signals/findings.js';
 import { PAGE_EVIDENCE } from './signals/page.js';
 import { PAGE_SIGNALS } from './signals/registry.js';
 import { siteOf } from './sites/site-of.js';
-import { UNKNOWN_FROM } from './verdict.js';
+import { UNKNOWN_FROM, verdictFor } from './verdict.js';
 
 /** A page on its own, as the one stop of a journey. */
 export const stopOfPage = (address, page) => ({
@@ -18,10 +18,11 @@ export const stopOfPage = (address, page) => ({
   isLast: true,
 });
 
-/** A finding travels under its own code only if that code says no more than was found. */
-function evidenceCodeOf({ signal, floor, brand }) {
-  if (floor >= PAGE_EVIDENCE[signal]?.floor) return signal;
-  return brand ? 'poses-as-brand' : 'doubtful-page';
+/** A finding travels under codes that give its verdict, and say no more than was found. */
+function evidenceCodesOf({ signal, floor, brand }) {
+  const vague = brand ? 'poses-as-brand' : 'doubtful-page';
+  const code = floor >= PAGE_EVIDENCE[signal]?.floor ? signal : vague;
+  return verdictFor(PAGE_EVIDENCE[code].floor) === verdictFor(floor) ? [code] : [code, 'scam-page'];
 }
 
 /**
@@ -39,7 +40,7 @@ export function judgePage(href, page) {
 
   const { phishingScore, verdict, signals, reasonKey, values } = weigh(findings, 0);
   const brand = findings.find((each) => each.brand)?.brand ?? null;
-  const codes = [...new Set(findings.map(evidenceCodeOf))];
+  const codes = [...new Set(findings.flatMap(evidenceCodesOf))];
   const evidence = { findings: codes, ...(brand && { brand: brand.id }) };
   return { phishingScore, verdict, signals, reasonKey, reasonValues: values, brand, evidence };
 }

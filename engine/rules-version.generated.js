@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'ddeb4cc5';
+export const RULES_VERSION = 'dcb82e4e';

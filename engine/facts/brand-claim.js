@@ -14,13 +14,19 @@ const COPYRIGHT_WORDS = /©|\(c\)|copyright|all rights? reserved.*|\b(?:19|20)\d
 const LOGO_WORDS =
   /\.\w{3,4}$|logo|icon|brand|header|image|img|white|black|dark|light|colou?r|small|large|main|\d+x?|_/g;
 const SHORTEST_NAME = 4;
+const FEWEST_INITIALS = 3;
+const JOINING_WORD = /^(?:of|and|for|the)$/;
+const MOST_LINKS_OF_A_KIT = 15;
 const MOST_PARTS = 4;
 const MOST_WORDS = 12;
-// Honest pages show these on their share, sign-in and pay buttons, and in their maps and videos.
+// Honest pages show these on their share, sign-in and pay buttons, in their maps and
+// videos, and among their patrons.
 const SHOWN_BY_ANYONE = new Set(
   `google youtube microsoft apple amazon facebook instagram whatsapp telegram x-twitter linkedin
   snapchat tiktok discord spotify github adobe paypal mastercard american-express paytm phonepe
-  google-pay bhim-upi npci razorpay payu cashfree ccavenue billdesk`.split(/\s+/),
+  google-pay bhim-upi npci razorpay payu cashfree ccavenue billdesk government-of-india`.split(
+    /\s+/,
+  ),
 );
 
 const wordsOf = (text) => text.split(WORD_BREAK).filter(Boolean);
@@ -46,11 +52,19 @@ function brandSpeakingIn(text) {
   return brandsNamedIn(text).find(isOnlyOf) ?? brandsNamedIn(ownWords.join(' ')).find(isOnlyOf);
 }
 
+/** "Meena Stores" names meenastores.in, and "Indian Institute of Science" iisc.ac.in. */
 function namesSite(text, address) {
-  const [written, name] = [text, address.name].map((each) => wordsOf(each).join(''));
-  const isLongEnough = Math.min(written.length, name.length) >= SHORTEST_NAME;
-  if (!isLongEnough || !(written.includes(name) || name.includes(written))) return false;
-  return !isBlank(text) && brandsNamedIn(text).length === 0;
+  const words = wordsOf(text);
+  const [written, name] = [words.join(''), wordsOf(address.name).join('')];
+  const initials = words
+    .filter((word) => !JOINING_WORD.test(word))
+    .map((word) => word[0])
+    .join('');
+  const isSpelt =
+    Math.min(written.length, name.length) >= SHORTEST_NAME &&
+    (written.includes(name) || name.includes(written));
+  const isAbbreviated = initials.length >= FEWEST_INITIALS && name.startsWith(initials);
+  return (isSpelt || isAbbreviated) && !isBlank(text) && brandsNamedIn(text).length === 0;
 }
 
 /** A title of many parts is a list of topics, which is nobody's name after its first. */
@@ -77,16 +91,22 @@ const ownNamesAmong = ({ title, siteName, logo, copyright }, address) =>
 /** Whether a page summary goes by the name of the site that it is on, as a planted one does not. */
 export const namesOwnSite = (page, address) => ownNamesAmong(namesOn(page), address).length > 0;
 
+/** Whether a page is for a gift card, a voucher or a recharge, and does not give it away. */
+export function sellsWares({ title, headings }) {
+  const naming = plainText(`${title} ${headings[0] ?? ''}`);
+  return says(naming, 'wares') && !says(naming, 'giveaway');
+}
+
 /**
- * The brand that a page summary presents itself as: `{ brand, isOutright, places }`, or null.
- * `places` says where it does so. The claim is outright when the page gives no other name, or gives
- * the brand's in two places. Naming a brand in a sentence, or showing its button, is no claim.
+ * The brand that a page summary presents itself as: `{ brand, isOutright }`, or null. The claim is
+ * outright when the page gives no other name, or gives the brand's in two places. Naming a brand in
+ * a sentence, or showing its button, is no claim.
  */
 export function claimedBrand(page, address) {
   const shown =
     page.shownAddress && parseAddress(page.shownAddress.replace(/^(?!http)/, 'https://'));
   const drawn = shown && brandRegistering(shown);
-  if (drawn) return { brand: drawn, isOutright: true, places: ['address'] };
+  if (drawn) return { brand: drawn, isOutright: true };
 
   const names = namesOn(page);
   const placesByBrand = new Map();
@@ -106,12 +126,14 @@ export function claimedBrand(page, address) {
   const hasOwnName = ownNamesAmong(names, address).some((part) => !BARE_HOST.test(part));
   // A list of the ways to pay names several brands alike.
   const isOneOfMany = !isTitled && second?.[1].length === places.length;
-  const isOnlyShown = places.length === 1 && !isTitled && SHOWN_BY_ANYONE.has(brand.id);
+  const isBacked = isTitled || (places.length > 1 && places.includes('copyright'));
+  const isOnlyShown = SHOWN_BY_ANYONE.has(brand.id) && !isBacked;
   if (hasOwnName || isOneOfMany || (isOnlyShown && places[0] === 'logo')) return null;
-  const naming = readable(`${page.title} ${page.headings[0] ?? ''}`);
-  if (says(naming, 'wares') && !places.includes('copyright') && !says(naming, 'giveaway'))
-    return null;
+  if (sellsWares(page) && !places.includes('copyright')) return null;
 
-  const isOutright = (places.length > 1 || !hasOtherName('title')) && !hasOtherName('siteName');
-  return isOutright || !isOnlyShown ? { brand, isOutright, places } : null;
+  const isRepeated = places.length > 1 && !isOnlyShown;
+  const isOutright = (isRepeated || !hasOtherName('title')) && !hasOtherName('siteName');
+  // Under another name, a whole site's page has many reasons to show a brand: its bank, its patron.
+  const isSuspect = isTitled || (!isOnlyShown && page.links.length <= MOST_LINKS_OF_A_KIT);
+  return isOutright || isSuspect ? { brand, isOutright } : null;
 }

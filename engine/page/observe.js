@@ -11,11 +11,20 @@ import { siteOf } from '../sites/site-of.js';
 import { wholeSummary } from './summary.js';
 import { luresIn, plainText } from './wording-cues.js';
 
-// Firms run Outlook's web mail on their own hosts, under Microsoft's name.
-const OWN_MAIL_SERVER = /^\/owa\//;
+const MAIL_SUBDOMAIN = /mail|owa|outlook|exchange|remote/;
 // A site's own pages are not served from its folders for uploads and plug-ins.
 const PLANTED =
   /\/(?:wp-(?:content|includes|admin)|\.well-known|uploads?|sites\/default\/files)\//i;
+// Banks hire these to ask for the OTP of a card payment, under the bank's name.
+const CARD_CHECKERS = new Set([
+  'arcot.com',
+  'cardinalcommerce.com',
+  'enstage.com',
+  'enstage-sas.com',
+  'fssnet.co.in',
+  'm2pfintech.com',
+  'wibmo.com',
+]);
 // A scam says what it wants at once, and a long page says everything somewhere.
 const OPENING_LENGTH = 1200;
 const FEWEST_LINKS_HOME = 3;
@@ -30,13 +39,19 @@ function isHostsFrame({ kind }, secrets) {
   return secrets.every(isHostsBox);
 }
 
+/** Firms run Outlook's web mail on their own hosts, under Microsoft's name. It has no PHP; kits do. */
+const isOwnMailServer = ({ address, site }, secrets) =>
+  address.path.startsWith('/owa/') &&
+  (site.isEstablished || MAIL_SUBDOMAIN.test(address.subdomain)) &&
+  !secrets.some(({ action }) => action.includes('.php'));
+
 /** Whether the brand may rightly speak here, though our table may not list the site: "ebay.pl". */
 function belongsTo(brand, { address, site }, secrets) {
   if (site.isTenant)
     return brandRegistering(address) === brand && isHostsFrame(site.tenant, secrets);
-  if (site.brand === brand || site.isUnconfirmed) return true;
+  if (site.brand === brand || site.isUnconfirmed || CARD_CHECKERS.has(address.domain)) return true;
   if (site.registry === 'government' && isGovernment(brand)) return true;
-  if (brand.id === 'microsoft' && OWN_MAIL_SERVER.test(address.path)) return true;
+  if (brand.id === 'microsoft' && isOwnMailServer({ address, site }, secrets)) return true;
   if (site.isFamiliar) return brandsNamedIn(address.name).includes(brand);
   return site.isEstablished && brand.keywords.some(({ text }) => text === address.name);
 }

@@ -3,9 +3,7 @@
 import * as locales from '../../locales/index.js';
 
 const CUES = Object.values(locales).map(({ pageCues }) => pageCues);
-const NOT_LATIN = /[\u0370-\u1cff]/;
 
-export const LURES = Object.keys(locales.en.pageCues.lures);
 export const STOCK_WORDS = new Set(CUES.flatMap(({ stockWords }) => stockWords.split(/\s+/)));
 
 /** Lower case, with styled letters made plain and invisible marks removed. */
@@ -17,15 +15,18 @@ export const plainText = (text) =>
     .toLowerCase();
 
 // Hermes has no compiler for patterns, so those of a script that the text lacks are not run.
-const cuesFor = (text) => (NOT_LATIN.test(text) ? CUES : [locales.en.pageCues]);
+const cuesFor = (text) => CUES.filter(({ letters }) => letters.test(text));
 
-/** Whether plain text holds this lure (one of LURES). */
-export const says = (text, lure) => cuesFor(text).some(({ lures }) => lures[lure].test(text));
+const isSaid = (cues, text, lure) => cues.some(({ lures }) => lures[lure].test(text));
 
-/** The lures that plain text holds. */
+/** Whether plain text holds this lure, by its name among the cues. */
+export const says = (text, lure) => isSaid(cuesFor(text), text, lure);
+
+/** The lures of plain text, as a set that looks for each only when asked. */
 export function luresIn(text) {
   const cues = cuesFor(text);
-  return new Set(LURES.filter((lure) => cues.some(({ lures }) => lures[lure].test(text))));
+  const answers = {};
+  return { has: (lure) => (answers[lure] ??= isSaid(cues, text, lure)) };
 }
 
 /** Plain text with each brand that it spells in an Indian script put as that brand's keyword. */

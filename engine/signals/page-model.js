@@ -1,5 +1,6 @@
 // The page model as a signal: it weighs the page together with its address, and names what it saw.
 
+import { sellsWares } from '../facts/brand-claim.js';
 import { TENANCY } from '../facts/shared-hosts.js';
 import { measurePage } from '../page/measure-page.js';
 import {
@@ -45,8 +46,13 @@ const settlesDoubt = ({ isAtHome }, { judgement, isLast }) =>
   judgement.reasonKey === 'unclear' &&
   judgement.phishingScore < NEUTRAL_SCORE;
 
-function isForTheModel({ isBrandsOwn, isPlanted }, { site }) {
-  if (isBrandsOwn || DRAWN_BY_THE_HOST.has(site.tenant?.kind)) return false;
+/** A shop that sells a brand's vouchers has that name in its title and address, and a sign-in box. */
+const isShopsPage = ({ page, claim, asksFor }) =>
+  !claim && sellsWares(page) && [...asksFor].every((kind) => kind === 'password');
+
+function isForTheModel(seen, { site }) {
+  const { isBrandsOwn, isPlanted } = seen;
+  if (isBrandsOwn || isShopsPage(seen) || DRAWN_BY_THE_HOST.has(site.tenant?.kind)) return false;
   // A familiar name says nothing of a page that somebody has slipped into the site's folders.
   return !site.isFamiliar || (isPlanted && site.brand === null);
 }
@@ -71,9 +77,8 @@ export const pageModel = onPage((seen, stop) => {
     const { code, brand } = whatWasSeen(seen, measures);
     return finding(code, score, { site: name, ...(brand && brandValues(brand)) }, { brand });
   }
-  // An article or a shop's page with a sign-in box is an everyday thing.
-  const isShop = seen.lures.has('wares') && !seen.lures.has('giveaway');
-  if (site.isFamiliar || !seen.isShort || isShop) return null;
+  // An article with a sign-in box is an everyday thing.
+  if (site.isFamiliar || !seen.isShort) return null;
   // Doubt that comes from the address alone is the address's to explain.
   if (scoreAt(TYPICAL_SAFE_SCORE) < UNKNOWN_FROM) return null;
   return finding('doubtful-page', Math.min(score, MOST_FOR_A_DOUBT), { site: name });

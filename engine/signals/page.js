@@ -64,13 +64,12 @@ const isStranger = ({ site }) => !site.isFamiliar;
 
 /** How far a claim to be a brand can be held against this site; 0 if not at all. */
 function floorOfClaim({ claim, isShort, secretsGoTo, isPlanted, postsToBrand }, { site }) {
+  // A bank or a payment firm shows its partners' names.
+  if (site.brand !== null || site.registry === 'bank') return 0;
   const looksBrokenInto = secretsGoTo.some(isStranger) || isPlanted;
   if (claim.isOutright && looksBrokenInto) return CERTAIN;
-  if (site.isFamiliar) {
-    // A bank or a payment firm shows its partners' names, and a newspaper writes about them.
-    const mayShowOthers = site.brand !== null || site.registry === 'bank' || !isShort;
-    return claim.isOutright && !mayShowOthers ? POSSIBLE : 0;
-  }
+  // A newspaper writes about them.
+  if (site.isFamiliar) return claim.isOutright && isShort ? POSSIBLE : 0;
   // A much-visited site may be a regional domain of the brand that our table lacks, and a form that
   // goes to the brand itself may be a partner's.
   const mayBeHonest = (site.isEstablished && !site.isTenant) || postsToBrand;
@@ -93,8 +92,9 @@ export const brandForm = onPage((seen, stop) => {
 
 export const brandAppOffer = onPage((seen, stop) => {
   const { claim, page, isShort, lures } = seen;
+  if (!claim?.isOutright) return null;
   const hasButton = page.buttons.some((text) => says(plainText(text), 'installApp'));
-  if (!claim?.isOutright || !(hasButton || (isShort && lures.has('installApp')))) return null;
+  if (!hasButton && !(isShort && lures.has('installApp'))) return null;
   return inBrandsName('brand-app-offer', Math.min(LIKELY, floorOfClaim(seen, stop)), claim, stop);
 });
 
@@ -157,8 +157,8 @@ export const pressingForDetails = onPage(({ asksFor, lures, isShort, isAtHome },
 const isLuring = ({ isShort, lures }, lure) => isShort && lures.has(lure) && !lures.has('caution');
 
 export const fakeVirusAlert = onPage((seen, stop) => {
-  const hasNumberToCall = seen.lures.has('callNow') && PHONE_NUMBER.test(seen.opening);
-  const isAlert = isLuring(seen, 'virus') && hasNumberToCall && !stop.site.isFamiliar;
+  if (stop.site.isFamiliar || !isLuring(seen, 'virus')) return null;
+  const isAlert = seen.lures.has('callNow') && PHONE_NUMBER.test(seen.opening);
   return isAlert ? found('fake-virus-alert', stop) : null;
 });
 

@@ -99,12 +99,43 @@ test('the evidence of a page gives a check the verdict and brand that the phone 
   }
 });
 
+test("the model's Risky stays Risky as evidence", () => {
+  const href = 'https://kestrio24.info/';
+  const found = judgePage(href, { title: 'MetaMask® Login', text: 'MetaMask wallet login' });
+  assert.deepEqual([found.verdict, found.reasonKey], ['risky', 'poses-as-brand']);
+  assert.equal(verdictFor(withEvidence(judgeLink(SITE), found.evidence).phishingScore), 'risky');
+});
+
 test("a brand's own page is no impostor, even on a regional domain that the table lacks", () => {
   assert.equal(judgePage('https://paytm.com/', { title: 'Paytm Login', fields: PASSWORD }), null);
   assert.equal(
     judgePage('https://www.amazon.fr/', { title: 'Amazon Sign-In', fields: PASSWORD }),
     null,
   );
+});
+
+test("a firm's own Outlook server is left alone, and a kit in its folder is not", () => {
+  const outlook = (action) => ({ title: 'Outlook', fields: [{ ...PASSWORD[0], action }] });
+  const server = `https://${QUIET_HOST.replace('www', 'mail')}/owa/auth/logon.aspx`;
+  assert.equal(judgePage(server, outlook('/owa/auth.owa')), null);
+  assert.equal(judgePage(server, outlook('send.php')).verdict, 'risky');
+  assert.equal(judgePage(`${SITE}owa/`, outlook('')).verdict, 'risky');
+});
+
+test("a shop's gift card is no claim at its natural address, but a free one is", () => {
+  const href = `${SITE}products/amazon-gift-card`;
+  assert.equal(judgePage(href, { title: 'Amazon Gift Card', fields: PASSWORD }), null);
+  assert.equal(
+    judgePage(href, { title: 'Free Amazon Gift Card', fields: PASSWORD }).verdict,
+    'risky',
+  );
+});
+
+test("a card payment's OTP page may show the bank's name", () => {
+  const page = { title: 'HDFC Bank', fields: [{ label: 'OTP' }] };
+  assert.equal(judgePage('https://acs.wibmo.com/pay', page), null);
+  assert.equal(judgePage('https://api.razorpay.com/pay', page), null);
+  assert.equal(judgePage(SITE, page).verdict, 'risky');
 });
 
 test("an ordinary page under the site's own name settles a slight doubt, and nothing else does", () => {

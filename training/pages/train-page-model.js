@@ -22,7 +22,7 @@ const WEIGHTS = { phishing: 2, honest: 1, plain: 0.4, trees: 2, crowding: 0.35 }
 const LINEAR = { ridge: 1, fewestGroups: 6, rounds: 150, rate: 0.04, momentum: 0.8 };
 // The shares of held-out honest captures that the model may make Risky on a neutral address, and on
 // the addresses that honest pages have; and that it may take from Safe to Unknown.
-const ALARMS = { neutral: 0.003, anywhere: 0.001, doubted: 0.005 };
+const ALARMS = { neutral: 0.0025, anywhere: 0.001, doubted: 0.005 };
 // The share of the model-written short pages that it may take from Safe to Unknown.
 const PLAIN_DOUBTED = 0.01;
 // The share of held-out scam pages that may pass for ordinary ones.

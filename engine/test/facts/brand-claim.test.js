@@ -52,3 +52,19 @@ test('a page that only mentions a brand claims nothing', () => {
   ];
   for (const page of pages) assert.equal(claimOf(...page), null, page.join(' / '));
 });
+
+test("a patron's or a banker's name on a site's own page claims nothing", () => {
+  const claimOn = (href, page) => claimedBrand(wholeSummary(page), parseAddress(href));
+  const patron = { headings: ['Government of India'], logos: ['भारत सरकार | emblem.png'] };
+  const banker = { title: 'Pay your fees', headings: ['Canara Bank'] };
+  assert.equal(
+    claimOn('https://www.weavers.example/', { title: 'Handloom Board', ...patron }),
+    null,
+  );
+  assert.equal(claimOn('https://school.example/', { ...banker, links: Array(30).fill('/') }), null);
+  assert.equal(
+    claimOn('https://gvhs.example/', { ...banker, title: 'Green Valley High School' }),
+    null,
+  );
+  assert.equal(claimOn('https://school.example/', banker).brand.name, 'Canara Bank');
+});

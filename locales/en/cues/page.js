@@ -1,5 +1,7 @@
 // What scam pages say. Each pattern is matched against lower-case text.
 export default {
+  // These cues are tried only on text that has such letters.
+  letters: /[a-z]/,
   // Words that a sign-in page puts round its owner's name. "With" and "using" are left out on
   // purpose: "Sign in with Google" claims to be nobody.
   stockWords: `sign log on up to into or and of for a an welcome home homepage page index personal

@@ -12,7 +12,7 @@ const UNTYPED_INPUT = /^(?:hidden|checkbox|radio|reset|file|range|color)$/;
 const LOOKS_LIKE_BUTTON = /\bbtn|button/i;
 const BEFORE_COPYRIGHT_MARK = 40;
 
-const squeeze = (text) => text.replace(/\s+/g, ' ').trim();
+const squeeze = (text) => text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
 const tidy = (text) => squeeze(text.slice(0, 2000)).slice(0, SUMMARY_LIMITS.label);
 const joined = (parts, by) => parts.filter(Boolean).map(tidy).join(by);
 
@@ -37,15 +37,22 @@ export function createSummariser() {
   let isFirstImage = true;
   let boxRow = null;
 
-  function keep(list, item) {
-    if (page[list].length < SUMMARY_LIMITS[list]) page[list].push(item);
+  // Most of a long page comes after its lists are full, and is then passed over cheaply.
+  const hasRoom = (list) => page[list].length < SUMMARY_LIMITS[list];
+
+  function keepText(list, text) {
+    const tidied = hasRoom(list) && tidy(text);
+    if (tidied) page[list].push(tidied);
   }
 
-  const keepText = (list) => (text) => tidy(text) && keep(list, tidy(text));
   const gather = (tag, onEnd) => gathering.set(tag, { text: '', onEnd });
 
+  function gatherFor(list, tag) {
+    if (hasRoom(list)) gather(tag, (text) => keepText(list, text));
+  }
+
   function endLine() {
-    const text = line && squeeze(line);
+    const text = squeeze(line);
     line = '';
     if (!text) return;
     lineBefore = text;
@@ -67,6 +74,7 @@ export function createSummariser() {
       boxRow.boxes += 1;
       return;
     }
+    if (!hasRoom('fields')) return;
     const field = {
       type,
       name: joined([name, id], ' | '),
@@ -77,15 +85,16 @@ export function createSummariser() {
       id,
       before: lineBefore.length < SUMMARY_LIMITS.label ? lineBefore : '',
     };
-    keep('fields', field);
+    page.fields.push(field);
     boxRow = isBox ? field : null;
     lineBefore = '';
   }
 
   function noteImage({ src = '', alt = '', id = '', class: className = '' }) {
+    if (!hasRoom('logos') || !(isFirstImage || LOGO_HINT.test(src + alt + id + className))) return;
     const fileName = src.startsWith('data:') ? '' : src.split(/[?#]/, 1)[0].split('/').at(-1);
     if (isFirstImage || LOGO_HINT.test(`${fileName} ${alt} ${id} ${className}`)) {
-      keepText('logos')(joined([alt, fileName], ' | '));
+      keepText('logos', joined([alt, fileName], ' | '));
     }
     isFirstImage = false;
   }
@@ -94,19 +103,20 @@ export function createSummariser() {
     // Browsers end a list of options at the next field.
     if (unshownTag === 'select' && tag === 'input') unshownTag = '';
     if (unshownTag || INLINE_TAGS.has(tag)) return;
-    endLine();
+    if (line) endLine();
     if (UNSHOWN_TAGS.has(tag)) [unshownTag, unshownText] = [tag, ''];
     if (tag === 'a') {
-      if (attributes.href !== undefined) keep('links', linkTargetOf(attributes.href));
-      if (LOOKS_LIKE_BUTTON.test(attributes.class ?? '')) gather(tag, keepText('buttons'));
+      if (attributes.href !== undefined && hasRoom('links'))
+        page.links.push(linkTargetOf(attributes.href));
+      if (LOOKS_LIKE_BUTTON.test(attributes.class ?? '')) gatherFor('buttons', tag);
     } else if (tag === 'input') {
       const type = attributes.type?.trim().toLowerCase() || 'text';
-      if (BUTTON_INPUT.test(type)) keepText('buttons')(attributes.value ?? attributes.alt ?? '');
+      if (BUTTON_INPUT.test(type)) keepText('buttons', attributes.value ?? attributes.alt ?? '');
       else if (!UNTYPED_INPUT.test(type)) noteField(type, attributes);
     } else if (tag === 'textarea') noteField(tag, attributes);
     else if (tag === 'img') noteImage(attributes);
-    else if (tag === 'button') gather(tag, keepText('buttons'));
-    else if (HEADING_TAGS.has(tag)) gather(tag, keepText('headings'));
+    else if (tag === 'button') gatherFor('buttons', tag);
+    else if (HEADING_TAGS.has(tag)) gatherFor('headings', tag);
     else if (tag === 'label' && attributes.for) {
       gather(tag, (text) => labelsById.set(attributes.for, text));
     } else if (tag === 'form') {
@@ -123,7 +133,7 @@ export function createSummariser() {
       unshownTag = '';
     }
     if (INLINE_TAGS.has(tag)) return;
-    endLine();
+    if (line) endLine();
     if (tag === 'form') action = '';
     gathering.get(tag)?.onEnd(gathering.get(tag).text);
     gathering.delete(tag);
