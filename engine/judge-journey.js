@@ -3,6 +3,7 @@ import { parseAddress } from './address/parse-address.js';
 import { isWithheld } from './facts/withheld-page.js';
 import { judgeLink } from './judge-link.js';
 import { withEvidence } from './signals/evidence.js';
+import { REASSURING_SIGNALS } from './signals/familiar-site.js';
 import { findingsOf, weigh } from './signals/findings.js';
 import { PAGE_SIGNALS, ROUTE_SIGNALS, STOP_SIGNALS } from './signals/registry.js';
 import { singleUseBy } from './sites/single-use.js';
@@ -12,7 +13,6 @@ import { RISKY_FROM, UNKNOWN_FROM } from './verdict.js';
 const SUSPECT_ADDRESS_FROM = 50;
 const CORROBORATED = 75;
 const KEPT_FROM_EARLIER_STOPS = new Set(['shortened-link', 'wrapped-link']);
-const REASSURING_SIGNALS = new Set(['official-site', 'closed-registry', 'well-known-site']);
 const NO_ANSWER = new Set(['unreachable', 'not-public', 'page-withheld', 'opens-app']);
 
 function toStop(hop, index, hops) {

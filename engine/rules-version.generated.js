@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'dcb82e4e';
+export const RULES_VERSION = '28e1c9e4';

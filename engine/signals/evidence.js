@@ -11,6 +11,7 @@ import { parseAddress } from '../address/parse-address.js';
 import { BRANDS } from '../brands/brand-table.js';
 import { TACTIC_CODES } from '../message/tactics.js';
 import { verdictFor } from '../verdict.js';
+import { REASSURING_SIGNALS } from './familiar-site.js';
 import { brandValues } from './findings.js';
 import { PAGE_EVIDENCE } from './page.js';
 
@@ -48,8 +49,6 @@ const EVIDENCE = new Map(
 
 export const EVIDENCE_CODES = [...EVIDENCE.keys()];
 export const BRAND_IDS = BRANDS.map(({ id }) => id);
-
-const REASSURING_SIGNALS = new Set(['official-site', 'closed-registry', 'well-known-site']);
 
 /** In one order and without repeats, so that the same evidence is always the same text. */
 export function toEvidence(findings, brand) {

@@ -1,6 +1,9 @@
 import { socialHandleOf } from '../sites/social.js';
 import { brandValues } from './findings.js';
 
+/** These are shown only beside a Safe verdict. */
+export const REASSURING_SIGNALS = new Set(['official-site', 'closed-registry', 'well-known-site']);
+
 const REGISTRY_REASONS = { bank: 'registered-bank', government: 'government-site' };
 
 /** Why a familiar site is trusted, and the score that stands in for the model's. */
