@@ -1,6 +1,6 @@
 // A kit draws an address bar of its own, with the real site's name in it, under ours.
 
-import { attributeOf, findAll, firstOf, isShown, parentOf } from './dom';
+import { attributeOf, findTags, firstOf, isShown, parentOf } from './dom';
 
 // A line with only an address, and perhaps a padlock, arrows or the word "Secure".
 const ADDRESS_ALONE =
@@ -34,7 +34,9 @@ function looksLikeBar(element, hasScheme) {
 
 /** The host in a drawn address bar, or ''. `shownText` is the page's, line by line. */
 export function addressDrawnIn(root, shownText) {
-  const fixedFields = firstOf(findAll(root, 'input[readonly], input[disabled]'), 4);
+  const fixedFields = firstOf(findTags(root, 'input'), 4).filter(
+    (field) => field.readOnly || field.disabled,
+  );
   const places = [
     [shownText, (host) => elementShowing(host, root)],
     ...fixedFields.map((field) => [attributeOf(field, 'value'), () => field]),

@@ -4,6 +4,7 @@ import { SUMMARY_LIMITS } from '@engine';
 
 export const FIELD_SELECTOR = 'input, textarea, [contenteditable]:not([contenteditable="false"])';
 const LONGEST_READ = 2000;
+const TOP_ELEMENTS = 300;
 
 /** A control named "action" or "body" hides that property of its form or document, but not this. */
 export const builtIn = (node, name) => Reflect.get(Object.getPrototypeOf(node), name, node);
@@ -13,7 +14,7 @@ export const matches = (node, selector) =>
 
 export const findAll = (root, selector) => builtIn(root, 'querySelectorAll').call(root, selector);
 
-/** The browser remembers these lists, so that asking again is free. A shadow root has none. */
+/** Unlike findAll, it searches only as far as the list is read. A shadow root has no such list. */
 export const findTags = (root, tag) =>
   builtIn(root, 'getElementsByTagName')?.call(root, tag) ?? findAll(root, tag);
 
@@ -24,14 +25,17 @@ export const parentOf = (node) => builtIn(node, 'parentNode') ?? node.host;
 
 export const isShown = (element) => builtIn(element, 'getClientRects').call(element).length > 0;
 
-/** The first `count` elements that pass, without touching the rest: each touch costs. */
+/** The first `count` elements that pass, without touching the rest. */
 export function firstOf(elements, count, isWanted = isShown) {
   const found = [];
-  for (let index = 0; index < elements.length && found.length < count; index += 1) {
+  for (let index = 0; found.length < count && elements[index]; index += 1) {
     if (isWanted(elements[index])) found.push(elements[index]);
   }
   return found;
 }
+
+/** The first elements: all of a kit's page, and the top of a large one. Each touch of one costs. */
+export const topOf = (root) => firstOf(findTags(root, '*'), TOP_ELEMENTS, () => true);
 
 export const squeeze = (text) => text.replace(/\s+/g, ' ').trim();
 

@@ -61,7 +61,7 @@ export function labelFinder(root) {
   return (field) => {
     const named = attributeOf(field, 'aria-labelledby').split(' ').filter(Boolean);
     const byName = named.map((id) => builtIn(root, 'getElementById').call(root, id));
-    return joined([...byName, labelFor(field), field.closest('label')].map(textOf));
+    return joined([...byName, field.closest('label') ?? labelFor(field)].map(textOf));
   };
 }
 
@@ -76,7 +76,7 @@ function fieldsAround(field) {
   for (let depth = 0; depth < MOST_WRAPPERS && parentOf(wrapper); depth += 1) {
     wrapper = parentOf(wrapper);
     const inputs = findTags(wrapper, 'input');
-    if (inputs.length > MOST_INPUTS_AROUND) break;
+    if (inputs[MOST_INPUTS_AROUND]) break;
     const fields = Array.from(inputs).filter(isField);
     if (fields.length >= FEWEST_BOXES) return fields;
   }

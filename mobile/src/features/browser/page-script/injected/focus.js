@@ -7,10 +7,11 @@ import { attempt, isTopFrame, pageOrigin, send } from './bridge';
 import { matches } from './dom';
 import { boxesOf, describeField, isField, labelFinder } from './fields';
 import { describeKeypad, keypadOf } from './keypad';
-import { focusedElement, FRAME_SELECTOR } from './roots';
+import { focusedElement } from './roots';
 import { surveyNow } from './survey';
 
 const POLL_MS = 200;
+const FRAME_SELECTOR = 'iframe, frame, object, embed';
 const SHADOW_HOST = /-|^(?:div|span|p|section|article|aside|main|header|footer|nav)$/;
 
 // iOS runs this script in every frame. On Android the library's patch does, and declares the name.

@@ -22,7 +22,7 @@ export function keypadOf(key) {
   for (let depth = 0; depth < MOST_WRAPPERS && parentOf(wrapper); depth += 1) {
     wrapper = parentOf(wrapper);
     const inside = findTags(wrapper, '*');
-    if (inside.length > MOST_ELEMENTS) return null;
+    if (inside[MOST_ELEMENTS]) return null;
     const keys = Array.from(inside).filter(digitOn);
     const digits = keys.map(digitOn);
     if (DIGITS.every((digit) => digits.includes(digit))) return keys[0];
@@ -43,7 +43,7 @@ export function describeKeypad(firstKey) {
 /** Only a small page is searched. On any other, a keypad is found when a key is touched. */
 export function keypadsIn(root) {
   const candidates = findTags(builtIn(root, 'body') ?? root, '*');
-  if (candidates.length > MOST_CANDIDATES) return [];
+  if (candidates[MOST_CANDIDATES]) return [];
   const isKey = (element) => element.childElementCount < 3 && digitOn(element) === '7';
   const sevens = firstOf(candidates, 4, (element) => isKey(element) && isShown(element));
   return [...new Set(sevens.map(keypadOf))].filter(Boolean).map(describeKeypad);

@@ -1,12 +1,8 @@
 // A page is many trees: its document, its shadow roots, and the frames that it can see into.
 
 import { attempt, replace } from './bridge';
-import { builtIn, findAll, findTags } from './dom';
+import { builtIn, findTags, topOf } from './dom';
 
-export const FRAME_SELECTOR = 'iframe, frame, object, embed';
-// A shadow root that was made before this script came is searched for among the first elements
-// only, since touching each one costs. The focus leads to any other.
-const MOST_SEARCHED = 1000;
 const MOST_ROOTS = 200;
 
 const closedRoots = new WeakMap();
@@ -53,11 +49,9 @@ export function focusedElement() {
 }
 
 function searchForRoots(root) {
-  const elements = findTags(root, '*');
-  for (let index = 0; index < MOST_SEARCHED && elements[index]; index += 1) {
-    noted(shadowOf(elements[index]));
-  }
-  return Array.from(findAll(root, FRAME_SELECTOR), rootInside).filter(Boolean);
+  // Shadow roots from before this script came. The focus leads to any further down.
+  for (const element of topOf(root)) noted(shadowOf(element));
+  return [...findTags(root, 'iframe'), ...findTags(root, 'frame')].map(rootInside).filter(Boolean);
 }
 
 export function allRoots() {

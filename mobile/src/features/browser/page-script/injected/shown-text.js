@@ -1,20 +1,19 @@
 // The text that a page shows, line by line, less what the person typed into it.
 
+import { SUMMARY_LIMITS } from '@engine';
+
 import { builtIn, findAll, findTags, firstOf, isShown } from './dom';
 
 const MOST_READ_AT_ONCE = 500;
 const MOST_EDITABLES = 20;
-const OPENING = 4000;
-const FOOT = 1000;
+const OPENING = SUMMARY_LIMITS.text;
+const FOOT = 600;
 
 /** Reading a large element's text is slow, so its parts are read in turn until there is enough. */
 function piecesOf(node, length, isFromEnd) {
   if (node.nodeType === Node.TEXT_NODE) return [node.data.trim()];
   if (builtIn(node, 'nodeType') === Node.COMMENT_NODE) return [];
-  if (
-    findTags(node, '*').length <= MOST_READ_AT_ONCE &&
-    node.nodeType !== Node.DOCUMENT_FRAGMENT_NODE
-  )
+  if (!findTags(node, '*')[MOST_READ_AT_ONCE] && node.nodeType !== Node.DOCUMENT_FRAGMENT_NODE)
     return [wholeTextOf(node)];
 
   const pieces = [];

@@ -12,13 +12,26 @@ import {
 import { addressDrawnIn } from './address-bar';
 import { behavioursSeen, endpointsSeen, textOfDialogs } from './behaviours';
 import { attempt } from './bridge';
-import { attributeOf, builtIn, findAll, firstOf, joined, squeeze, textOf } from './dom';
+import {
+  attributeOf,
+  builtIn,
+  findAll,
+  findTags,
+  firstOf,
+  isShown,
+  joined,
+  matches,
+  squeeze,
+  textOf,
+  topOf,
+} from './dom';
 import { fieldsIn } from './fields';
 import { keypadsIn } from './keypad';
 import { allRoots } from './roots';
 import { shownTextIn, wholeTextOf } from './shown-text';
 
-const BUTTONS = 'button, [role="button"], input[type="submit"], input[type="button"], a.btn';
+const OTHER_BUTTONS =
+  '[role="button"]:not(button), [type="submit"]:not(button), input[type="button"], a.btn';
 const DIALOGS = 'dialog[open], [role="dialog"], [role="alertdialog"]';
 const STYLED_LOGOS = '[class*="logo" i]:not(img), [id*="logo" i]:not(img)';
 const LONGEST_DIALOG = 1000;
@@ -34,34 +47,41 @@ function copyrightIn(text) {
   return squeeze(line.slice(Math.max(0, line.search(COPYRIGHT_MARK) - BEFORE_COPYRIGHT_MARK)));
 }
 
+const shownAtTop = (root, selector, count) =>
+  firstOf(topOf(root), count, (element) => matches(element, selector) && isShown(element));
+
 const fileNameOf = (source) =>
   source.startsWith('data:') ? '' : source.split(/[?#]/, 1)[0].split('/').pop();
 
 function imageLogosIn(root) {
   const nameOf = (image) => joined([image.alt, fileNameOf(image.currentSrc || image.src)]);
-  return firstOf(findAll(root, 'img'), MOST_IMAGES)
+  return firstOf(findTags(root, 'img'), MOST_IMAGES)
     .filter((image, index) => !index || LOGO_HINT.test(nameOf(image) + image.id + image.className))
     .map(nameOf);
 }
 
 /** Logos that are a background picture or a drawing. */
 function styledLogosIn(root) {
-  return firstOf(findAll(root, STYLED_LOGOS), SUMMARY_LIMITS.logos).map((element) => {
+  return shownAtTop(root, STYLED_LOGOS, SUMMARY_LIMITS.logos).map((element) => {
     const picture = /url\("(.*?)"\)/.exec(getComputedStyle(element).backgroundImage)?.[1] ?? '';
     return joined([attributeOf(element, 'aria-label'), fileNameOf(picture)]);
   });
 }
 
 function endpointsWritten(root) {
-  const scripts = firstOf(findAll(root, 'script:not([src])'), MOST_SCRIPTS, () => true);
+  const scripts = firstOf(findTags(root, 'script'), MOST_SCRIPTS, ({ src }) => !src);
   const code = scripts.map(({ textContent }) => textContent.slice(0, LONGEST_SCRIPT));
   return endpointsWrittenIn(code.join('\n'));
 }
 
 const dialogText = (dialog) => shownTextIn(dialog).opening.slice(0, LONGEST_DIALOG);
 
-const faceOf = (button) =>
-  button.localName === 'input' ? attributeOf(button, 'value') : textOf(button);
+function buttonsIn(root) {
+  const buttons = firstOf(findTags(root, 'button'), SUMMARY_LIMITS.buttons);
+  return [...shownAtTop(root, OTHER_BUTTONS, SUMMARY_LIMITS.buttons), ...buttons].map((button) =>
+    button.localName === 'input' ? attributeOf(button, 'value') : textOf(button),
+  );
+}
 
 /** These go first, so that cutting the list short does not lose them. */
 const looksSecret = ({ type, boxes }) => type === 'password' || type === 'keypad' || boxes > 1;
@@ -78,8 +98,10 @@ export function summarise() {
   const inFront = [textOfDialogs(), ...shown(DIALOGS, 2, dialogText)];
   const text = squeeze([...inFront, opening].join(' '));
   const fields = [...gather((root) => fieldsIn(root, SUMMARY_LIMITS.fields)), ...gather(keypadsIn)];
-  const siteName = (root) => findAll(root, 'meta[property="og:site_name"]')[0]?.content;
-  const links = (root) => firstOf(findAll(root, 'a[href]'), SUMMARY_LIMITS.links, () => true);
+  const siteName = (root) =>
+    builtIn(root, 'head')?.querySelector('meta[property="og:site_name"]')?.content;
+  const links = (root) =>
+    firstOf(findTags(root, 'a'), SUMMARY_LIMITS.links, (link) => link.hasAttribute('href'));
   return wholeSummary({
     title: gather((root) => builtIn(root, 'title'))[0],
     siteName: gather(siteName)[0],
@@ -89,7 +111,7 @@ export function summarise() {
     shownAddress: gather((root) => addressDrawnIn(root, opening))[0],
     text,
     textLength: texts.reduce((sum, { length }) => sum + length, 0),
-    buttons: shown(BUTTONS, SUMMARY_LIMITS.buttons, faceOf),
+    buttons: gather(buttonsIn),
     fields: fields.sort((one, other) => looksSecret(other) - looksSecret(one)),
     links: gather(links).map((link) => linkTargetOf(attributeOf(link, 'href'))),
     endpoints: [...new Set([...gather(endpointsWritten), ...endpointsSeen()])],
