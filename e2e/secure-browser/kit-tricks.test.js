@@ -5,11 +5,20 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { UNFAMILIAR } from './fixtures/sites.js';
 import { device } from './stand-in/device.js';
-import { expectNoInterruption, press, see, seeBanner, visit, withApp } from './support/browser.js';
+import {
+  expectNoInterruption,
+  open,
+  untilCheckCompletes,
+  press,
+  see,
+  seeBanner,
+  visit,
+  withApp,
+} from './support/browser.js';
 import { fillIn, onTimeout, seePage, settle, tap, valueOf } from './support/page.js';
 import { isAndroid, pageAt } from './support/phone.js';
 
-withApp();
+const world = withApp();
 
 const HDFC = { brand: 'HDFC Bank', realAddress: 'hdfc.bank.in' };
 const SBI = { brand: 'State Bank of India', realAddress: 'sbi.bank.in' };
@@ -153,4 +162,17 @@ test('one secret after another: a warning for each kind, and for every UPI PIN',
   await typeDespiteWarning('upiPin', 'upiPin');
   await typeDespiteWarning('upiPinAgain', 'upiPin');
   expect(device.messages.join()).not.toContain('1234');
+});
+
+test('"Check this page" sends what the phone found', async () => {
+  await open(pageAt('hostile/kits/logo-file'));
+  await press('warning.look');
+  await seePage(pageAt('hostile/kits/logo-file'));
+  await untilCheckCompletes(() => press('banner.check'));
+
+  const { body } = await world.backend.call(world.token, 'GET', '/scans');
+  expect(body.scans.at(-1)).toMatchObject({
+    verdict: 'risky',
+    evidence: { findings: expect.arrayContaining(['brand-password-form']), brand: 'hdfc-bank' },
+  });
 });
