@@ -7,13 +7,13 @@ export default {
     'form-posts-elsewhere':
       'This page on %{site} asks for a password or card details and sends them to another place, %{destination}. Fake pages collect details this way. Do not enter anything there.',
     'brand-otp-form':
-      'This page uses the name %{brand} and asks for an OTP, but it is on %{site}, which is not one of their known sites. Scammers could misuse it. Do not enter anything. Go to %{realAddress} yourself instead.',
+      'This page uses the name %{brand} and asks for an OTP, but it is on %{site}, which is not one of their known sites. Scammers could misuse what you type. Do not enter anything. Go to %{realAddress} yourself instead.',
     'brand-account-form':
-      'This page uses the name %{brand} and asks for your account number, but it is on %{site}, which is not one of their known sites. Scammers could misuse it. Do not enter anything. Go to %{realAddress} yourself instead.',
+      'This page uses the name %{brand} and asks for your account number, but it is on %{site}, which is not one of their known sites. Scammers could misuse what you type. Do not enter anything. Go to %{realAddress} yourself instead.',
     'brand-identity-form':
-      'This page uses the name %{brand} and asks for your Aadhaar number or PAN, but it is on %{site}, which is not one of their known sites. Scammers could misuse it. Do not enter anything. Go to %{realAddress} yourself instead.',
+      'This page uses the name %{brand} and asks for your Aadhaar number or PAN, but it is on %{site}, which is not one of their known sites. Scammers could misuse what you type. Do not enter anything. Go to %{realAddress} yourself instead.',
     'brand-phrase-form':
-      'This page uses the name %{brand} and asks for your wallet’s recovery phrase, but it is on %{site}, which is not one of their known sites. Scammers could misuse it. Do not enter anything. Go to %{realAddress} yourself instead.',
+      'This page uses the name %{brand} and asks for your wallet’s recovery phrase, but it is on %{site}, which is not one of their known sites. Scammers could misuse what you type. Do not enter anything. Go to %{realAddress} yourself instead.',
     'brand-app-offer':
       'This page offers an app in the name of %{brand}, but it is on %{site}, which is not one of their known sites. Fake apps can read your messages and empty your account. Do not install it. Get apps only from your phone’s app store.',
     'poses-as-brand':
