@@ -11,6 +11,8 @@ function purposeStrings(language) {
   const { permissions } = require(path.join(LOCALES, language, 'app/common.js')).default;
   return {
     NSCameraUsageDescription: permissions.camera,
+    // Before iOS 18.4 a page's upload offers to record a video, and iOS ends an app that lacks this.
+    NSMicrophoneUsageDescription: permissions.microphone,
     // A long press on a page's image offers to save it, and iOS ends an app that lacks this.
     NSPhotoLibraryAddUsageDescription: permissions.saveImage,
     // Never shown, but Apple wants it for the picker's code, and forbids it to a default browser.
@@ -26,6 +28,7 @@ const languages = fs.readdirSync(LOCALES).filter((name) => /^[a-z]{2,3}$/.test(n
 const UNUSED_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.USE_BIOMETRIC',
@@ -106,21 +109,8 @@ module.exports = {
         ios: { enableSceneSupport: true },
       },
     ],
-    [
-      'expo-camera',
-      {
-        cameraPermission: english.NSCameraUsageDescription,
-        microphonePermission: false,
-        recordAudioAndroid: false,
-      },
-    ],
-    [
-      'expo-image-picker',
-      {
-        photosPermission: english.NSPhotoLibraryUsageDescription ?? false,
-        microphonePermission: false,
-      },
-    ],
+    'expo-camera',
+    ['expo-image-picker', { photosPermission: english.NSPhotoLibraryUsageDescription ?? false }],
     'expo-localization',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: '#F97316' }],
     ['expo-secure-store', { faceIDPermission: false }],

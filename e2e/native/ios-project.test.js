@@ -37,21 +37,25 @@ describe('the generated iOS project', () => {
     assert.ok(!schemesOf(project.app).includes('https'));
   });
 
-  test('gives its purpose for the camera and pictures only, in five languages', async () => {
+  test('gives its purpose for the camera, video and pictures only, in five languages', async () => {
     const asked = Object.keys(project.app.info).filter((key) => key.endsWith('UsageDescription'));
     assert.deepEqual(asked.sort(), [
       'NSCameraUsageDescription',
       // expo-dev-client adds this one, and takes it out of release builds.
       'NSLocalNetworkUsageDescription',
+      'NSMicrophoneUsageDescription',
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+    assert.match(project.app.info.NSCameraUsageDescription, /QR/);
+    assert.match(project.app.info.NSMicrophoneUsageDescription, /video/);
 
     const texts = await Promise.all(
       LANGUAGES.map((code) => project.read(`${APP}/Supporting/${code}.lproj/InfoPlist.strings`)),
     );
     for (const text of texts) {
       assert.match(text, /^NSCameraUsageDescription = ".*QR.*";$/m);
+      assert.match(text, /^NSMicrophoneUsageDescription = ".+";$/m);
       assert.match(text, /^NSPhotoLibraryUsageDescription = ".*QR.*";$/m);
     }
     assert.equal(new Set(texts).size, LANGUAGES.length);

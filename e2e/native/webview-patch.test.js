@@ -40,3 +40,30 @@ test('both halves of each private name agree', () => {
     assert.equal(count(source, '"WipeBrowsingData"'), 1);
   }
 });
+
+const LIBRARY = 'node_modules/react-native-webview';
+const iosView = read(`${LIBRARY}/apple/RNCWebViewImpl.m`);
+
+test('a page that posts `undefined` puts no nil in a dictionary on iOS', () => {
+  assert.deepEqual(iosView.match(/message\.body(?! \?:).*/g), null);
+});
+
+test('both ways into a download on iOS reach the delegate that asks the app', () => {
+  assert.match(iosView, /shouldPerformDownload \? WKNavigationActionPolicyDownload/);
+  const ways = iosView.matchAll(/(\w+) didBecomeDownload:.*\n\{\n\s*download\.delegate = self;/g);
+  assert.deepEqual(
+    Array.from(ways, ([, way]) => way),
+    ['navigationAction', 'navigationResponse'],
+  );
+});
+
+test('a reused iOS view reports no commit of the page that it held before', () => {
+  assert.match(iosView, /didCommitNavigation:[^}]*if \(webView != _webView\) \{\s*return;/);
+});
+
+test('the page and its popup both outlive their renderer on Android', () => {
+  for (const name of ['RNCWebViewClient', 'RNCWebChromeClient']) {
+    const file = `${LIBRARY}/android/src/main/java/com/reactnativecommunity/webview/${name}.java`;
+    assert.match(read(file), /boolean onRenderProcessGone\(/, name);
+  }
+});
