@@ -235,9 +235,9 @@ export default {
       quoted: 'The page says: “%{words}”',
     },
     signIn: {
-      title: 'This sign-in needs the system browser',
+      title: 'This sign-in needs your usual browser',
       body: 'It may not work in the secure browser. Continue only if you started this sign-in yourself.',
-      leave: 'Continue in system browser',
+      leave: 'Continue in your usual browser',
       stay: 'Try it here',
     },
     secondLink: {

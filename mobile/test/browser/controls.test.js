@@ -144,6 +144,7 @@ describe('Back across a lock', () => {
     visit.judge('unknown');
     for (const step of [1, 2, 3]) visit.arrive(`${ONE}?${step}`, { canGoBack: true });
     expect(stepsBack(visit)).toEqual([[GARDEN, false]]);
+    expect(visit.commands).not.toContain('goBack');
   });
 });
 
