@@ -1,115 +1,83 @@
 // Every signal, by what it reads. findings.js says what one is.
 
-import { brandInHandle, brandInPath, impersonation, textBeforeHost } from './address/brand.js';
-import {
-  ipHost,
-  noSuchEnding,
-  noTls,
-  sharedHost,
-  shortened,
-  unconfirmedOwner,
-} from './address/host.js';
-import { disguisedLetters, fakeOfficialEnding, lureWords, manySubdomains } from './address/name.js';
-import { credentialPath, deviceLink, download, endlessWrapper } from './address/path.js';
-import {
-  askingTheUnaskable,
-  backTrap,
-  brandAppOffer,
-  brandForm,
-  drawnAddressBar,
-  fakeCaptcha,
-  fakeVirusAlert,
-  formPostingElsewhere,
-  posingAsBrand,
-  pressingForDetails,
-  scanToReceive,
-  sendingToChatBot,
-  sendingToRiskySite,
-} from './page.js';
+import * as brand from './address/brand.js';
+import * as host from './address/host.js';
+import * as name from './address/name.js';
+import * as path from './address/path.js';
+import * as page from './page.js';
 import { pageModel } from './page-model.js';
-import {
-  blocklisted,
-  newDomain,
-  prefersApp,
-  riskyHop,
-  riskyLead,
-  sentFile,
-  unfamiliarRedirect,
-  unseenEnd,
-} from './route.js';
-import {
-  authorityInMailbox,
-  brandInMailbox,
-  disposableMail,
-  freeMail,
-  senderImpersonation,
-  takesNoMail,
-} from './sender.js';
+import * as route from './route.js';
+import * as sender from './sender.js';
 
 export const FAMILIAR_LINK_SIGNALS = [
-  deviceLink,
-  textBeforeHost,
-  brandInHandle,
-  endlessWrapper,
-  noTls,
+  path.deviceLink,
+  brand.textBeforeHost,
+  brand.brandInHandle,
+  path.endlessWrapper,
+  host.noTls,
 ];
 
 export const LINK_SIGNALS = [
-  impersonation,
-  fakeOfficialEnding,
-  disguisedLetters,
-  brandInPath,
-  download,
-  ipHost,
-  noSuchEnding,
-  shortened,
-  unconfirmedOwner,
-  lureWords,
-  sharedHost,
-  manySubdomains,
-  credentialPath,
+  brand.impersonation,
+  name.fakeOfficialEnding,
+  name.disguisedLetters,
+  brand.brandInPath,
+  path.download,
+  host.ipHost,
+  host.noSuchEnding,
+  host.shortened,
+  host.unconfirmedOwner,
+  name.lureWords,
+  host.sharedHost,
+  name.manySubdomains,
+  path.credentialPath,
   ...FAMILIAR_LINK_SIGNALS,
 ];
 
 /** One stop of a journey: `{ address, site, name, judgement, isFirst, isLast }` and its evidence. */
-export const STOP_SIGNALS = [blocklisted, riskyHop, riskyLead, prefersApp];
+export const STOP_SIGNALS = [route.blocklisted, route.riskyHop, route.riskyLead, route.prefersApp];
 
 /** Likewise, for the stop's `page`. */
 export const PAGE_RULES = [
-  brandForm,
-  sendingToChatBot,
-  fakeVirusAlert,
-  scanToReceive,
-  fakeCaptcha,
-  brandAppOffer,
-  drawnAddressBar,
-  askingTheUnaskable,
-  sendingToRiskySite,
-  pressingForDetails,
-  formPostingElsewhere,
-  posingAsBrand,
-  backTrap,
+  page.brandForm,
+  page.sendingToChatBot,
+  page.fakeVirusAlert,
+  page.scanToReceive,
+  page.fakeCaptcha,
+  page.brandAppOffer,
+  page.drawnAddressBar,
+  page.askingTheUnaskable,
+  page.sendingToRiskySite,
+  page.pressingForDetails,
+  page.formPostingElsewhere,
+  page.posingAsBrand,
+  page.backTrap,
 ];
 
 export const PAGE_SIGNALS = [...PAGE_RULES, pageModel];
 
 /** The whole journey: `{ stops, ending, domainAgeDays }`. */
-export const ROUTE_SIGNALS = [sentFile, newDomain, unseenEnd, unfamiliarRedirect];
+export const ROUTE_SIGNALS = [
+  route.sentFile,
+  route.newDomain,
+  route.unseenEnd,
+  route.unfamiliarRedirect,
+];
 
-export const FAMILIAR_SENDER_SIGNALS = [takesNoMail];
+export const FAMILIAR_SENDER_SIGNALS = [sender.takesNoMail];
 
 export const OPEN_PROVIDER_SIGNALS = [
-  brandInMailbox,
-  authorityInMailbox,
-  disposableMail,
-  freeMail,
+  sender.brandInMailbox,
+  sender.authorityInMailbox,
+  sender.disposableMail,
+  sender.freeMail,
   ...FAMILIAR_SENDER_SIGNALS,
 ];
 
 export const SENDER_SIGNALS = [
-  senderImpersonation,
-  fakeOfficialEnding,
-  disguisedLetters,
-  brandInMailbox,
+  sender.senderImpersonation,
+  name.fakeOfficialEnding,
+  name.disguisedLetters,
+  sender.brandInMailbox,
   ...FAMILIAR_SENDER_SIGNALS,
 ];

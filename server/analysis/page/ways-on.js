@@ -68,7 +68,11 @@ function byFrame(frame, { resolve, isForwarder }) {
  * `location` is where the page certainly goes next. Without one, `isHidden` says that it goes
  * somewhere that could not be read. `leads` are the other addresses that it frames or may go to.
  */
-export function waysOn({ refreshes, jumps, submits, forms, frames, summary }, address, resolve) {
+export function waysOn(
+  { refreshes, jumps, submits, clicks, forms, frames, summary },
+  address,
+  resolve,
+) {
   const context = {
     resolve,
     isOnSameHost: (href) => resolveAddress(href)?.host === address.host,
@@ -78,6 +82,8 @@ export function waysOn({ refreshes, jumps, submits, forms, frames, summary }, ad
     ...jumps.flatMap((jump) => byScript(jump, context)),
     ...refreshes.flatMap((refresh) => byRefresh(refresh, context)),
     ...(submits ? forms.flatMap((form) => bySelfSubmit(form, context)) : []),
+    // Among other content, a script presses tabs and dialogs' buttons, and not links.
+    ...(clicks && context.isForwarder ? [{ isHidden: true }] : []),
     ...frames.flatMap((frame) => byFrame(frame, context)),
   ].filter(({ target, isHidden }) => isHidden || target !== address.href);
 

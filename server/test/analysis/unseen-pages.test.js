@@ -75,6 +75,10 @@ test('a jump that cannot be read, or that leaves the web, is never Safe', async 
       'unknown: hidden-redirect',
     ],
     [script('location = atob(location.hash.slice(1))'), 'unknown: hidden-redirect'],
+    [
+      `<a href="${OTHER}">Go on</a>${script('document.querySelector("a").click()')}`,
+      'unknown: hidden-redirect',
+    ],
     [form('/next'), 'unknown: hidden-redirect'],
     [form(SCAM), 'risky: leads-to-scam'],
     [
@@ -108,6 +112,8 @@ test('what honest pages do with scripts and frames leaves them Safe and unmoved'
     `${ARTICLE}<form></form>${script('var counter = makeCounter(); counter.submit()')}`,
     ARTICLE +
       script(`var isOld = false; if (document.all) isOld = true; if (isOld) location = "${OTHER}"`),
+    ARTICLE + script('document.getElementById("first-tab").click()'),
+    `<title>One moment in a garden</title>${ARTICLE}`,
     ARTICLE + frame('https://www.youtube.com/embed/k3q'),
     `${ARTICLE}<noscript>${frame(OTHER)}</noscript>${frame(OTHER, 'width=0 height=0')}`,
   ]) {

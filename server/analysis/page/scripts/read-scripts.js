@@ -11,7 +11,8 @@ import {
   UNKNOWN,
 } from './values.js';
 
-const WORTH_READING = /location|\.write|\.submit|open\(|atob|eval|unescape|fromCharCode|\\x/;
+const WORTH_READING =
+  /location|\.write|\.submit|\.click\(|open\(|atob|eval|unescape|fromCharCode|\\x/;
 const ALWAYS_READ = 4000;
 // Past these, the rest of the page's script is left unread.
 const MOST_SOURCE = 120_000;
@@ -47,11 +48,11 @@ function whatBrowsersKnow({ href, scheme, host, path, query }) {
 /**
  * What a page's inline scripts would do without being asked, worked out from their text:
  * - `jumps`: `{ target, isCertain }`. A target has UNKNOWN where a part could not be worked out.
- * - `submits`: whether a form certainly sends itself.
+ * - `submits`: whether a form certainly sends itself, and `clicks`: whether an element is pressed.
  * - `written`: the markup that they write into the page.
  */
 export function readScripts(sources, address) {
-  const found = { jumps: [], submits: false, written: '' };
+  const found = { jumps: [], submits: false, clicks: false, written: '' };
   const whole = sources.join();
   if (whole.length > ALWAYS_READ && !WORTH_READING.test(whole)) return found;
   const variables = whatBrowsersKnow(address);
@@ -142,6 +143,7 @@ export function readScripts(sources, address) {
     else if (/^write(?:ln)?$/.test(path)) found.written += values.map(textOf).join('');
     else if (path === 'eval') readSource(textOf(values[0]));
     else if (/^[^?]+\.submit$/.test(path) && values.length === 0) found.submits ||= isCertain;
+    else if (/^[^?]+\.click$/.test(path) && values.length === 0) found.clicks ||= isCertain;
     else readCallbacks(path, values);
     return FINDS_ELEMENT.test(path) ? new Name('element') : ANYTHING;
   }
