@@ -21,7 +21,7 @@ export default {
     isDefault: 'ఈ యాప్ మీ డిఫాల్ట్ బ్రౌజర్.',
     androidSteps: '1. సెట్టింగ్స్ తెరవండి.\n2. “బ్రౌజర్ యాప్” నొక్కండి.\n3. Url Safety Checker ఎంచుకోండి.',
     iosSteps: '1. సెట్టింగ్స్ తెరవండి.\n2. “Default Browser App” నొక్కండి.\n3. Url Safety Checker ఎంచుకోండి.',
-    notOnIphone: 'iPhoneలో దీనికి Apple అనుమతి కావాలి; యాప్ ఈ కాపీకి అది లేదు.',
+    notOnIphone: 'iPhoneలో దీనికి Apple అనుమతి కావాలి; ఈ యాప్ కాపీకి అది లేదు.',
     phoneOnly: 'ఇది ఫోన్ యాప్‌లో మాత్రమే పనిచేస్తుంది. Androidలో: సెట్టింగ్స్, యాప్‌లు, డిఫాల్ట్ యాప్‌లు, బ్రౌజర్ యాప్.',
   },
 };
