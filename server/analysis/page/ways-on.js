@@ -9,6 +9,8 @@ export const isBare = ({ textLength }) => textLength <= MOST_TEXT_OF_A_FORWARDER
 
 const MAX_SAME_HOST_REFRESH_SECONDS = 10;
 const MAX_LEADS = 20;
+// The start of an address says whose it is, and judging a long one takes time.
+const MAX_LEAD_LENGTH = 400;
 const REFRESH = /^([\d.]+)(?:[\s;,]+(?:url\s*=\s*)?(.*))?$/is;
 const HAS_WHOLE_HOST = /^(?:(?:https?:)?\/\/[^/?#]+[/?#]|(?!https?:)[a-z][\w+.-]*:)/i;
 const HIDDEN = /display\s*:\s*none|visibility\s*:\s*hidden/i;
@@ -78,8 +80,11 @@ export function waysOn(
     isOnSameHost: (href) => resolveAddress(href)?.host === address.host,
     isForwarder: isBare(summary),
   };
+  const [certain, possible] = [true, false].map((wanted) =>
+    jumps.filter(({ isCertain }) => isCertain === wanted),
+  );
   const ways = [
-    ...jumps.flatMap((jump) => byScript(jump, context)),
+    ...[...certain, ...possible].slice(0, MAX_LEADS).flatMap((jump) => byScript(jump, context)),
     ...refreshes.flatMap((refresh) => byRefresh(refresh, context)),
     ...(submits ? forms.flatMap((form) => bySelfSubmit(form, context)) : []),
     // Among other content, a script presses tabs and dialogs' buttons, and not links.
@@ -91,6 +96,8 @@ export function waysOn(
   // A decoy beside a hidden jump must not be judged in its place.
   const location = isHidden ? undefined : ways.find(({ isTaken }) => isTaken)?.target;
   const others = ways.map(({ target }) => target).filter((each) => each && each !== location);
-  const leads = [...new Set(others)].filter((each) => resolveAddress(each)).slice(0, MAX_LEADS);
+  const leads = [...new Set(others.map((each) => each.slice(0, MAX_LEAD_LENGTH)))]
+    .filter((each) => resolveAddress(each))
+    .slice(0, MAX_LEADS);
   return { location, isHidden, leads };
 }
