@@ -13,7 +13,7 @@ const ROOM_FOR_LARGE_DIGITS = 1000;
 function Total({ testID, icon, tone, count, label }) {
   const { tw } = useTheme();
   return (
-    <Card accessible style={tw('flex-1 gap-2 p-3.5')}>
+    <Card accessible style={tw('flex-1 gap-2 px-3 py-3.5')}>
       <View style={tw('flex-row flex-wrap items-center gap-2.5')}>
         <IconTile icon={icon} tone={tone} size={36} />
         <AppText
