@@ -80,6 +80,14 @@ describe('the summary', () => {
     await untilSummary({ shownAddress });
   });
 
+  test.each([
+    '<title>Forgot your password?</title><input>',
+    '<div><script>password = null</script></div><input>',
+  ])('takes no label from what is not drawn: %s', async (html) => {
+    await show(html);
+    await untilSummary({ fields: [{ label: '' }] });
+  });
+
   test('holds the opening and the foot of a large page', async () => {
     const rows = '<li><b>Okra</b> seeds</li>'.repeat(2000);
     await show(`<main style="display: contents"><!-- Note --><p hidden>Gone</p>First<ul>${rows}</ul>

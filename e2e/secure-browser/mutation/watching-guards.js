@@ -26,7 +26,7 @@ export const WATCHING_GUARDS = {
   [`${SCRIPT}/dom.js`]: [
     ['script: hidden built-ins', 'Reflect.get(Object.getPrototypeOf(node), name, node)', 'node[name]', 'ios page-script: generated pages'],
     ['script: labels drawn by CSS', ' || tidy(styledTextOf(node))', '', 'ios page-script: a label drawn by CSS'],
-    ['script: typed text in a label', 'if (!isOrHoldsField(node)) return', 'return', 'ios page-script: never holds what was typed'],
+    ['script: typed text in a label', 'findAll(node, NO_LABEL).length === 0', 'true', 'ios page-script: never holds what was typed'],
   ],
   [`${SCRIPT}/roots.js`]: [
     ['script: open shadow roots', 'asRoot(element.shadowRoot) ?? ', '', 'ios page-script: an open shadow root'],

@@ -3,6 +3,7 @@
 import { SUMMARY_LIMITS } from '@engine';
 
 export const FIELD_SELECTOR = 'input, textarea, [contenteditable]:not([contenteditable="false"])';
+const NO_LABEL = `${FIELD_SELECTOR}, head, script, style, select, noscript`;
 const LONGEST_READ = 2000;
 const TOP_ELEMENTS = 300;
 
@@ -57,7 +58,8 @@ export function styledTextOf(element) {
 export function textOf(node) {
   if (node?.nodeType === Node.TEXT_NODE) return tidy(node.data);
   if (node?.nodeType !== Node.ELEMENT_NODE || node.isContentEditable === true) return '';
-  if (matches(node, `${FIELD_SELECTOR}, script, style, select`)) return '';
-  if (!isOrHoldsField(node)) return tidy(node.textContent) || tidy(styledTextOf(node));
+  if (matches(node, NO_LABEL)) return '';
+  if (findAll(node, NO_LABEL).length === 0)
+    return tidy(node.textContent) || tidy(styledTextOf(node));
   return tidy(Array.from(builtIn(node, 'childNodes'), textOf).join(' '));
 }
