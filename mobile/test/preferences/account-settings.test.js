@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { changeSettings, syncSettings, watchSettings } from '@/features/account/account-settings';
-import { signOut } from '@/features/account/leave-account';
+import { finishSignOuts, signOut } from '@/features/account/leave-account';
 import {
   chooseLanguage,
   currentLanguage,
@@ -70,6 +70,13 @@ test("an unsent change waits for its own user, and never reaches the next one's 
   await beginSession(again);
   await sync();
   expect((await onServer(again.token)).notifySuspicious).toBe(false);
+});
+
+test('a setting that the server refuses does not hold up a sign-out', async () => {
+  await change({ language: 'mr' });
+  await signOut();
+  await finishSignOuts();
+  expect((await onServer()).error).toBe('not-signed-in');
 });
 
 const used = (language) => ({ language, pushToken: 'another-phone' });

@@ -9,8 +9,9 @@ import * as SecureStore from 'expo-secure-store';
 import { listAlerts } from '@/features/alerts/alerts.repository';
 import { reasonOf } from '@/features/checks/scan-text';
 import { findScan } from '@/features/checks/scans.repository';
-import { hasUnsentDeletions } from '@/features/history/deletions';
-import { readFeedCursor } from '@/features/history/feed';
+import { hasUnsentDeletions, sendDeletions } from '@/features/history/deletions';
+import { hasWholeFeed, readFeedCursor } from '@/features/history/feed';
+import { readInsights } from '@/features/insights/insights.repository';
 import { usePreferences } from '@/features/preferences/preferences.store';
 import { useSession } from '@/features/session/session.store';
 import { translate } from '@/i18n';
@@ -59,6 +60,21 @@ test('so are the alerts, the cache, the unsent deletions and the place in the fe
   }
   expect(await hasUnsentDeletions(user.id)).toBe(true);
   expect(await readFeedCursor(user.id)).toBe(releasedRows('bookmarks')[0].value);
+  expect(await hasWholeFeed(user.id)).toBe(true);
+});
+
+test('its deletions are sent as they were queued', async () => {
+  const call = jest.fn();
+  await sendDeletions(user.id, call);
+  expect(call.mock.calls).toEqual([
+    [user.id, 'DELETE', '/scans', { query: { cursor: releasedRows('unsentClears')[0].cursor } }],
+    [user.id, 'DELETE', `/scans/${releasedRows('unsentDeletions')[0].scanId}`],
+  ]);
+});
+
+test('its Risky links are on the Dashboard', async () => {
+  const { topDomains } = await readInsights(user.id);
+  expect(topDomains).toEqual([{ domain: 'hdfcbank-kyc-update.example', count: 1 }]);
 });
 
 test('the app opens signed in, with its settings and its history', async () => {

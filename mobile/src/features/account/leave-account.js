@@ -81,13 +81,18 @@ export async function signOut() {
   await Promise.all([updateUser({ deletionAskedAt: undefined }), endSession()]);
 }
 
+/** What the server will never take must not keep a token alive. */
+function unlessInvalid(error) {
+  if (error.status !== 400) throw error;
+}
+
 async function finishSignOut({ token, userId }) {
   const call = (_, method, path, request) => callServer(method, path, { ...request, token });
   try {
     // If this user is back, their new session sends these.
     if (currentUserId() !== userId) {
-      await sendDeletions(userId, call);
-      await sendUnsentSettings(userId, call);
+      await sendDeletions(userId, call).catch(unlessInvalid);
+      await sendUnsentSettings(userId, call).catch(unlessInvalid);
     }
     await call(userId, 'DELETE', '/auth/session');
   } catch (error) {

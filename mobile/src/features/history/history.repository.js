@@ -15,7 +15,7 @@ const folded = (text) => text.normalize('NFC').toLowerCase();
 async function targetsThatRead(userId, words) {
   const rows = await readAll(
     `SELECT DISTINCT normalizedTarget AS target FROM scans INDEXED BY scansByTime
-     WHERE userId = ? AND (normalizedTarget LIKE '%xn--%' OR normalizedTarget GLOB '*%[C-Fc-f]*')`,
+     WHERE userId = ? AND (normalizedTarget GLOB '*xn--*' OR normalizedTarget GLOB '*%*')`,
     [userId],
   );
   const targets = rows.map((row) => row.target);
