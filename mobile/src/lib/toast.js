@@ -2,7 +2,9 @@ import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 function show(tone, message, visibilityTime, action) {
-  Toast.show({ type: 'note', text1: message, props: { tone, action }, visibilityTime });
+  // A button belongs under the thumb, and not over the screen's own at the top.
+  const position = action ? 'bottom' : 'top';
+  Toast.show({ type: 'note', text1: message, props: { tone, action }, position, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 

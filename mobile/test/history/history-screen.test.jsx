@@ -81,6 +81,7 @@ test('a flick deletes nothing, and a long swipe can be undone', async () => {
   await act(() => syncHistory(world.user.id));
   await press('button', 'Undo');
   await seeRows(1);
+  expect(screen.queryByText('Undo')).toBeNull();
   expect(await stored()).toEqual(before);
   expect(await targetsOnServer(world)).toEqual(['https://prize.example/']);
 });

@@ -57,7 +57,7 @@ function Row({ scan, onSwipeAway, onAskToRemove }) {
         >
           <Icon name="trash-2" size={22} color="white" />
         </Animated.View>
-        <Animated.View style={slid}>
+        <Animated.View style={[tw('rounded-card bg-card'), slid]}>
           <ScanRow
             scan={scan}
             trailing={<View style={tw('w-6')} />}

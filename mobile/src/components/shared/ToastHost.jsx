@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 // The browser's address, Close and verdict must stay in sight.
 const BROWSER_BARS_HEIGHT = 128;
+// With the offline strip.
+const TAB_BAR_HEIGHT = 104;
 
 function Note({ message, tone, action }) {
   const { tw } = useTheme();
@@ -40,8 +42,13 @@ function Note({ message, tone, action }) {
   );
 }
 
-const LAYOUTS = { note: ({ text1, props }) => <Note message={text1} {...props} /> };
+// A closed toast only slides off the screen, where its button could still be reached.
+const LAYOUTS = {
+  note: ({ text1, props, isVisible }) =>
+    (isVisible || !props.action) && <Note message={text1} {...props} />,
+};
 
 export function ToastHost() {
-  return <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + 8} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={LAYOUTS} topOffset={top + 8} bottomOffset={bottom + TAB_BAR_HEIGHT} />;
 }
