@@ -4,7 +4,7 @@ import { ADVERTS, CLAIMED_BY_AN_APP, FAMILIAR } from './fixtures/sites.js';
 import { device } from './stand-in/device.js';
 import { evaluateUnguarded } from './stand-in/page-content.js';
 import { close, isSeen, open, press, see, visit, withApp } from './support/browser.js';
-import { longPress, seePage, settle, tap } from './support/page.js';
+import { longPress, seePage, settle, tap, valueOf } from './support/page.js';
 import { isAndroid, pageAt } from './support/phone.js';
 import { hearReports, requestsFor, requestsTo } from './support/requests.js';
 
@@ -84,6 +84,16 @@ describe("the phone's hardware and screen", () => {
     await hearReports('done');
     await see('blocked.dialog');
   });
+});
+
+test('a page cannot take the keyboard back while a warning is up', async () => {
+  await visit('hostile/field-that-grabs-focus');
+  await tap('secret');
+  await see('field.title.password');
+  await settle();
+  // Straight to the page, as from a keyboard that the dialog has not closed.
+  await device.view.tab.page.keyboard.type('1234');
+  expect(await valueOf('secret')).toBe('');
 });
 
 describe('windows', () => {

@@ -10,7 +10,7 @@ export const POLICY_GUARDS = {
     ['no incognito on Android', 'cacheEnabled: false,', 'incognito: true,', 'android journeys: neither the basket'],
     ['thirdPartyCookiesEnabled', 'thirdPartyCookiesEnabled: false,', '', 'android isolation: a frame cannot follow'],
     ['originWhitelist', "originWhitelist: ['*'],", '', 'android reach: no other scheme opens'],
-    ['geolocationEnabled', 'geolocationEnabled: false,', '', 'android reach: location is refused to a page'],
+    ['geolocationEnabled', 'geolocationEnabled: false,', 'geolocationEnabled: true,', 'android reach: location is refused to a page'],
     ['mediaCapturePermissionGrantType', "mediaCapturePermissionGrantType: 'deny',", '', 'ios reach: the camera is refused to a page'],
     ['allowsLinkPreview', 'allowsLinkPreview: false,', '', 'ios reach: a long press'],
     ['allowsInlineMediaPlayback', 'allowsInlineMediaPlayback: true,', '', 'ios ordinary-pages: a video'],
@@ -35,7 +35,7 @@ export const POLICY_GUARDS = {
     ['wipe before opening', 'loadPolicy(), wipeBrowsingData()', 'loadPolicy()', 'android isolation: stored before it opened'],
     ['no page after a failed wipe', " || wipe === 'failed'", '', 'android isolation: no page loads until'],
     ['wipe on closing', 'if (!policy) return Promise.resolve(null);', "return Promise.resolve('complete');", 'android isolation: closing leaves nothing'],
-    ['holding the keyboard', "run(isHeld ? 'hold' : 'release')", "run('release')", 'android private-details: grabs-focus'],
+    ['holding the keyboard', "run(isHeld ? 'hold' : 'release')", "run('release')", 'android reach: the keyboard'],
   ],
   'app/_layout.jsx': [
     ['wipe at launch', 'wipeAtLaunch();', '', 'android isolation: wiped at launch'],
