@@ -47,8 +47,9 @@ export default {
   permissions: {
     saveImage:
       'This saves the image you chose to your gallery. The app cannot see your other photos.',
-    camera: 'The camera reads QR codes. A photo is sent only if you take one to give to a website.',
-    microphone: 'The microphone is used only if you record a video to give to a website.',
+    camera:
+      'The camera reads QR codes. A photo is sent only if you take one to upload to a website.',
+    microphone: 'The microphone is used only if you record a video to upload to a website.',
     photos: 'Only the photo you choose is read, to find its QR code. It is not sent anywhere.',
   },
   crash: {
