@@ -1,4 +1,5 @@
 import { existsSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { errorText, reasonText, verdictFor, warningText } from '../../engine/index.js';
@@ -51,13 +52,14 @@ export const checkOffline = (inputs, options) =>
 async function checkAll(batches, analyser, options) {
   const total = newTally();
   const progress = createProgress(() => formatTally(total, options.language));
-  let helpers;
+  const mayShare = !options.hasBlocklist && availableParallelism() > 2;
+  let helper;
 
   async function checkHereOrShare(inputs) {
-    if (!options.hasBlocklist && inputs.length >= LONG_BATCH) {
-      helpers ??= import('./helpers.js').then(({ startHelpers }) => startHelpers(options));
+    if (mayShare && inputs.length >= LONG_BATCH) {
+      helper ??= import('./helper.js').then(({ startHelper }) => startHelper(options));
     }
-    return (await helpers)?.take(inputs) ?? checkBatch(inputs, analyser, options);
+    return (await helper)?.take(inputs) ?? checkBatch(inputs, analyser, options);
   }
 
   async function* print(results) {
@@ -78,7 +80,7 @@ async function checkAll(batches, analyser, options) {
     await pipeline(results, print, process.stdout, { end: false });
   } finally {
     progress.clear();
-    await (await helpers)?.stop();
+    await (await helper)?.stop();
   }
   return total;
 }

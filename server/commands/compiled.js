@@ -21,7 +21,7 @@ import { isMainThread, threadId } from 'node:worker_threads';
 
 const ROOT = resolve(import.meta.dirname, '../..');
 // These read files that lie beside them, or must be the same copy as the one that those use.
-const LEFT_OUT = /(?:^kysely|\/(?:with-database|helpers)\.js)$/;
+const LEFT_OUT = /(?:^kysely|\/(?:with-database|helper)\.js)$/;
 const MODEL = /(?:weights|names)\.generated\.js$/;
 
 function attempt(work) {

@@ -23,6 +23,11 @@ export function prepared(build) {
     if (!compiledByDialect.has(adapter)) compiledByDialect.set(adapter, await compile(build, db));
     const { sql, query, queryId, parameters: slots } = compiledByDialect.get(adapter);
     const parameters = slots.map((it) => (it instanceof Slot ? values[it.name] : it));
-    return (await executor.executeQuery({ sql, query, queryId, parameters })).rows;
+    const filled = { sql, query, queryId, parameters };
+    // On SQLite, Kysely's chain of promises costs about as much as the query.
+    const result = adapter.runAtOnce?.(filled, db.isTransaction);
+    if (!result) return (await executor.executeQuery(filled)).rows;
+    const [camelCase] = executor.plugins;
+    return result.rows.map((row) => camelCase.mapRow(row));
   };
 }

@@ -101,6 +101,18 @@ class TurnTakingDriver {
     this.#database.close();
   }
 
+  /** Runs a query that need not wait: one in the caller's transaction, or a read between turns. */
+  runAtOnce(query, isInTransaction) {
+    if (isInTransaction) return this.#run(query);
+    if (this.#isTaken || !this.#database) return undefined;
+    try {
+      return this.#statements.memo(query.sql).readonly ? this.#run(query) : undefined;
+    } catch (error) {
+      if (isLocked(error)) return undefined;
+      throw error;
+    }
+  }
+
   #run({ sql, parameters }) {
     const statement = this.#statements.memo(sql);
     const result = statement.reader
@@ -134,8 +146,11 @@ class TransactionalAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(dataDir, { lockWaitMs }) {
+  const driver = new TurnTakingDriver(dataDir, lockWaitMs);
+  // The adapter is the one part of a dialect that Kysely hands back, so `prepared` finds it there.
+  const runAtOnce = (query, isInTransaction) => driver.runAtOnce(query, isInTransaction);
   return Object.assign(new SqliteDialect({}), {
-    createDriver: () => new TurnTakingDriver(dataDir, lockWaitMs),
-    createAdapter: () => new TransactionalAdapter(),
+    createDriver: () => driver,
+    createAdapter: () => Object.assign(new TransactionalAdapter(), { runAtOnce }),
   });
 }

@@ -1,20 +1,19 @@
 import { on } from 'node:events';
-import { availableParallelism } from 'node:os';
 import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 import { importCompiled } from './compiled.js';
 
-// Threads that take batches of a long offline list off the main one. This file is also their code.
+// A thread that takes batches of a long offline list off the main one. This file is also its code.
+// A second one made lists slower on four cores, as each keeps another core busy with compiling.
 
-// Each holds its own copy of the models, and spends a second of processor time on warming up.
-const MOST_HELPERS = 2;
-// One to work on, and one for when that is done while the main thread is busy.
-const BATCHES_EACH = 2;
+// Enough that it has work for as long as the main thread is busy with a batch of its own.
+const MOST_BATCHES = 3;
 
-function startHelper(options) {
+/** `take(inputs)` resolves as checkBatch does, or is undefined while the helper has no room. */
+export function startHelper(options) {
   const worker = new Worker(new URL(import.meta.url), {
     workerData: options,
     execArgv: [],
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 },
   });
   const waiting = [];
   let isReady = false;
@@ -27,22 +26,12 @@ function startHelper(options) {
     for (const { reject } of waiting) reject(error);
   });
   return {
-    hasRoom: () => isReady && waiting.length < BATCHES_EACH,
-    check(inputs) {
+    take(inputs) {
+      if (!isReady || waiting.length >= MOST_BATCHES) return undefined;
       worker.postMessage(inputs);
       return new Promise((resolve, reject) => waiting.push({ resolve, reject }));
     },
     stop: () => worker.terminate(),
-  };
-}
-
-/** `take(inputs)` resolves as checkBatch does, or is undefined while no helper has room. */
-export function startHelpers(options) {
-  const count = Math.min(MOST_HELPERS, Math.floor(availableParallelism() / 2));
-  const helpers = Array.from({ length: count }, () => startHelper(options));
-  return {
-    take: (inputs) => helpers.find((helper) => helper.hasRoom())?.check(inputs),
-    stop: () => Promise.all(helpers.map((helper) => helper.stop())),
   };
 }
 
