@@ -76,7 +76,7 @@ test('SQLite’s log is copied into its file in the background, and starts afres
   t.after(() => db.destroy());
   const write = (bytes) => sql`insert into trial_writes values (zeroblob(${bytes}))`.execute(db);
   const log = async () => (await sql`pragma wal_checkpoint(noop)`.execute(db)).rows[0];
-  await write(5e6);
-  await eventually(async () => (await log()).checkpointed > 1000);
+  await write(17e6);
+  await eventually(async () => (await log()).checkpointed > 4000);
   await eventually(async () => (await write(1)) && (await log()).log < 100);
 });
