@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '82f71fe8';
+export const RULES_VERSION = '53eaedbe';

@@ -3,7 +3,7 @@ import { scoreFor } from '../engine/model/scorer.js';
 import { verdictFor } from '../engine/verdict.js';
 
 // Shares of held-out benign rows, a little inside the required 85% and 0.5%.
-const TARGETS = { safe: 0.855, risky: 0.004 };
+const TARGETS = { safe: 0.851, risky: 0.0043 };
 const ROWS_PER_SITE = 10;
 
 /** Keeps one much-listed site from deciding a threshold. */

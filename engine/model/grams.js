@@ -10,7 +10,7 @@ export const SECTION = { subdomain: 0, name: 1, pairs: 2, path: 3, shape: 4 };
 export const SECTION_COUNT = 5;
 
 // Longer parts add time and no evidence.
-const LONGEST = { labels: 64, path: 72, query: 32, shape: 32 };
+const LONGEST = { labels: 64, path: 72, shape: 32 };
 const SEED = { host: 0x2545f491, path: 0x6c62272e, word: 0x1b873593, pair: 0x52dce729 };
 const DOT = 46;
 
@@ -54,10 +54,10 @@ function addLabels(labels, section, from) {
   return count;
 }
 
-/** The 3- and 5-grams and the words of a path or query. */
-function addPathText(text, longest, from) {
+/** The 3- and 5-grams and the words of a path. */
+function addPath(text, from) {
   if (text === '') return from;
-  const length = Math.min(text.length, longest);
+  const length = Math.min(text.length, LONGEST.path);
   let count = from;
   let lastFour = 0;
   let word = SEED.path;
@@ -127,7 +127,7 @@ function addPairs({ name: nameText }, suffix, from) {
 
 /** The hashes of each section end at `ends[section]`. The next call overwrites the result. */
 export function gramsOf(parts, suffixId) {
-  const { subdomain, name, path, query } = parts;
+  const { subdomain, name, path } = parts;
   fillProfile(profiles.subdomain, subdomain);
   fillProfile(profiles.name, name);
   fillProfile(profiles.path, path);
@@ -135,8 +135,7 @@ export function gramsOf(parts, suffixId) {
   ends[SECTION.subdomain] = at = addLabels(subdomain, SECTION.subdomain, at);
   ends[SECTION.name] = at = addLabels(name, SECTION.name, at);
   ends[SECTION.pairs] = at = addPairs(parts, suffixId, at);
-  at = addPathText(path, LONGEST.path, at);
-  ends[SECTION.path] = at = addPathText(query, LONGEST.query, at);
+  ends[SECTION.path] = at = addPath(path, at);
   at = addShape(subdomain, SECTION.subdomain, at);
   at = addShape(name, SECTION.name, at);
   ends[SECTION.shape] = addShape(path, SECTION.path, at);

@@ -2,7 +2,7 @@ import { KIND } from './characters.js';
 import { gramsOf, SECTION } from './grams.js';
 import { sumHeads } from './heads.js';
 
-const INPUT_COUNT = 36;
+const INPUT_COUNT = 35;
 const UNRANKED = 1000000;
 const inputs = new Int32Array(INPUT_COUNT);
 
@@ -52,7 +52,6 @@ export function measure(parts, { knownNames, suffixOf, weights }) {
   inputs[at++] = path[KIND.digit];
   inputs[at++] = path[KIND.capital];
   inputs[at++] = path[KIND.hyphen];
-  inputs[at++] = path[KIND.dot];
-  inputs[at] = parts.query.length;
+  inputs[at] = path[KIND.dot];
   return inputs;
 }

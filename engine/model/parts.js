@@ -5,14 +5,11 @@ const PUNYCODE_LABEL = /xn--(?:([a-z0-9-]*)-)?[a-z0-9]*/g;
 const readable = (labels) =>
   labels.includes('xn--') ? labels.replace(PUNYCODE_LABEL, '$1_') : labels;
 
-// Honest order keys and session ids look just like a scam's, so of a value only an @ is kept.
-const namesIn = (query) =>
-  query && query.replace(/=[^&]*/g, (value) => (/@|%40/.test(value) ? '=@' : '='));
-
 /**
  * The parts of a parsed address that the model may see. The scheme, `www.` and a trailing slash are
- * left out, since in the training data they only tell how a row was collected. A host that rents
- * out subdomains counts as a suffix, so that its good name does not pass to its tenants.
+ * left out, since in the training data they only tell how a row was collected. So is the query:
+ * honest rows seldom have one, and anyone can add one to any link. A host that rents out subdomains
+ * counts as a suffix, so that its good name does not pass to its tenants.
  */
 export function partsOf(address, tenant) {
   const { host, path, isIp, isPrivateSuffix } = address;
@@ -33,7 +30,6 @@ export function partsOf(address, tenant) {
     name: isIp ? '' : readable(name),
     subdomain: readable(subdomain),
     path: path.endsWith('/') ? path.slice(0, -1) : path,
-    query: namesIn(address.ownQuery),
     isTenant: isRented || isPrivateSuffix,
     sharesPages: tenant !== null && tenant.label === '',
   };
