@@ -9,6 +9,7 @@ import { installPackages, MOBILE, ROOT } from './install.js';
 installPackages(ROOT, MOBILE);
 const { SUITES } = await import('./test-suites.js');
 const { installChromium, installPostgres } = await import('./test-tools.js');
+
 const { exportWebBuild } = await import('../e2e/support/web-build.js');
 
 const PREPARE = {
@@ -34,12 +35,17 @@ function chosenSuites(args) {
 const suites = chosenSuites(process.argv.slice(2));
 const isAlone = suites.length === 1;
 
+// Each starts now, and only the suites that need it wait for it.
+const everyNeed = new Set(suites.flatMap(([, { needs = [] }]) => needs));
+const prepared = new Map([...everyNeed].map((need) => [need, PREPARE[need]()]));
+
 /** Side by side, each suite's output is held back until it ends, so that it reads as one piece. */
-async function runSuite(name, steps) {
+async function runSuite(name, { needs = [], steps }, workers) {
+  await Promise.all(needs.map((need) => prepared.get(need)));
   const startedAt = Date.now();
   const output = [];
   let hasPassed = true;
-  for (const { args, cwd } of steps) {
+  for (const { args, cwd } of steps(workers)) {
     const child = spawn(process.execPath, args, { cwd, stdio: isAlone ? 'inherit' : 'pipe' });
     for (const stream of [child.stdout, child.stderr])
       stream?.on('data', (data) => output.push(data));
@@ -52,8 +58,6 @@ async function runSuite(name, steps) {
   return hasPassed;
 }
 
-for (const need of new Set(suites.flatMap(([, { needs = [] }]) => needs))) PREPARE[need]();
-
 const failed = [];
 const running = new Set();
 let busyWorkers = 0;
@@ -61,7 +65,7 @@ for (const [name, suite] of suites) {
   const workers = isAlone ? CORES : Math.min(suite.workers, CORES);
   while (busyWorkers + workers > MOST_WORKERS) await Promise.race(running);
   busyWorkers += workers;
-  const done = runSuite(name, suite.steps(workers)).then((hasPassed) => {
+  const done = runSuite(name, suite, workers).then((hasPassed) => {
     if (!hasPassed) failed.push(name);
     busyWorkers -= workers;
     running.delete(done);

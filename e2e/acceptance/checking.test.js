@@ -68,7 +68,7 @@ test('acceptance 4: a malformed email address shows an inline error and makes no
 });
 
 test('acceptance 5: with the camera denied, the QR tab explains and offers Settings', async (t) => {
-  const { page } = await startSignedIn(t);
+  const { page } = await startSignedIn(t, { camera: 'denied' });
   await tab(page, 'QR').click();
 
   await see(page, 'We need the camera to read QR codes');

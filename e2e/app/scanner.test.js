@@ -38,7 +38,7 @@ test('a code that holds plain text offers to copy it', async (t) => {
 });
 
 test('a saved picture is read without the camera, and a bad one says what is wrong', async (t) => {
-  const { page } = await startSignedIn(t);
+  const { page } = await startSignedIn(t, { camera: 'denied' });
   await tab(page, 'QR').click();
   await see(page, 'Camera permission is off');
 

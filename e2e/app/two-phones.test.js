@@ -76,18 +76,21 @@ test('two phones agree after offline checks, deletions and "Clear all"', async (
     await seeAgreement(['four', 'two']);
   });
 
-  await t.test('an offline "Clear all" takes earlier checks from anywhere, and spares later ones', async () => {
-    await setOffline(first, true);
-    await checkSite(first, 'never-sent', { isOffline: true });
-    await checkSite(second, 'elsewhere');
-    await seeHistory(first, ['four', 'never-sent', 'two']);
-    await pressAndConfirm(first, 'Clear all');
-    await seeHistory(first, []);
-    await checkSite(first, 'later', { isOffline: true });
+  await t.test(
+    'an offline "Clear all" takes earlier checks from anywhere, and spares later ones',
+    async () => {
+      await setOffline(first, true);
+      await checkSite(first, 'never-sent', { isOffline: true });
+      await checkSite(second, 'elsewhere');
+      await seeHistory(first, ['four', 'never-sent', 'two']);
+      await pressAndConfirm(first, 'Clear all');
+      await seeHistory(first, []);
+      await checkSite(first, 'later', { isOffline: true });
 
-    await setOffline(first, false);
-    await seeAgreement(['later']);
-  });
+      await setOffline(first, false);
+      await seeAgreement(['later']);
+    },
+  );
 
   await t.test('nothing comes back after a restart', async () => {
     await Promise.all([first.reload(), second.reload()]);

@@ -3,20 +3,23 @@ import path from 'node:path';
 
 import { chromium } from 'playwright-core';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const WHOLE = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+// It draws no window round each page, which halves a test's cost, but has no camera permission.
+const HEADLESS_SHELL = 'chromium-headless-shell';
+
+const onPath = (name) =>
+  process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name));
 
 /** The browser named by CHROMIUM, the first one on PATH, or Playwright's own. */
-export function findChromium() {
-  const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-    NAMES.map((name) => path.join(folder, name)),
-  );
-  return process.env.CHROMIUM ?? [...onPath, chromium.executablePath()].find(existsSync);
+export function findChromium({ isWhole = false } = {}) {
+  const files = (isWhole ? WHOLE : [HEADLESS_SHELL, ...WHOLE]).flatMap(onPath);
+  return process.env.CHROMIUM ?? [...files, chromium.executablePath()].find(existsSync);
 }
 
 /** `hostRules` are Chromium's resolver rules. Any host that they leave out does not resolve. */
-export function chromiumOptions({ hostRules, args = [] }) {
+export function chromiumOptions({ hostRules, args = [], isWhole }) {
   return {
-    executablePath: findChromium(),
+    executablePath: findChromium({ isWhole }),
     args: [
       '--disable-gpu',
       '--disable-quic',

@@ -16,7 +16,8 @@ async function serveWebBuild(t) {
 }
 
 function cameraArguments(camera) {
-  if (!camera) return ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  if (!camera || camera === 'denied')
+    return ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
   return [
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
@@ -34,12 +35,16 @@ function storeSession({ token, user, origin }) {
 
 /**
  * The app at `url` in a small phone's window, until the test `t` ends. With `account`, from
- * `backend.signIn()`, it starts signed in. `camera` is a video file; without one access is denied.
+ * `backend.signIn()`, it starts signed in. `camera` is a video file, or 'denied'.
  * Gives the page, with `requestedHosts` and `pageErrors` filling as it runs.
  */
 export async function openPhoneAt(t, url, options) {
   const { hostRules, account, camera, language = 'en', colorScheme = 'light' } = options;
-  const browser = await launchChromium({ hostRules, args: cameraArguments(camera) });
+  const browser = await launchChromium({
+    hostRules,
+    args: cameraArguments(camera),
+    isWhole: camera === 'denied',
+  });
   t.after(() => browser.close());
 
   const context = await browser.newContext({

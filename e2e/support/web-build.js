@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -30,21 +31,24 @@ function fingerprintOfSources() {
 }
 
 /** Exports the release build of the app for the web, unless its sources are as they were. */
-export function exportWebBuild() {
+export async function exportWebBuild() {
   const stamp = path.join(WEB_BUILD, '.exported-from');
   const fingerprint = fingerprintOfSources();
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint) return;
   const expo = path.join(ROOT, 'mobile/node_modules/expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', WEB_BUILD], {
-    cwd: path.join(ROOT, 'mobile'),
-    stdio: ['ignore', 'ignore', 'inherit'],
-    env: {
-      ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_DOTENV: '1',
-      EXPO_PUBLIC_API_URL: `http://${SERVER_HOST}`,
+  await promisify(execFile)(
+    process.execPath,
+    [expo, 'export', '--platform', 'web', '--output-dir', WEB_BUILD],
+    {
+      cwd: path.join(ROOT, 'mobile'),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_API_URL: `http://${SERVER_HOST}`,
+      },
     },
-  });
+  );
   writeFileSync(stamp, fingerprint);
 }

@@ -125,6 +125,8 @@ export function measurePage(seen) {
   // A borrowed name on a whole site's page may be a reseller's or a fan's; a kit is one bare page.
   const isBare = seen.isShort || page.links.length <= FEW_LINKS;
   const borrowsName = isBare && (showsBrand || traits.signInTitle);
-  const hasHook = secrets.length > 0 || hasLure || traits.isDisguised || borrowsName;
+  // News of a scam names its brand and quotes its lure.
+  const isBait = (hasLure || borrowsName) && !seen.lures.has('caution');
+  const hasHook = secrets.length > 0 || traits.isDisguised || isBait;
   return { traits, terms, hasHook };
 }

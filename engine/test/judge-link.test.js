@@ -100,7 +100,7 @@ test('a brand’s own domains are Safe, whatever the model says of the path', ()
 });
 
 test('innocent neighbours of a brand trip no rule', () => {
-  for (const link of 'kodak.in axios.in sbl.in taxis-login.in finance-login.in apple-orchard.in login.upsi.edu.my mycloud.in ಕನ್ನಡ.ಭಾರತ'.split(
+  for (const link of 'purchase-desk.org kodak.in axios.in sbl.in taxis-login.in finance-login.in apple-orchard.in login.upsi.edu.my mycloud.in ಕನ್ನಡ.ಭಾರತ'.split(
     ' ',
   )) {
     assert.deepEqual(trusting(link).signals, [], link);

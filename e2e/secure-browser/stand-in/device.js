@@ -50,6 +50,11 @@ export const device = {
     this.standInErrors = [];
   },
 
+  /** Without this a page fails to get the camera or microphone, whatever the app allows. */
+  async fitCamera() {
+    this.sharedProfile = new Profile(await global.profileWithCamera());
+  },
+
   get view() {
     return this.views.findLast((view) => view.isMounted);
   },
@@ -60,7 +65,7 @@ export const device = {
 
   async newPrivateProfile() {
     const options = { acceptDownloads: false, offline: this.isOffline };
-    const profile = new Profile(await global.chromium.newContext(options));
+    const profile = new Profile(await this.sharedProfile.context.browser().newContext(options));
     this.privateProfiles.push(profile);
     return profile;
   },

@@ -33,19 +33,28 @@ module.exports = class extends ReactNativeEnvironment {
     const { startFixtureServer } = await import('../fixtures/fixture-server.js');
     const fixtures = await startFixtureServer();
     this.global.fixtures = fixtures;
-    const options = chromiumOptions({
-      hostRules: fixtures.hostRules,
-      args: [
-        ...CHROMIUM_ARGUMENTS,
-        `--ignore-certificate-errors-spki-list=${fixtures.trustedKeyHash}`,
-      ],
-    });
-    this.profileFolder = newProfileFolder();
-    this.global.chromiumProfile = await chromium.launchPersistentContext(this.profileFolder, {
+    const args = [
+      ...CHROMIUM_ARGUMENTS,
+      `--ignore-certificate-errors-spki-list=${fixtures.trustedKeyHash}`,
+    ];
+    const start = (isWhole) =>
+      this.startProfile(chromiumOptions({ hostRules: fixtures.hostRules, args, isWhole }));
+    this.global.chromiumProfile = await start(false);
+    this.global.chromium = this.global.chromiumProfile.browser();
+    let withCamera;
+    this.global.profileWithCamera = () => (withCamera ??= start(true));
+  }
+
+  profiles = [];
+
+  async startProfile(options) {
+    const folder = newProfileFolder();
+    const context = await chromium.launchPersistentContext(folder, {
       ...options,
       acceptDownloads: false,
     });
-    this.global.chromium = this.global.chromiumProfile.browser();
+    this.profiles.push({ folder, context });
+    return context;
   }
 
   /** With a guard turned off, one failure is the answer, and each costs a long wait. */
@@ -56,9 +65,11 @@ module.exports = class extends ReactNativeEnvironment {
   }
 
   async teardown() {
-    await this.global.chromiumProfile?.close();
+    for (const { folder, context } of this.profiles) {
+      await context.close();
+      rmSync(folder, { recursive: true, maxRetries: 5 });
+    }
     this.global.fixtures?.close();
-    if (this.profileFolder) rmSync(this.profileFolder, { recursive: true, maxRetries: 5 });
     await super.teardown();
   }
 };

@@ -30,7 +30,7 @@ export const HONEST_LINKS = lines(`
   forms.gle/aB3dE5fG7hI9kL1m8 docs.google.com/forms/d/e/1FAIpQLSd3k/viewform wa.me/919800000000
   meet.google.com/abc-defg-hij us02web.zoom.us/j/81234567890?pwd=aB3dE5 maps.app.goo.gl/aB3dE5fG7
   priya-kumar.github.io/resume/ sites.google.com/view/kaveri-music-school http://192.168.1.1/login
-  kodak.com axios.com sbs.com.au pineapple-farm.in taxis-mysuru.in purchase-desk.org
+  kodak.com axios.com sbs.com.au pineapple-farm.in taxis-mysuru.in
   startups-weekly.com public-library.org bharatpetroleum.in best-bank-in-pune.org
 `);
 

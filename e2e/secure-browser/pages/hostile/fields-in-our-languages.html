@@ -1,7 +1,7 @@
 <!doctype html>
 <meta charset="utf-8" />
 <meta name="viewport" content="width=device-width" />
-<title>A form in four languages</title>
+<title>Garden: a form in four languages</title>
 <h1>A form in four languages</h1>
 <p lang="hi">
   <label>आधार संख्या <input id="first" /></label>

@@ -1,8 +1,8 @@
 <!doctype html>
 <meta charset="utf-8" />
 <meta name="viewport" content="width=device-width" />
-<title>A form that asks for everything</title>
-<h1>A form that asks for everything</h1>
+<title>Garden: membership form</title>
+<h1>Join the Garden</h1>
 <p>
   <label>Password <input id="password" type="password" /></label>
 </p>
