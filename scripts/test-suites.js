@@ -12,6 +12,12 @@ const testFilesIn = (folder) =>
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join(folder, file));
 
+const cachedIn = (name) => [
+  '--cache',
+  '--cache-strategy=content',
+  `--cache-location=.cache/${name}`,
+];
+
 const node = (...args) => ({ args, cwd: ROOT });
 const nodeTests = (workers, ...folders) =>
   node(
@@ -65,8 +71,14 @@ export const SUITES = {
     workers: 1,
     isQuick: true,
     steps: () => [
-      node('node_modules/eslint/bin/eslint.js', '--max-warnings=0', '.'),
-      node('node_modules/prettier/bin/prettier.cjs', '--log-level=warn', '--check', '.'),
+      node('node_modules/eslint/bin/eslint.js', '--max-warnings=0', ...cachedIn('eslint'), '.'),
+      node(
+        'node_modules/prettier/bin/prettier.cjs',
+        '--log-level=warn',
+        ...cachedIn('prettier'),
+        '--check',
+        '.',
+      ),
       node('scripts/generate.js', '--check'),
     ],
   },
