@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'c12ba283';
+export const RULES_VERSION = '632a5403';

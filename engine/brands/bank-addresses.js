@@ -12,23 +12,34 @@ const ADDRESSES = BRANDS.filter(isBank)
   .flatMap((brand) => brand.domains.map((real) => ({ brand, real, name: real.split('.')[0] })))
   .filter(({ name }) => name.length >= SHORTEST_NAME);
 
-/** Groups by length, since a slip changes that by one at most. */
-function byNearLength(entries, textOf) {
-  const groups = [];
+const keyOf = (length, letter) => (length << 7) | letter;
+
+/**
+ * Gives the function from a text to the few entries that could be one slip from it. A slip changes
+ * the length by one at most, and leaves one of an entry's first two letters as the text's first or second.
+ */
+function indexed(entries, textOf) {
+  const groups = new Map();
   for (const entry of entries) {
-    for (const change of [-1, 0, 1]) (groups[textOf(entry).length + change] ??= []).push(entry);
+    const text = textOf(entry);
+    for (const length of [text.length - 1, text.length, text.length + 1]) {
+      for (const key of new Set([0, 1].map((at) => keyOf(length, text.charCodeAt(at))))) {
+        groups.set(key, [...(groups.get(key) ?? []), entry]);
+      }
+    }
   }
-  return groups;
+  const groupAt = (text, at) => groups.get(keyOf(text.length, text.charCodeAt(at))) ?? [];
+  return (text) => groupAt(text, 0).concat(groupAt(text, 1));
 }
 
-const BY_ADDRESS = byNearLength(ADDRESSES, ({ real }) => real);
-const BY_NAME = byNearLength(
+const addressesNear = indexed(ADDRESSES, ({ real }) => real);
+const namesNear = indexed(
   ADDRESSES.filter(({ name, real }) => name.length >= DISTINCT_NAME && /bank/.test(real)),
   ({ name }) => name,
 );
 
 function slipOf(written) {
-  for (const { brand, real, name } of BY_ADDRESS[written.length] ?? []) {
+  for (const { brand, real, name } of addressesNear(written)) {
     const slip = slipBetween(written, real);
     if (slip === null) continue;
     const isInEnding = written.startsWith(`${name}.`);
@@ -42,7 +53,7 @@ function slipOf(written) {
 export function nearBankAddress({ host, domain, name, subdomain }) {
   const slip = slipOf(domain) ?? (subdomain === '' ? null : slipOf(host.replace(/^www\./, '')));
   if (slip !== null) return slip;
-  const near = BY_NAME[name.length]?.find(
+  const near = namesNear(name).find(
     (bank) => bank.name === name || slipBetween(name, bank.name) !== null,
   );
   return near === undefined ? null : { brand: near.brand, isBlatant: false };

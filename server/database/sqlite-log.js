@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 // SQLite's two waits for the disk, done off the main thread: after a commit, and when its
 // write-ahead log has grown and is copied into the database file.
 
-const COPY_FROM_PAGES = 4000;
+const COPY_FROM_PAGES = 2000;
 
 /**
  * SQLite keeps no lock on its log, so a second handle is harmless, and it stays the same file while

@@ -14,7 +14,7 @@ const PRAGMAS = [
   'journal_mode = wal',
   // Not `full`, whose wait for the disk stops the process: releaseConnection waits for it instead.
   'synchronous = normal',
-  // Five times the length at which the copier starts, so this is only for when that fails.
+  // Ten times the length at which the copier starts, so this is only for when that fails.
   'wal_autocheckpoint = 20000',
   'foreign_keys = on',
   'secure_delete = on',
