@@ -31,7 +31,7 @@ describe("the phone's hardware and screen", () => {
     ['location', 'location'],
     ['full-screen', 'fullScreen'],
   ])('%s is refused and explained', async (name, notice) => {
-    await device.fitCamera();
+    await device.fitSensors();
     await visit(`hostile/${name}`);
     await tap('go');
     await hearReports('refused');
@@ -40,6 +40,7 @@ describe("the phone's hardware and screen", () => {
   });
 
   test('location is refused to a page that asks before the page script runs', async () => {
+    await device.fitSensors();
     await visit('hostile/early-location');
     await hearReports('refused');
   });
@@ -54,7 +55,7 @@ describe("the phone's hardware and screen", () => {
   // On Android only the library's patch stops this page, so it is in the phone checklist.
   if (!isAndroid) {
     test('the camera is refused to a page that asks behind the page script', async () => {
-      await device.fitCamera();
+      await device.fitSensors();
       await visit('hostile/early-camera');
       await tap('go');
       await hearReports('refused');

@@ -104,7 +104,7 @@ test('files and downloads move only when the app accepts', async () => {
 });
 
 test('a page gets the camera', async () => {
-  await device.fitCamera();
+  await device.fitSensors();
   await openBare('hostile/camera');
   await tap('go');
   await hearReports('allowed');

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { chromium } from 'playwright-core';
 
 const WHOLE = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
-// It draws no window round each page, which halves a test's cost, but has no camera permission.
+// It draws no window round each page, which halves a test's cost, but has no permissions for sensors.
 const HEADLESS_SHELL = 'chromium-headless-shell';
 
 const onPath = (name) =>

@@ -50,9 +50,9 @@ export const device = {
     this.standInErrors = [];
   },
 
-  /** Without this a page fails to get the camera or microphone, whatever the app allows. */
-  async fitCamera() {
-    this.sharedProfile = new Profile(await global.profileWithCamera());
+  /** Without this a page fails to get the camera, microphone or location, whatever the app allows. */
+  async fitSensors() {
+    this.sharedProfile = new Profile(await global.profileWithSensors());
   },
 
   get view() {

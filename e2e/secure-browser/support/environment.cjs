@@ -41,8 +41,8 @@ module.exports = class extends ReactNativeEnvironment {
       this.startProfile(chromiumOptions({ hostRules: fixtures.hostRules, args, isWhole }));
     this.global.chromiumProfile = await start(false);
     this.global.chromium = this.global.chromiumProfile.browser();
-    let withCamera;
-    this.global.profileWithCamera = () => (withCamera ??= start(true));
+    let withSensors;
+    this.global.profileWithSensors = () => (withSensors ??= start(true));
   }
 
   profiles = [];
