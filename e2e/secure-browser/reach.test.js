@@ -43,6 +43,11 @@ describe("the phone's hardware and screen", () => {
     await device.fitSensors();
     await visit('hostile/early-location');
     await hearReports('refused');
+    // The page script may have refused first, so ask again from where it cannot reach.
+    const ask = `new Promise((answer) =>
+      navigator.geolocation.getCurrentPosition(() => answer('allowed'), ({ code }) => answer(code)))`;
+    const PERMISSION_DENIED = 1;
+    if (isAndroid) expect(await evaluateUnguarded(device.view.tab, ask)).toBe(PERMISSION_DENIED);
   });
 
   test('full screen is withheld from a page that asks behind the page script', async () => {
