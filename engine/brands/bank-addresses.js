@@ -1,5 +1,6 @@
 // People type a bank's address from memory, so scammers register the names one slip away from it.
 
+import { withoutWww } from '../model/known-names.js';
 import { BRANDS } from './brand-table.js';
 import { slipBetween } from './find-typo.js';
 
@@ -51,7 +52,7 @@ function slipOf(written) {
 
 /** The bank whose address this one misses by a slip or by its ending: `{ brand, isBlatant }`. */
 export function nearBankAddress({ host, domain, name, subdomain }) {
-  const slip = slipOf(domain) ?? (subdomain === '' ? null : slipOf(host.replace(/^www\./, '')));
+  const slip = slipOf(domain) ?? (subdomain === '' ? null : slipOf(withoutWww(host)));
   if (slip !== null) return slip;
   const near = namesNear(name).find(
     (bank) => bank.name === name || slipBetween(name, bank.name) !== null,

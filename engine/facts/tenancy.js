@@ -1,4 +1,5 @@
 import { brandRegistering } from '../brands/brand-table.js';
+import { withoutWww } from '../model/known-names.js';
 import { PATH_HOSTS, SUBDOMAIN_HOSTS, TENANCY } from './shared-hosts.js';
 
 const HOSTS_OWN_SUBDOMAIN = /^(?:www|login|accounts?|auth|signin|help|support)?$/;
@@ -40,7 +41,7 @@ const subdomainTenant = (id, label) => ({ id, place: '', kind: TENANCY.named, la
  */
 export function tenantOf(address, { isListedAs }) {
   const { domain, name, subdomain } = address;
-  const host = address.host.startsWith('www.') ? address.host.slice(4) : address.host;
+  const host = withoutWww(address.host);
   const rule = pathRuleFor(host, isListedAs);
   const byPath = rule === null ? null : pathTenant(address, host, rule);
   if (byPath !== null) return byPath;

@@ -41,9 +41,9 @@ export function certaintyOf(name, hasPath, wordBefore) {
   if (DOTTED_QUAD.test(name)) return hasPath ? CERTAINTY.certain : CERTAINTY.none;
   if (/^www\..+\../i.test(name)) return CERTAINTY.certain;
   const ending = name.slice(name.lastIndexOf('.') + 1);
-  const host = /^\D{2}/.test(ending) && parseAddress(`https://${name}`)?.host;
-  if (!host) return CERTAINTY.none;
-  if (hasKnownSuffix(host)) {
+  const address = /^\D{2}/.test(ending) && parseAddress(`https://${name}`);
+  if (!address) return CERTAINTY.none;
+  if (address.isKnownSuffix) {
     return hasPath ? CERTAINTY.certain : certaintyWithoutPath(name, ending, wordBefore);
   }
   const isPlausible = hasPath && ending === ending.toLowerCase() && !/^rs\./i.test(name);

@@ -1,4 +1,4 @@
-import { hasKnownSuffix, parseAddress } from '../address/parse-address.js';
+import { parseAddress } from '../address/parse-address.js';
 import { mayBeMistypedEmail } from '../facts/payment-link.js';
 import { CERTAINTY } from './bare-name.js';
 import { refang, withoutInvisible } from './clean-text.js';
@@ -36,8 +36,8 @@ function readExactLink(word, entry) {
   const link = readLink(word.replace(/[.,;!]$/, ''));
   if (link.error) return link;
   // "links.txt" is a file, and "www.bank.com.Thanks" a sentence.
-  const { host, isIp } = parseAddress(link.target);
-  return isIp || hasKnownSuffix(host) || /[/:]/.test(word) ? link : null;
+  const { isIp, isKnownSuffix } = parseAddress(link.target);
+  return isIp || isKnownSuffix || /[/:]/.test(word) ? link : null;
 }
 
 function withoutLink(text, entry) {

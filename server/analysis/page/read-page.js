@@ -24,7 +24,7 @@ function scriptsDoings(scripts) {
 /**
  * What a page says of itself, without running it: its `summary`, and what could send the visitor
  * on. `scripts` are the inline ones and `onload` handlers, `frames` are `{ tag, attributes,
- * isInNoscript }` and `forms` are `{ action, method }`. Every address is as it was written.
+ * isInNoscript }` and `forms` are `{ action }`. Every address is as it was written.
  */
 export function readPage(html) {
   const page = { refreshes: [], scripts: [], frames: [], forms: [], externalScripts: 0 };
@@ -40,8 +40,7 @@ export function readPage(html) {
       if (attributes.src) page.externalScripts += 1;
       else if (RUNS.test(attributes.type ?? '')) script = '';
     } else if (tag === 'form') {
-      const { action = '', method = 'get' } = attributes;
-      keep(page.forms, { action: action.trim(), method: method.toLowerCase() });
+      keep(page.forms, { action: attributes.action?.trim() ?? '' });
     } else if (tag === 'iframe' || tag === 'frame') {
       keep(page.frames, { tag, attributes, isInNoscript });
     } else if (tag === 'meta' && attributes['http-equiv']?.toLowerCase() === 'refresh') {
