@@ -10,8 +10,12 @@ const TOP_ELEMENTS = 300;
 /** A control named "action" or "body" hides that property of its form or document, but not this. */
 export const builtIn = (node, name) => Reflect.get(Object.getPrototypeOf(node), name, node);
 
+// Called for nearly every element that is read, so they are looked up once.
+const { getAttribute, getClientRects, matches: matchesSelector } = Element.prototype;
+const { ELEMENT_NODE, TEXT_NODE } = Node;
+
 export const matches = (node, selector) =>
-  node.nodeType === Node.ELEMENT_NODE && builtIn(node, 'matches').call(node, selector);
+  node.nodeType === ELEMENT_NODE && matchesSelector.call(node, selector);
 
 export const findAll = (root, selector) => builtIn(root, 'querySelectorAll').call(root, selector);
 
@@ -19,18 +23,20 @@ export const findAll = (root, selector) => builtIn(root, 'querySelectorAll').cal
 export const findTags = (root, tag) =>
   builtIn(root, 'getElementsByTagName')?.call(root, tag) ?? findAll(root, tag);
 
-export const attributeOf = (element, name) =>
-  builtIn(element, 'getAttribute').call(element, name) ?? '';
+export const attributeOf = (element, name) => getAttribute.call(element, name) ?? '';
 
 export const parentOf = (node) => builtIn(node, 'parentNode') ?? node.host;
 
-export const isShown = (element) => builtIn(element, 'getClientRects').call(element).length > 0;
+export const isShown = (element) => getClientRects.call(element).length > 0;
 
 /** The first `count` elements that pass, without touching the rest. */
 export function firstOf(elements, count, isWanted = isShown) {
   const found = [];
-  for (let index = 0; found.length < count && elements[index]; index += 1) {
-    if (isWanted(elements[index])) found.push(elements[index]);
+  // Not for…of, which asks a live list for its length and so searches the whole page.
+  for (let index = 0; found.length < count; index += 1) {
+    const element = elements[index];
+    if (!element) break;
+    if (isWanted(element)) found.push(element);
   }
   return found;
 }
@@ -45,7 +51,7 @@ export const tidy = (text) => squeeze(text.slice(0, LONGEST_READ)).slice(0, SUMM
 export const joined = (parts) => [...new Set(parts.filter(Boolean).map(tidy))].join(' | ');
 
 export const isOrHoldsField = (node) =>
-  node.nodeType === Node.ELEMENT_NODE &&
+  node.nodeType === ELEMENT_NODE &&
   (matches(node, FIELD_SELECTOR) || findAll(node, FIELD_SELECTOR).length > 0);
 
 /** Words that a style sheet draws in an element, where its text has none. */
@@ -56,8 +62,8 @@ export function styledTextOf(element) {
 
 /** A label's worth of a node's text. The text inside an editable element was typed, so it is left. */
 export function textOf(node) {
-  if (node?.nodeType === Node.TEXT_NODE) return tidy(node.data);
-  if (node?.nodeType !== Node.ELEMENT_NODE || node.isContentEditable === true) return '';
+  if (node?.nodeType === TEXT_NODE) return tidy(node.data);
+  if (node?.nodeType !== ELEMENT_NODE || node.isContentEditable === true) return '';
   if (matches(node, NO_LABEL)) return '';
   if (findAll(node, NO_LABEL).length === 0)
     return tidy(node.textContent) || tidy(styledTextOf(node));

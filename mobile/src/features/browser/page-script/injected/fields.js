@@ -77,6 +77,7 @@ function fieldsAround(field) {
     wrapper = parentOf(wrapper);
     const inputs = findTags(wrapper, 'input');
     if (inputs[MOST_INPUTS_AROUND]) break;
+    if (inputs.length < FEWEST_BOXES) continue;
     const fields = Array.from(inputs).filter(isField);
     if (fields.length >= FEWEST_BOXES) return fields;
   }

@@ -32,7 +32,7 @@ import { shownTextIn, wholeTextOf } from './shown-text';
 
 const OTHER_BUTTONS =
   '[role="button"]:not(button), [type="submit"]:not(button), input[type="button"], a.btn';
-const DIALOGS = 'dialog[open], [role="dialog"], [role="alertdialog"]';
+const DIALOGS = 'dialog[open], [role$="dialog"]';
 const STYLED_LOGOS = '[class*="logo" i]:not(img), [id*="logo" i]:not(img)';
 const LONGEST_DIALOG = 1000;
 const MOST_IMAGES = 60;
