@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'a4bc6865';
+export const RULES_VERSION = '8dc616f3';

@@ -1,6 +1,7 @@
 // Things that are no web page, and that give away an account or a phone when they are used.
 
 import { percentDecode } from '../address/parse-address.js';
+import { APP_ENDING } from './file-kind.js';
 
 // prettier-ignore
 const PATTERNS = Object.entries({
@@ -15,7 +16,7 @@ const PATTERNS = Object.entries({
   ].map(({ source }) => source).join('|'), 'i'),
   // The GSM codes for all, unanswered, unreachable and busy calls, and Jio's own, with a number.
   'call-forwarding': /\* ?(?:21|6[127]|00[24]|40[1359]) ?\* ?(?:\+?\d(?:[ -]?\d){7}|[<[(]?[a-z ]{0,20}number)/i,
-  'app-file': /[^\s"'(*.]\.(?:x?apk|apk[ms])(?![\w/-]|\.\w)/i,
+  'app-file': new RegExp(`[^\\s"'(*.]${APP_ENDING.source}(?![\\w/@-]|\\.\\w)`, 'i'),
 });
 
 /** `{ kind }` for a device-linking code, a call-forwarding code or an app's file name; else null. */

@@ -1,10 +1,12 @@
 import { percentDecode } from '../address/parse-address.js';
 
+export const APP_ENDING = /\.(?:apk|apkm|apks|xapk|ipa|mobileconfig)/;
+
 // An `app` installs on a phone, and a `program` runs on a computer.
 const INSTALLERS = [
   {
     kind: 'app',
-    name: /[^/]\.(?:apk|apkm|apks|xapk|ipa|mobileconfig)$/i,
+    name: new RegExp(`[^/]${APP_ENDING.source}$`, 'i'),
     type: /android\.package-archive|apple-aspen-config/i,
   },
   {

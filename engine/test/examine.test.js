@@ -102,6 +102,8 @@ const KINDS = {
   'an app’s file name': [
     ['Wedding Card.pdf.apk', 'app-file'],
     ['शादी का कार्ड.APK', 'app-file'],
+    ['Bank KYC.mobileconfig', 'app-file'],
+    ['Rewards.ipa', 'app-file'],
     ['Open Rewards.apk (4 MB) from www.sbi.co.in', 'risky', 'app-file'],
     ['About https://en.wikipedia.org/wiki/File.apk here', 'safe'],
   ],
@@ -131,7 +133,8 @@ test('a scam with no link gets a warning that names its tactic, in every languag
 });
 
 test('honest words and harmless codes get none', () => {
-  for (const text of [...HONEST, '##002#', 'Dial *121# now', 'Never open .apk files']) {
+  const harmless = ['##002#', 'Dial *121# now', 'Never open .apk files', 'Ask hr.ipa@gmail.com'];
+  for (const text of [...HONEST, ...harmless]) {
     assert.deepEqual(examine(text, 'share'), { error: 'no-link' }, text);
   }
 });
