@@ -5,6 +5,7 @@ export { displayHost, readableAddress } from './address/display-host.js';
 export { parseAddress, percentDecode } from './address/parse-address.js';
 export { readDangerousCode } from './facts/dangerous-code.js';
 export { fileKindOf } from './facts/file-kind.js';
+export { readIntent } from './facts/intent-link.js';
 export { readUpi } from './facts/payment-link.js';
 export { isPrivateAddress } from './facts/private-address.js';
 export { SECRET_KINDS, secretKindOf } from './facts/secret-field.js';

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '8dc616f3';
+export const RULES_VERSION = '1de9af7d';

@@ -1,4 +1,4 @@
-import { parseAddress, percentDecode, readUpi } from '../../engine/index.js';
+import { parseAddress, readIntent, readUpi } from '../../engine/index.js';
 import { reasonNotToRequest, wrapperLayers } from '../../engine/judge.js';
 import { createCookies } from './cookies.js';
 import { readReply } from './page/read-reply.js';
@@ -19,21 +19,18 @@ const BROWSER_HEADERS = {
   'accept-language': 'en-IN,en;q=0.9,hi;q=0.8',
 };
 
-/** Android opens an `intent:` link's own address, and its fallback only if no app takes that. */
-function readIntent(location) {
-  const [, data, extras] = /^intent:([^#]*)#Intent(;.*)$/is.exec(location) ?? [];
-  if (extras === undefined) return { href: location };
-  const extra = (name) => new RegExp(`;${name}=([^;]+)`, 'i').exec(extras)?.[1];
-  const scheme = extra('scheme');
-  if (/^https?$/i.test(scheme)) return { href: `${scheme}:${data}` };
-  const href = percentDecode(extra('S\\.browser_fallback_url') ?? location);
-  return { href, opensApp: Boolean(scheme ?? extra('package')) };
+/** The web address to follow: for an `intent:` link that is meant for an app, its fallback. */
+function webAddressOf(location) {
+  const intent = readIntent(location);
+  if (!intent) return { href: location };
+  if (/^https?:/i.test(intent.link)) return { href: intent.link };
+  return { href: intent.fallback ?? location, opensApp: intent.namesApp };
 }
 
 /** `{ next, opensApp }`, or the `ending` of a link that leads off the web. */
 function destinationOf(location, address) {
   if (readUpi(location)) return { ending: 'opens-payment' };
-  const { href, opensApp } = readIntent(location);
+  const { href, opensApp } = webAddressOf(location);
   const next = resolveAddress(href, address);
   if (next) return { next, opensApp };
   return { ending: APP_SCHEME.test(location) ? 'opens-app' : 'hidden-redirect' };

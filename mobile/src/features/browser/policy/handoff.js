@@ -1,6 +1,6 @@
 // Links that are meant for another app. Each is rebuilt from what the person is shown, so the other
 // app gets nothing more.
-import { percentDecode, readDangerousCode, readUpi, withoutInvisible } from '@engine';
+import { percentDecode, readDangerousCode, readIntent, readUpi, withoutInvisible } from '@engine';
 
 import { valuesOf } from './place';
 
@@ -160,23 +160,18 @@ function readAppLink(link) {
   return { kind: 'app', to: scheme, url: scheme + link.slice(scheme.length), needsTrust: true };
 }
 
-/** Only an intent's address is kept. Its package, component and extras could reach inside any app. */
-function readIntent(intent) {
-  const [, address, fields] = /^intent:(.*?)#Intent;(.*)$/i.exec(intent) ?? [];
-  if (fields === undefined) return refused('app');
-  const valueOf = (name) => firstOf(fields.replaceAll('&', '%26').replaceAll(';', '&'), name);
-  const scheme = valueOf('scheme');
-  const link = scheme ? `${scheme}:${address}` : address;
-  const fallback = valueOf('S.browser_fallback_url');
-  if (/^https?:/i.test(link)) return { ...refused('app'), fallback: link };
-  return { ...readAppLink(link), fallback };
-}
-
 /**
  * `{ kind, to, url, note?, needsTrust? }` for a link that may go on after a confirmation, otherwise
  * `{ refused }` with what to tell the person. Either may have an intent's unscreened `fallback`.
  */
-export const readHandoff = (url) => (/^intent:/i.test(url) ? readIntent(url) : readAppLink(url));
+export function readHandoff(url) {
+  const intent = readIntent(url);
+  if (!intent) return readAppLink(url);
+  // Only its address is kept. Its package, component and extras could reach inside any app.
+  const { link, fallback } = intent;
+  if (/^https?:/i.test(link)) return { ...refused('app'), fallback: link };
+  return { ...readAppLink(link), fallback };
+}
 
 function chatBehind({ host, path, query }) {
   const name = path.replace(/^\/|\/$/g, '');
