@@ -13,7 +13,7 @@ export { defang, refang, withoutInvisible } from './input/clean-text.js';
 export { readInput } from './input/read-input.js';
 export { hasWebScheme, readLink } from './input/read-link.js';
 export {
-  COPYRIGHT_MARK,
+  copyrightNoticeIn,
   endpointsWrittenIn,
   linkTargetOf,
   LOGO_HINT,

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '1de9af7d';
+export const RULES_VERSION = 'cd706213';

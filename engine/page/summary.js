@@ -14,7 +14,9 @@ export const SUMMARY_LIMITS = {
   links: 100,
 };
 
-export const COPYRIGHT_MARK = /©|\(c\) ?(?:19|20)\d\d|\bcopyright\b/i;
+const COPYRIGHT_MARK = /©|\(c\) ?(?:19|20)\d\d|\bcopyright\b/i;
+const BEFORE_COPYRIGHT_MARK = 40;
+
 export const LOGO_HINT = /logo|brand/i;
 /** A kit often builds a bot's address from pieces, so this much counts wherever a script holds it. */
 export const CHAT_BOT = /api\.telegram\.org\/bot|discord(?:app)?\.com\/api\/(?:v\d+\/)?webhooks/i;
@@ -75,4 +77,10 @@ export function wholeSummary(page) {
     behaviours: listOf(page.behaviours, SUMMARY_LIMITS.endpoints),
     shownAddress: addressOf(page.shownAddress),
   };
+}
+
+/** A line from just before its copyright mark, where the owner's name may stand; else ''. */
+export function copyrightNoticeIn(line) {
+  const markAt = line.search(COPYRIGHT_MARK);
+  return markAt < 0 ? '' : line.slice(Math.max(0, markAt - BEFORE_COPYRIGHT_MARK));
 }

@@ -1,4 +1,9 @@
-import { COPYRIGHT_MARK, linkTargetOf, LOGO_HINT, SUMMARY_LIMITS } from '../../../engine/index.js';
+import {
+  copyrightNoticeIn,
+  linkTargetOf,
+  LOGO_HINT,
+  SUMMARY_LIMITS,
+} from '../../../engine/index.js';
 
 const INLINE_TAGS = new Set(
   'abbr b bdi big em font i mark s small span strong sub sup u wbr'.split(' '),
@@ -10,7 +15,6 @@ const HEADING_TAGS = new Set(['h1', 'h2']);
 const BUTTON_INPUT = /^(?:submit|button|image)$/;
 const UNTYPED_INPUT = /^(?:hidden|checkbox|radio|reset|file|range|color)$/;
 const LOOKS_LIKE_BUTTON = /\bbtn|button/i;
-const BEFORE_COPYRIGHT_MARK = 40;
 
 const squeeze = (text) => text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
 const tidy = (text) => squeeze(text.slice(0, 2000)).slice(0, SUMMARY_LIMITS.label);
@@ -63,8 +67,8 @@ export function createSummariser() {
       if (each.text.length < SUMMARY_LIMITS.label) each.text += `${text} `;
     }
     // The last one is the page's own; earlier ones belong to its pictures and quotations.
-    const markAt = text.search(COPYRIGHT_MARK);
-    if (markAt >= 0) page.copyright = tidy(text.slice(Math.max(0, markAt - BEFORE_COPYRIGHT_MARK)));
+    const notice = copyrightNoticeIn(text);
+    if (notice) page.copyright = tidy(notice);
   }
 
   function noteField(type, attributes) {

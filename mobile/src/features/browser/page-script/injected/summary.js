@@ -1,7 +1,7 @@
 // The engine's page summary, of the page as it is drawn now. docs/pages.md describes each part.
 
 import {
-  COPYRIGHT_MARK,
+  copyrightNoticeIn,
   endpointsWrittenIn,
   linkTargetOf,
   LOGO_HINT,
@@ -38,13 +38,11 @@ const LONGEST_DIALOG = 1000;
 const MOST_IMAGES = 60;
 const MOST_SCRIPTS = 50;
 const LONGEST_SCRIPT = 20_000;
-const BEFORE_COPYRIGHT_MARK = 40;
 
 /** The last one is the page's own; earlier ones belong to its pictures and quotations. */
 function copyrightIn(text) {
-  const lines = text.split('\n');
-  const line = lines.reverse().find((each) => COPYRIGHT_MARK.test(each)) ?? '';
-  return squeeze(line.slice(Math.max(0, line.search(COPYRIGHT_MARK) - BEFORE_COPYRIGHT_MARK)));
+  const line = text.split('\n').reverse().find(copyrightNoticeIn) ?? '';
+  return squeeze(copyrightNoticeIn(line));
 }
 
 const shownAtTop = (root, selector, count) =>
