@@ -51,9 +51,12 @@ describe("the phone's hardware and screen", () => {
   });
 
   test('full screen is withheld from a page that asks behind the page script', async () => {
-    await visit('hostile/early-full-screen');
+    await visit('hostile/full-screen');
+    const unguarded = (expression) => evaluateUnguarded(device.view.tab, expression);
+    await unguarded(`addEventListener('click', () => document.body.requestFullscreen())`);
     await tap('go');
-    await hearReports('asked');
+    // Chromium has agreed by now, so only the view's setting keeps the banner on the screen.
+    await waitFor(async () => expect(await unguarded('!!document.fullscreenElement')).toBe(true));
     await expectNothingReached();
   });
 
