@@ -22,6 +22,25 @@ async function relaunch(page, fragment = '') {
   await page.goto(`${APP_URL}/${fragment}`);
 }
 
+/** What a pasted message can lead to, from Home and back. */
+async function* messageTour(page, language) {
+  await check(page, 'Your SBI account will be blocked. See sbi.co.in or sbi-kyc.example/login', {
+    language,
+  });
+  await part(page, 'reason').waitFor();
+  await part(page, 'other-link').scrollIntoViewIfNeeded();
+  yield 'other-links';
+  await goBack(page, language);
+
+  await check(page, 'Your power will be cut tonight. Call our officer on 9000000002', { language });
+  await part(page, 'warning').waitFor();
+  yield 'warning';
+  await button(page, textsIn(language).recovery.open).click();
+  await part(page, 'recovery').scrollIntoViewIfNeeded();
+  yield 'recovery';
+  await relaunch(page);
+}
+
 /** Walks through the app, and yields each screen's name once it shows. */
 async function* tour({ page, backend, account }, language) {
   const texts = textsIn(language);
@@ -55,7 +74,8 @@ async function* tour({ page, backend, account }, language) {
     yield name;
   }
 
-  await tab(page, texts.tabs.check).click();
+  yield* messageTour(page, language);
+
   await tab(page, texts.check.qr.tab).click();
   await part(page, 'framing-box').waitFor();
   yield 'scanner';
