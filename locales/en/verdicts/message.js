@@ -39,7 +39,7 @@ export default {
     'pay-to-receive':
       'This message promises you money, but its payment link takes money out of your account. You never scan a code or enter your PIN to receive money.',
     'app-file':
-      'A file that ends in .apk is an app, not a photo or a document. An app sent in a message can read your OTPs and empty your account. Delete it without opening it.',
+      'A file that ends in .apk, .ipa or .mobileconfig is an app, not a photo or a document. An app sent in a message can read your OTPs and empty your account. Delete it without opening it.',
     'asks-payment':
       'This message also has a payment link, which takes money out of your account. We cannot tell who is behind it. Pay only if you know them and expected it.',
     'unclear-link':
