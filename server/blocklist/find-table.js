@@ -93,7 +93,9 @@ function tryDelimiter(sample, delimiter) {
   const body = rows.filter(({ line }) => line > (header?.line ?? 0));
   const split = body.filter(isSplit).length;
   const isTable = header ? !header.isComment || split > 0 : split > rows.length / 2;
-  const support = isTable ? body.length + split + (header ? 1 : 0) : 0;
+  // Spaces split the rows of any table that holds words, so their doing so proves nothing.
+  const tellingSplits = delimiter === SPACES ? 0 : split;
+  const support = isTable ? body.length + tellingSplits + (header ? 1 : 0) : 0;
   return { delimiter, header, rows: body, width: header?.cells.length ?? width, support };
 }
 

@@ -56,6 +56,10 @@ const FORMATS = {
   'a table headed in Hindi': [`ब्रांड,पता\n${rowsOf((it) => `पेटीएम,${it}`)}\n`, ['पता', ...PAGES]],
   'a table with no header': [rowsOf((it) => `${it},paytm,2026-01-02`), PAGES],
   'a table with no header and the address last': [rowsOf((it) => `setup.exe|SBI|${it}`), PAGES],
+  'a table with spaces in its notes and in a damaged address': [
+    `http://bad one.example/a,SBI\n${rowsOf((it) => `${it},HDFC Bank`)}`,
+    ['http://bad one.example/a', ...PAGES],
+  ],
   'a table that gives the real site first': [
     `Real site,IP,Fake link\n${rowsOf((it) => `https://sbi.bank.in/,192.0.2.1,${it}`)}`,
     PAGES,
