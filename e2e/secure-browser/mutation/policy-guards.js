@@ -23,7 +23,7 @@ export const POLICY_GUARDS = {
   [`${FEATURE}/webview-events.js`]: [
     ['onShouldStartLoadWithRequest', 'onShouldStartLoadWithRequest:', 'unused:', 'unit navigation: an ordinary link goes on'],
     ['onOpenWindow', 'onOpenWindow:', 'unused:', 'unit navigation: a popup is screened'],
-    ['onMessage', 'onMessage:', 'unused:', 'unit handoff: work on a site found Safe'],
+    ['onMessage', 'onMessage:', 'unused:', 'unit page-questions: work on a site found Safe'],
     ['onLoadSubResourceError', 'onLoadSubResourceError:', 'unused:', 'unit controls: a bad certificate'],
     ['onError on Android', "onError: (error) => [{ type: 'failed', kind: failureKind(error), url", "unused: (error) => [{ type: 'failed', kind: failureKind(error), url", "unit controls: own error page stays hidden"],
     ['onError on iOS', "onError: (error) => [{ type: 'failed', kind: failureKind(error) }", "unused: (error) => [{ type: 'failed', kind: failureKind(error) }", 'unit controls: a failed link'],
@@ -74,10 +74,10 @@ export const POLICY_GUARDS = {
   ],
   [`${POLICY}/trust.js`]: [
     ['green for the checked page only', 'check.pages.includes(place.href)', 'check.judged.siteId === place.siteId', 'unit banner: Safe holds'],
-    ['trust for the checked site only', ' && check.judged.siteId === place.siteId', '', 'unit handoff: an unchecked site'],
+    ['trust for the checked site only', ' && check.judged.siteId === place.siteId', '', 'unit page-questions: an unchecked site'],
     ['unlocking one site only', 'one.place.siteId === place.siteId', 'true', 'unit look-only: that site alone'],
-    ['a finding ends trust', "if (isSuspect(state, place)) return 'unproven';", '', 'unit handoff: a finding since'],
-    ['an Unknown page is not trusted', ' && !isDoubted', '', 'unit handoff: an Unknown page'],
+    ['a finding ends trust', "if (isSuspect(state, place)) return 'unproven';", '', 'unit page-questions: a finding since'],
+    ['an Unknown page is not trusted', ' && !isDoubted', '', 'unit page-questions: an Unknown page'],
     ['a locked page is not green', 'if (view?.isLookOnly) return lockedFor;', '', 'unit banner: never green'],
     ['a Risky link outlasts unlocking', 'one.isInherited && ', 'false && ', 'unit handoff: may not ask either'],
   ],
@@ -96,12 +96,12 @@ export const POLICY_GUARDS = {
     ['quiet on familiar sites', '(isAllowed || isExpected)', 'isAllowed', 'unit look-only: only for a UPI PIN'],
   ],
   [`${POLICY}/page-questions.js`]: [
-    ['questions from trusted pages only', "trustIn(state, page) === 'trusted' && ", '', 'unit handoff: are refused on'],
-    ['no question from a Risky frame', " && trustIn(state, from ?? page) !== 'risky'", '', 'unit handoff: a Risky frame'],
+    ['questions from trusted pages only', "trustIn(state, page) === 'trusted' && ", '', 'unit page-questions: are refused on'],
+    ['no question from a Risky frame', " && trustIn(state, from ?? page) !== 'risky'", '', 'unit page-questions: a Risky frame'],
     ['no question from an unnamed page', ' && !state.isUnnamed', '', 'unit navigation: lifts the cover'],
-    ['questions for each touch', ' && state.asksLeft > 0', '', 'unit handoff: three for each touch'],
-    ["a scam's words are not quoted", ' && !isSuspect(state, page)', '', 'unit handoff: are quoted'],
-    ['installer by its type', 'if (isInstaller) return', 'if (false) return', 'unit handoff: an installer is refused'],
+    ['questions for each touch', ' && state.asksLeft > 0', '', 'unit page-questions: three for each touch'],
+    ["a scam's words are not quoted", ' && !isSuspect(state, page)', '', 'unit page-questions: are quoted'],
+    ['installer by its type', 'if (isInstaller) return', 'if (false) return', 'unit page-questions: an installer is refused'],
   ],
   [`${POLICY}/prompts.js`]: [
     ['a yes is for the prompt shown', 'prompt && isShown', 'prompt', 'unit handoff: a late yes'],
@@ -132,7 +132,7 @@ export const POLICY_GUARDS = {
   ],
   [`${POLICY}/policy.js`]: [
     ['no word from a replaced view', ' && view.id === viewId', '', 'unit navigation: a replaced view'],
-    ['a dropped dialog is answered', 'answer ?? answerOwed(state, next)', 'answer', 'unit handoff: loses the screen'],
+    ['a dropped dialog is answered', 'answer ?? answerOwed(state, next)', 'answer', 'unit page-questions: loses the screen'],
   ],
   [`${POLICY}/place.js`]: [
     ['punycode for mixed scripts', 'displayHost(host)', "require('punycode/').toUnicode(host)", 'ios banner: mixes scripts'],

@@ -1,19 +1,29 @@
 import Bugsnag from '@bugsnag/expo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as WebBrowser from 'expo-web-browser';
 import { inspect } from 'node:util';
 import { Linking } from 'react-native';
 
-import { recordObstacle } from '@/features/checks/scans.repository';
 import { beginSession, endSession } from '@/features/session/session.store';
 import { readAll } from '@/lib/database';
 import { scanFromURLAsync } from '@/lib/qr-camera';
 
 import { launchApp, withSignedInPhone } from '../support/app';
+import {
+  button,
+  check,
+  goHome,
+  KNOWN,
+  launchAndCheck,
+  press,
+  SCAM,
+  seeVerdict,
+  storedScans,
+} from '../support/checking';
 import { withDetour } from '../support/detour';
 import { goOffline } from '../support/network';
-import { changeAppState, shareOnAndroid, withSystemLinks } from '../support/other-apps';
+import { shareOnAndroid, withSystemLinks } from '../support/other-apps';
 import { connectionTo } from '../support/sqlite';
 import { openedPages } from '../support/web-view';
 
@@ -24,8 +34,6 @@ jest.mock('@/lib/qr-camera', () => ({
   scanFromURLAsync: jest.fn(),
 }));
 
-const KNOWN = 'https://www.wikipedia.org/';
-const SCAM = 'https://hdfc-netbanking-kyc.example/login';
 const THREAT = `Dear Meenakshi, your SBI account will be blocked today. Dial *401*9000000002# or see ${KNOWN}`;
 const RECOVER = 'I already paid or entered details';
 
@@ -33,35 +41,11 @@ const world = withSignedInPhone();
 const detour = withDetour(world);
 const system = withSystemLinks();
 
-const button = (name) => screen.findByRole('button', { name });
-const press = async (name) => void fireEvent.press(await button(name));
-const seeVerdict = (word) =>
-  waitFor(() => expect(screen.getByTestId('verdict')).toHaveTextContent(word, { exact: false }));
-const storedScans = () => readAll('SELECT * FROM scans ORDER BY createdAt');
-const goHome = () => press('Back');
-
-async function check(text, tab = 'Link') {
-  fireEvent.press(await screen.findByRole('tab', { name: tab }));
-  fireEvent.changeText(screen.getByPlaceholderText(/example\.com/), text);
-  await press('Check');
-}
-
-async function launchAndCheck(text, tab) {
-  launchApp();
-  await check(text, tab);
-}
-
 async function scanPicture(...codes) {
   scanFromURLAsync.mockResolvedValueOnce(codes.map((data) => ({ data })));
   launchApp();
   fireEvent.press(await screen.findByRole('tab', { name: 'QR' }));
   await press('From gallery');
-}
-
-async function checkKnownAddress() {
-  await launchAndCheck(KNOWN);
-  await seeVerdict('Safe');
-  await goHome();
 }
 
 const ENTRIES = {
@@ -234,68 +218,4 @@ test.each([
   expect(screen.getByTestId('target')).toHaveTextContent(`https://${shown}`);
   await goHome();
   expect(await screen.findByText(shown)).toBeOnTheScreen();
-});
-
-describe('with the server out of reach', () => {
-  test('a Wi-Fi login page leaves the check pending, and it finishes by itself', async () => {
-    detour.answer = (response) =>
-      response.setHeader('Content-Type', 'text/html').end('<h1>Log in</h1>');
-    await launchAndCheck(KNOWN);
-    await screen.findByText(/will finish automatically/);
-    await seeVerdict('Pending');
-
-    detour.answer = null;
-    await changeAppState('active');
-    await seeVerdict('Safe');
-  });
-
-  test('a stalled connection gives the cached verdict, which outlasts the timeout', async () => {
-    await checkKnownAddress();
-    detour.answer = () => {};
-    await system.tap(KNOWN);
-    await screen.findByText('From cache', {}, { timeout: 10_000 });
-    await seeVerdict('Safe');
-
-    const { id } = (await storedScans()).at(-1);
-    await act(() => recordObstacle(id, { status: 'failed', obstacle: 'timeout' }));
-    await button('Retry');
-    await seeVerdict('Safe');
-    expect(openedPages).toEqual([]);
-  });
-
-  test('a known address has one answer, which stays when one of its checks is deleted', async () => {
-    await checkKnownAddress();
-    await act(goOffline);
-    await system.tap(KNOWN);
-    await screen.findByText('From cache');
-    expect(screen.queryByText(/could be a scam/)).toBeNull();
-
-    await press('Cancel');
-    await screen.findByRole('button', { name: /^Safe, .*From cache/ });
-    const removeOldest = async () => {
-      fireEvent.press(screen.getAllByTestId('scan-row').at(-1));
-      await press('Delete');
-      fireEvent.press(
-        within(await screen.findByLabelText('Delete this check?')).getByRole('button', {
-          name: 'Delete',
-        }),
-      );
-    };
-    await removeOldest();
-    await waitFor(() => expect(screen.getAllByTestId('scan-row')).toHaveLength(1));
-    expect(screen.getByTestId('scan-row')).toHaveAccessibleName(/^Safe, .*From cache/);
-
-    await removeOldest();
-    await waitFor(async () => expect(await readAll('SELECT * FROM verdictCache')).toEqual([]));
-  });
-
-  test.each([
-    [SCAM, 'This link is risky'],
-    [KNOWN, 'This link has not been checked'],
-  ])('%s warns "%s" before the system browser', async (link, warning) => {
-    goOffline();
-    await launchAndCheck(link);
-    await press('Open in system browser');
-    expect(await screen.findByText(warning)).toBeOnTheScreen();
-  });
 });
