@@ -17,7 +17,9 @@ export {
   endpointsWrittenIn,
   linkTargetOf,
   LOGO_HINT,
+  squeeze,
   SUMMARY_LIMITS,
+  tidy,
   wholeSummary,
 } from './page/summary.js';
 export { isAlarm, warningText, warningTitle } from './message/warning.js';

@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = 'cd706213';
+export const RULES_VERSION = '688e2262';

@@ -16,6 +16,7 @@ export const SUMMARY_LIMITS = {
 
 const COPYRIGHT_MARK = /©|\(c\) ?(?:19|20)\d\d|\bcopyright\b/i;
 const BEFORE_COPYRIGHT_MARK = 40;
+const LONGEST_READ = 2000;
 
 export const LOGO_HINT = /logo|brand/i;
 /** A kit often builds a bot's address from pieces, so this much counts wherever a script holds it. */
@@ -84,3 +85,9 @@ export function copyrightNoticeIn(line) {
   const markAt = line.search(COPYRIGHT_MARK);
   return markAt < 0 ? '' : line.slice(Math.max(0, markAt - BEFORE_COPYRIGHT_MARK));
 }
+
+// Single spaces are left alone, since replacing each with itself is most of the cost.
+export const squeeze = (text) => text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
+
+/** A label's worth of a text. */
+export const tidy = (text) => squeeze(text.slice(0, LONGEST_READ)).slice(0, SUMMARY_LIMITS.label);

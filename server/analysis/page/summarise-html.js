@@ -2,7 +2,9 @@ import {
   copyrightNoticeIn,
   linkTargetOf,
   LOGO_HINT,
+  squeeze,
   SUMMARY_LIMITS,
+  tidy,
 } from '../../../engine/index.js';
 
 const INLINE_TAGS = new Set(
@@ -16,8 +18,6 @@ const BUTTON_INPUT = /^(?:submit|button|image)$/;
 const UNTYPED_INPUT = /^(?:hidden|checkbox|radio|reset|file|range|color)$/;
 const LOOKS_LIKE_BUTTON = /\bbtn|button/i;
 
-const squeeze = (text) => text.trim().replace(/\s{2,}|[^\S ]/g, ' ');
-const tidy = (text) => squeeze(text.slice(0, 2000)).slice(0, SUMMARY_LIMITS.label);
 const joined = (parts, by) => parts.filter(Boolean).map(tidy).join(by);
 
 /** Handlers for walkHtml, and `finish`, which gives the page's summary (docs/pages.md). */

@@ -1,9 +1,8 @@
 // What a page does, as against what it shows. The engine decides what each is worth.
 
-import { SUMMARY_LIMITS } from '@engine';
+import { squeeze, SUMMARY_LIMITS } from '@engine';
 
 import { attempt, replace } from './bridge';
-import { squeeze } from './dom';
 
 const MOST_DIALOGS = 3;
 const LONGEST_DIALOG = 400;

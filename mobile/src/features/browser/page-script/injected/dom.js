@@ -1,10 +1,9 @@
 // Reading a document that may be hostile. Nothing here gives what the person typed.
 
-import { SUMMARY_LIMITS } from '@engine';
+import { tidy } from '@engine';
 
 export const FIELD_SELECTOR = 'input, textarea, [contenteditable]:not([contenteditable="false"])';
 const NO_LABEL = `${FIELD_SELECTOR}, head, script, style, select, noscript`;
-const LONGEST_READ = 2000;
 const TOP_ELEMENTS = 300;
 
 /** A control named "action" or "body" hides that property of its form or document, but not this. */
@@ -43,10 +42,6 @@ export function firstOf(elements, count, isWanted = isShown) {
 
 /** The first elements: all of a kit's page, and the top of a large one. Each touch of one costs. */
 export const topOf = (root) => firstOf(findTags(root, '*'), TOP_ELEMENTS, () => true);
-
-export const squeeze = (text) => text.replace(/\s+/g, ' ').trim();
-
-export const tidy = (text) => squeeze(text.slice(0, LONGEST_READ)).slice(0, SUMMARY_LIMITS.label);
 
 export const joined = (parts) => [...new Set(parts.filter(Boolean).map(tidy))].join(' | ');
 

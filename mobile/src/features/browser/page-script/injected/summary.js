@@ -5,6 +5,7 @@ import {
   endpointsWrittenIn,
   linkTargetOf,
   LOGO_HINT,
+  squeeze,
   SUMMARY_LIMITS,
   wholeSummary,
 } from '@engine';
@@ -21,7 +22,6 @@ import {
   isShown,
   joined,
   matches,
-  squeeze,
   textOf,
   topOf,
 } from './dom';
@@ -32,7 +32,7 @@ import { shownTextIn, wholeTextOf } from './shown-text';
 
 const OTHER_BUTTONS =
   '[role="button"]:not(button), [type="submit"]:not(button), input[type="button"], a.btn';
-const DIALOGS = 'dialog[open], [role$="dialog"]';
+const DIALOGS = 'dialog[open], [role="dialog"], [role="alertdialog"]';
 const STYLED_LOGOS = '[class*="logo" i]:not(img), [id*="logo" i]:not(img)';
 const LONGEST_DIALOG = 1000;
 const MOST_IMAGES = 60;
