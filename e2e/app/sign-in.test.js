@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { button, check, see, seeVerdict, startSignedIn, tab, textsIn } from '../support/actions.js';
 import { startBackend } from '../support/backend.js';
+import { pressAndConfirm } from '../support/history.js';
 import { APP_URL, openPhone } from '../support/phone.js';
 import { signInThroughPage } from '../support/sign-in.js';
 
@@ -76,6 +77,24 @@ test('a refused token returns to Sign-in with the retry message, and is forgotte
 
   await see(page, 'Please sign in again');
   assert.equal(await page.evaluate(() => localStorage.getItem('session-token')), null);
+});
+
+test('a refusal is still explained after a restart, and a later sign-out is not', async (t) => {
+  const { page, account, backend } = await startSignedIn(t);
+  await account.call('DELETE', '/auth/session');
+  await page.reload();
+  await see(page, 'Please sign in again');
+  await page.reload();
+  await see(page, 'Please sign in again');
+
+  const readCode = () => backend.mails.at(-1).code;
+  await signInThroughPage(page, { email: account.user.email, readCode });
+  await tab(page, 'Settings').click();
+  await pressAndConfirm(page, 'Sign out');
+  await button(page, 'Sign in').waitFor();
+  await page.reload();
+  await button(page, 'Sign in').waitFor();
+  assert.equal(await page.getByText('Please sign in again').count(), 0);
 });
 
 test('with the server down, the session and a waiting check survive a restart', async (t) => {

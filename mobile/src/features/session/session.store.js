@@ -5,6 +5,8 @@ import { writeTogether } from '@/lib/database';
 import { forgetToken, readToken, saveToken } from '@/lib/token-storage';
 
 const USER_KEY = 'user';
+// A token can be refused while nobody is looking, so the next launch must be able to say why.
+const REFUSED_KEY = 'session-refused';
 
 /**
  * `wasRefused` is true after the server has turned the token down. `user` is the server's, plus
@@ -18,8 +20,13 @@ export const currentUserId = () => useSession.getState().user?.id;
 
 /** Needs no connection: a signed-in person keeps working offline. */
 export async function restoreSession() {
-  const [token, user] = await Promise.all([readToken(), AsyncStorage.getItem(USER_KEY)]);
+  const [token, user, refused] = await Promise.all([
+    readToken(),
+    AsyncStorage.getItem(USER_KEY),
+    AsyncStorage.getItem(REFUSED_KEY),
+  ]);
   if (token && user) useSession.setState({ token, user: JSON.parse(user) });
+  else useSession.setState({ wasRefused: refused === 'true' });
 }
 
 export async function beginSession({ token, user }) {
@@ -58,7 +65,12 @@ export async function endSession({ wasRefused = false } = {}) {
   const { user } = useSession.getState();
   useSession.setState({ token: null, user: null, wasRefused });
   const tidying = user ? [...endListeners].map((listener) => listener(user)) : [];
-  await Promise.all([forgetToken(), AsyncStorage.removeItem(USER_KEY), ...tidying]);
+  await Promise.all([
+    AsyncStorage.setItem(REFUSED_KEY, String(wasRefused)),
+    forgetToken(),
+    AsyncStorage.removeItem(USER_KEY),
+    ...tidying,
+  ]);
 }
 
 /** Asks for fresh data now, as a screen does that shows what other phones can change. */
