@@ -20,15 +20,17 @@ async function commitGroup(db, group) {
 
 /**
  * Runs `work(trx)` in a transaction and resolves once that is on disk. On SQLite, the work that
- * arrives in one turn of the event loop shares one commit; PostgreSQL groups commits itself.
- * `work` may run twice, so it must touch nothing but the database.
+ * arrives in one turn of the event loop, or while the disk is busy with the last commit, shares one
+ * commit; PostgreSQL groups commits itself. `work` may run twice, so it must touch nothing but the
+ * database.
  */
 export function commit(db, work) {
   if (!isSqlite(db)) return db.transaction().execute(work);
   if (!waitingByDatabase.has(db)) {
     const group = [];
     waitingByDatabase.set(db, group);
-    setImmediate(() => {
+    setImmediate(async () => {
+      await db.getExecutor().adapter.whenFlushed();
       waitingByDatabase.delete(db);
       commitGroup(db, group);
     });

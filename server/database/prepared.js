@@ -10,12 +10,7 @@ async function compile(build, db) {
   return build(db, new Proxy({}, { get: (_, name) => sql.val(new Slot(name)) })).compile();
 }
 
-/**
- * For the queries that every check runs: builds the SQL once, not at each call.
- * `build(db, slot)` writes `slot.userId` where a value goes, and the returned function takes a
- * database or a transaction with `{ userId }`, and resolves to the rows.
- */
-export function prepared(build) {
+function prepare(build, answerFrom) {
   const compiledByDialect = new WeakMap();
   return async (db, values) => {
     const executor = db.getExecutor();
@@ -26,8 +21,20 @@ export function prepared(build) {
     const filled = { sql, query, queryId, parameters };
     // On SQLite, Kysely's chain of promises costs about as much as the query.
     const result = adapter.runAtOnce?.(filled, db.isTransaction);
-    if (!result) return (await executor.executeQuery(filled)).rows;
+    if (!result) return answerFrom(await executor.executeQuery(filled));
     const [camelCase] = executor.plugins;
-    return result.rows.map((row) => camelCase.mapRow(row));
+    result.rows = result.rows.map((row) => camelCase.mapRow(row));
+    return answerFrom(result);
   };
 }
+
+/**
+ * For the queries that every check runs: builds the SQL once, not at each call.
+ * `build(db, slot)` writes `slot.userId` where a value goes, and the returned function takes a
+ * database or a transaction with `{ userId }`, and resolves to the rows.
+ */
+export const prepared = (build) => prepare(build, ({ rows }) => rows);
+
+/** Resolves instead to whether a row was written, which costs SQLite less than returning it. */
+export const preparedWrite = (build) =>
+  prepare(build, ({ numAffectedRows }) => numAffectedRows > 0);

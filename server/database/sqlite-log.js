@@ -22,14 +22,18 @@ export function createFlusher(databaseFile) {
     await file.datasync();
   }
 
+  const settled = () => running.catch(() => {});
+
   return {
     /** Resolves when all that was committed before the call is on disk. Callers share a flush. */
     flush() {
       next ??= running = running.then(sync, sync);
       return next;
     },
+    /** Resolves when the flushes asked for so far have ended, well or not. */
+    settled,
     async close() {
-      await running.catch(() => {});
+      await settled();
       await file?.close();
     },
   };

@@ -64,6 +64,7 @@ class TurnTakingDriver {
   }
 
   async acquireConnection() {
+    this.#endSharedRead();
     if (this.#isTaken) await new Promise((resolve) => this.#waiting.push(resolve));
     this.#isTaken = true;
     return this.#connection;
@@ -79,6 +80,8 @@ class TurnTakingDriver {
       this.#passTurn();
     }
   }
+
+  whenFlushed = () => this.#flusher?.settled();
 
   #passTurn() {
     this.#hasWritten = false;
@@ -102,15 +105,28 @@ class TurnTakingDriver {
   }
 
   /** Runs a query that need not wait: one in the caller's transaction, or a read between turns. */
-  runAtOnce(query, isInTransaction) {
+  runAtOnce = (query, isInTransaction) => {
     if (isInTransaction) return this.#run(query);
     if (this.#isTaken || !this.#database) return undefined;
     try {
-      return this.#statements.memo(query.sql).readonly ? this.#run(query) : undefined;
+      if (!this.#statements.memo(query.sql).readonly) return undefined;
+      this.#shareRead();
+      return this.#run(query);
     } catch (error) {
       if (isLocked(error)) return undefined;
       throw error;
     }
+  };
+
+  /** Taking the read lock costs more than most reads, so those that come in one burst share it. */
+  #shareRead() {
+    if (this.#database.inTransaction) return;
+    this.#statements.memo('begin').run();
+    process.nextTick(() => this.#endSharedRead());
+  }
+
+  #endSharedRead() {
+    if (!this.#isTaken && this.#database.inTransaction) this.#statements.memo('commit').run();
   }
 
   #run({ sql, parameters }) {
@@ -147,10 +163,10 @@ class TransactionalAdapter extends SqliteAdapter {
 
 export function sqliteDialect(dataDir, { lockWaitMs }) {
   const driver = new TurnTakingDriver(dataDir, lockWaitMs);
-  // The adapter is the one part of a dialect that Kysely hands back, so `prepared` finds it there.
-  const runAtOnce = (query, isInTransaction) => driver.runAtOnce(query, isInTransaction);
+  // For `prepared` and `commit`: the adapter is the one part of a dialect that Kysely hands back.
+  const { runAtOnce, whenFlushed } = driver;
   return Object.assign(new SqliteDialect({}), {
     createDriver: () => driver,
-    createAdapter: () => Object.assign(new TransactionalAdapter(), { runAtOnce }),
+    createAdapter: () => Object.assign(new TransactionalAdapter(), { runAtOnce, whenFlushed }),
   });
 }

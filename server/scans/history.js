@@ -1,5 +1,5 @@
 import { commit } from '../database/commit.js';
-import { prepared } from '../database/prepared.js';
+import { prepared, preparedWrite } from '../database/prepared.js';
 import { fromCursor, isAfter, nextChange, toCursor } from './changes.js';
 import { ERASED } from './deletion.js';
 import { CONTENT_COLUMNS, isTombstone, toScan } from './scan-rows.js';
@@ -13,12 +13,11 @@ const selectScan = prepared((db, slot) =>
   db.selectFrom('scans').selectAll().where('userId', '=', slot.userId).where('id', '=', slot.id),
 );
 
-const insertScan = prepared((db, slot) =>
+const insertScan = preparedWrite((db, slot) =>
   db
     .insertInto('scans')
     .values(Object.fromEntries(COLUMNS.map((column) => [column, slot[column]])))
-    .onConflict((conflict) => conflict.columns(['userId', 'id']).doNothing())
-    .returning('id'),
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doNothing()),
 );
 
 /** The row under this id, which may be a tombstone, or undefined. */
@@ -38,8 +37,8 @@ export function saveScanRow(db, scanRow, madeBy) {
     if (change === undefined) return undefined;
     const isCleared = isPast(clearedBefore) && madeBy < clearedBefore;
     const row = isCleared ? { ...scanRow, ...ERASED } : scanRow;
-    const inserted = await insertScan(trx, Object.assign(row, { change }));
-    return inserted.length > 0 ? row : findScanRow(trx, row);
+    const isNew = await insertScan(trx, Object.assign(row, { change }));
+    return isNew ? row : findScanRow(trx, row);
   });
 }
 
