@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '688e2262';
+export const RULES_VERSION = '1f52752f';

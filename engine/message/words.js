@@ -18,6 +18,9 @@ const FOREIGN_LETTERS = /[\u00c0-\u052f]+/g;
 const SPELT_OUT = /\b[a-z](?:[.*_-][a-z]){2,}\b/g;
 const TOKEN =
   /[a-z]+|[\u0900-\u0963\u0970-\u0dff]+|\d[\d,]*(?:\.\d+)?|#(?:mobile|phone|email)|[%₹£$€।\n]|[.!?](?= )/g;
+// People leave the currency off a round sum: "send 20000".
+const ROUND_SUM = /^[1-9][\d,]*000,?$/;
+const CURRENCY = /^(?:rs|inr|[₹£$€])$/;
 const ENDS_SENTENCE = new Set('.!?।\n');
 
 function markFor(written, at, text) {
@@ -50,12 +53,18 @@ export function wordsOf(prose) {
 
   const [words, sentences] = [[], []];
   let sentence = 0;
+  function add(word) {
+    words.push(word);
+    sentences.push(sentence);
+  }
   for (const token of text.match(TOKEN) ?? []) {
     if (ENDS_SENTENCE.has(token)) {
       sentence += 1;
+    } else if (token[0] >= '0' && token[0] <= '9') {
+      if (ROUND_SUM.test(token) && !CURRENCY.test(words[words.length - 1])) add('rs');
+      add(MARKS.number);
     } else {
-      words.push(token[0] >= '0' && token[0] <= '9' ? MARKS.number : token);
-      sentences.push(sentence);
+      add(token);
     }
   }
   return { words, sentences };

@@ -39,6 +39,9 @@ export const SCAMS = [
   ['investment-lure', 'Double your money in 30 days with crypto trading. Call 9123456780'],
   ['loan-lure', 'Loan of 5 lakh without CIBIL. Call 9123456780'],
   ['relative-in-need', 'Hi mum, this is my new number. Can you send money for the rent?'],
+  ['relative-in-need', 'Dad, I am on a friend’s number. Please send 18,000 before six'],
+  ['relative-in-need', 'Amma this is a temporary number, I need 7000 for the hostel'],
+  ['investment-lure', 'Invest 5000 and get 20000 in a week. WhatsApp 9123456780'],
 ];
 
 /** Their honest twins, which share their words. */
@@ -69,5 +72,8 @@ export const HONEST = [
   'Your parcel has arrived at the gate, call 9123456780',
   'This is Kalpit Motors, your car is ready. Please call 9123456780 today',
   'Mom this is my new number, save it',
+  'Mom this is my new number, send 2 photos from the wedding',
+  'Dad, please send 18,000 for the hostel',
+  'Dear customer, your plan has 3000 SMS and 2000 minutes left',
   'Install AnyDesk and I will fix your printer tonight',
 ];

@@ -132,9 +132,9 @@ export default {
     without document*, registration fee, advance fee, file charge*, pay processing, pay the processing,
     mudra, yojana, yojna, pradhan mantri`,
   relative:
-    'hi mum, hi mom, hi dad, hello mum, hello mom, hello dad, hey mum, hey mom, hey dad, mummy, papa',
-  newNumber:
-    'new number, lost my phone, broke my phone, phone is broken, phone broke, friends phone',
+    'mum, mom, dad, mummy, mommy, daddy, papa, amma, appa, grandma, grandpa',
+  newNumber: `new number, temporary number, friends number, lost my phone, broke my phone,
+    dropped my phone, phone is broken, phone broke, friends phone`,
   needsMoney: `send money, need money, transfer, send rs, send ₹, need rs, need ₹, send me rs, pay a bill,
     urgent payment, gpay, lend`,
 
