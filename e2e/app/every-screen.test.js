@@ -17,6 +17,9 @@ import { APP_URL } from '../support/phone.js';
 import { filmQrCode, pictureOfQrCode } from '../support/qr-code.js';
 import { screenFaults } from '../support/screen-faults.js';
 
+// With no hyphen, a line has nowhere to break in it.
+const LONG_NAME = 'customerverificationandsubscriptionsdepartment';
+
 async function relaunch(page, fragment = '') {
   await page.goto('about:blank');
   await page.goto(`${APP_URL}/${fragment}`);
@@ -47,7 +50,7 @@ async function* tour({ page, backend, account }, language) {
   const results = [
     ['safe', 'onlinesbi.sbi.bank.in', 'link'],
     ['unknown', 'ravi.kumar@gmail.com', 'email'],
-    ['risky', 'sbi-yono-kyc.example/login', 'link'],
+    ['risky', `${LONG_NAME}.sbi-yono-kyc.example/login`, 'link'],
   ];
   for (const [name, text, kind] of results) {
     if (name !== 'safe') await goBack(page, language);
@@ -81,15 +84,24 @@ async function* tour({ page, backend, account }, language) {
   yield 'scanner';
   const choosing = page.waitForEvent('filechooser');
   await button(page, texts.scanner.fromPicture).click();
-  await (await choosing).setFiles(await pictureOfQrCode('upi://pay?pa=desk@examplebank&am=7999'));
+  await (
+    await choosing
+  ).setFiles(await pictureOfQrCode(`upi://pay?pa=${LONG_NAME}@examplebank&am=7999`));
   await see(page, texts.scanner.noLink);
   yield 'payment-code';
 
-  await relaunch(page, `#share=${encodeURIComponent('Claim it: https://paytm-kyc.example/win')}`);
+  await relaunch(
+    page,
+    `#share=${encodeURIComponent(`Claim it: https://paytm${LONG_NAME}.example/win`)}`,
+  );
   await part(page, 'reason').waitFor();
   yield 'share';
+  backend.scanService.behave({ delayMs: 60_000 });
+  await relaunch(page, `#tap=${encodeURIComponent(`https://${LONG_NAME}.example/`)}`);
+  await see(page, texts.result.checking);
+  yield 'checking';
   backend.scanService.behave({ fails: true });
-  await relaunch(page, `#tap=${encodeURIComponent('https://paytm-kyc.example/login')}`);
+  await relaunch(page, `#tap=${encodeURIComponent(`https://paytm${LONG_NAME}.example/login`)}`);
   await see(page, texts.result.phoneWarning);
   yield 'intercept';
 

@@ -1,14 +1,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-// Runs in the page. An address may be cut short on purpose; the app's own words may not.
+// Runs in the page. An address may be cut short on purpose, but no text may leave the screen.
 function clippedTexts() {
   const isAddress = (text) => /\w[.@]\w/.test(text);
   return [...document.querySelectorAll('[dir=auto]')]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-    .filter((element) => element.textContent && !isAddress(element.textContent))
+    .filter((element) => element.textContent)
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
-      return left < -1 || right > innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
+      const isCutShort = element.scrollWidth > element.clientWidth + 1;
+      return left < -1 || right > innerWidth + 1 || (isCutShort && !isAddress(element.textContent));
     })
     .map((element) => `clipped: ${element.textContent}`);
 }
