@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '1f52752f';
+export const RULES_VERSION = '40b3a8e1';

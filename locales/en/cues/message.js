@@ -131,8 +131,7 @@ export default {
   noChecks: `no cibil, without cibil, low cibil, no credit check*, without any document*,
     without document*, registration fee, advance fee, file charge*, pay processing, pay the processing,
     mudra, yojana, yojna, pradhan mantri`,
-  relative:
-    'mum, mom, dad, mummy, mommy, daddy, papa, amma, appa, grandma, grandpa',
+  relative: 'mum, mom, dad, mummy, mommy, daddy, papa, amma, appa, grandma, grandpa',
   newNumber: `new number, temporary number, friends number, lost my phone, broke my phone,
     dropped my phone, phone is broken, phone broke, friends phone`,
   needsMoney: `send money, need money, transfer, send rs, send ₹, need rs, need ₹, send me rs, pay a bill,
