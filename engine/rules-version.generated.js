@@ -1,2 +1,2 @@
 // Made by npm run generate.
-export const RULES_VERSION = '40b3a8e1';
+export const RULES_VERSION = '12b7d670';

@@ -90,7 +90,7 @@ const TACTICS = [
     ],
   },
   { code: 'loan-lure', patterns: ['loan noChecks:14 -advert'] },
-  { code: 'relative-in-need', alone: ['newNumber relative needsMoney'] },
+  { code: 'relative-in-need', alone: ['newNumber relative needsMoney -someoneElses:2'] },
 ];
 
 /** Stands in for a tactic where only the word model objects. */

@@ -18,7 +18,8 @@ const FOREIGN_LETTERS = /[\u00c0-\u052f]+/g;
 const SPELT_OUT = /\b[a-z](?:[.*_-][a-z]){2,}\b/g;
 const TOKEN =
   /[a-z]+|[\u0900-\u0963\u0970-\u0dff]+|\d[\d,]*(?:\.\d+)?|#(?:mobile|phone|email)|[%₹£$€।\n]|[.!?](?= )/g;
-// People leave the currency off a round sum: "send 20000".
+// People leave the currency off a round sum. Cues say where it is money: "send 9000", not "9000 km".
+const SUM_MARK = '#sum';
 const ROUND_SUM = /^[1-9][\d,]*000,?$/;
 const CURRENCY = /^(?:rs|inr|[₹£$€])$/;
 const ENDS_SENTENCE = new Set('.!?।\n');
@@ -61,7 +62,7 @@ export function wordsOf(prose) {
     if (ENDS_SENTENCE.has(token)) {
       sentence += 1;
     } else if (token[0] >= '0' && token[0] <= '9') {
-      if (ROUND_SUM.test(token) && !CURRENCY.test(words[words.length - 1])) add('rs');
+      if (ROUND_SUM.test(token) && !CURRENCY.test(words[words.length - 1])) add(SUM_MARK);
       add(MARKS.number);
     } else {
       add(token);

@@ -10,7 +10,9 @@ test('every phrase is a cue that English has, and is found when it is written', 
     for (const [cue, list] of Object.entries(messageCues)) {
       assert.ok(cue in locales.en.messageCues, cue);
       for (const phrase of list.split(/,\s+/)) {
-        const { words } = wordsOf(phrase.replace(/#/g, '5').replace('*', ''));
+        const { words } = wordsOf(
+          phrase.replace('#sum', '5000').replace(/#/g, '5').replace('*', ''),
+        );
         assert.ok(findCues(words).has(cue), `${cue}: ${phrase}`);
       }
     }

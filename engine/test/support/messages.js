@@ -74,6 +74,8 @@ export const HONEST = [
   'Mom this is my new number, save it',
   'Mom this is my new number, send 2 photos from the wedding',
   'Dad, please send 18,000 for the hostel',
+  'Mom has a new number, gpay her for the tickets',
+  'Service due at 10000 km. Call 9123456780 to book',
   'Dear customer, your plan has 3000 SMS and 2000 minutes left',
   'Install AnyDesk and I will fix your printer tonight',
 ];

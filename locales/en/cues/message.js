@@ -125,7 +125,7 @@ export default {
     returns guaranteed, return guaranteed, assured profit*, sure profit*, sure shot, % profit*, % return*, ipo tips, stock tips,
     daily profit*, daily return*, double your, triple your, money double, no loss, zero risk,
     risk free, vip group, tips group, insider tip*, % accura*, guaranteed allotment`,
-  multiplies: 'and get rs, and get ₹, and earn, to get rs, get back',
+  multiplies: 'and get rs, and get ₹, and get #sum, and earn, to get rs, to get #sum, get back',
   regulated: 'fd, fixed deposit*, insurance, market risk*, p a, policy, pension plan',
   loan: 'loan*',
   noChecks: `no cibil, without cibil, low cibil, no credit check*, without any document*,
@@ -134,8 +134,9 @@ export default {
   relative: 'mum, mom, dad, mummy, mommy, daddy, papa, amma, appa, grandma, grandpa',
   newNumber: `new number, temporary number, friends number, lost my phone, broke my phone,
     dropped my phone, phone is broken, phone broke, friends phone`,
+  someoneElses: 'has a new, has new, his new, her new, their new',
   needsMoney: `send money, need money, transfer, send rs, send ₹, need rs, need ₹, send me rs, pay a bill,
-    urgent payment, gpay, lend`,
+    send #sum, need #sum, send me #sum, urgent payment, gpay, lend`,
 
   // Words beside which an everyday word, such as "apple" or "axis", is a brand
   brandNoun: `account*, acct, a c, bank*, id, customer*, user*, team, card, credit, debit, kyc, sim,
