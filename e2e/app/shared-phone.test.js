@@ -5,7 +5,7 @@ import { button, check, goBack, part, see, seeVerdict, tab } from '../support/ac
 import { startBackend } from '../support/backend.js';
 import { checkSite, pressAndConfirm, seeHistory, seeOnServer } from '../support/history.js';
 import { openPhone } from '../support/phone.js';
-import { signInThroughPage } from '../support/sign-in.js';
+import { signInThroughPage, signOut } from '../support/sign-in.js';
 
 const FIRST = 'first@example.com';
 const SECOND = 'second@example.com';
@@ -36,12 +36,6 @@ async function startUsedPhone(t) {
   const signIn = (email) =>
     signInThroughPage(page, { email, readCode: () => backend.mails.at(-1).code });
   return { backend, account, page, signIn };
-}
-
-async function signOut(page) {
-  await tab(page, 'Settings').click();
-  await pressAndConfirm(page, 'Sign out');
-  await button(page, 'Sign in').waitFor();
 }
 
 async function seeNothingOfTheFirstUser({ backend, page }) {

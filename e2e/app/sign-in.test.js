@@ -3,9 +3,8 @@ import { test } from 'node:test';
 
 import { button, check, see, seeVerdict, startSignedIn, tab, textsIn } from '../support/actions.js';
 import { startBackend } from '../support/backend.js';
-import { pressAndConfirm } from '../support/history.js';
 import { APP_URL, openPhone } from '../support/phone.js';
-import { signInThroughPage } from '../support/sign-in.js';
+import { signInThroughPage, signOut } from '../support/sign-in.js';
 
 async function startSignedOut(t, options) {
   const backend = await startBackend(t);
@@ -89,9 +88,7 @@ test('a refusal is still explained after a restart, and a later sign-out is not'
 
   const readCode = () => backend.mails.at(-1).code;
   await signInThroughPage(page, { email: account.user.email, readCode });
-  await tab(page, 'Settings').click();
-  await pressAndConfirm(page, 'Sign out');
-  await button(page, 'Sign in').waitFor();
+  await signOut(page);
   await page.reload();
   await button(page, 'Sign in').waitFor();
   assert.equal(await page.getByText('Please sign in again').count(), 0);

@@ -1,4 +1,5 @@
 import { button, tab, textsIn } from './actions.js';
+import { pressAndConfirm } from './history.js';
 
 /** Taps Sign in and fills the server's own page. `readCode` gives the code that was sent. */
 export async function signInThroughPage(page, { email, readCode, language = 'en' }) {
@@ -14,4 +15,10 @@ export async function signInThroughPage(page, { email, readCode, language = 'en'
   await codeField.fill(await readCode());
   await popup.keyboard.press('Enter');
   await tab(page.isClosed() ? popup : page, texts.tabs.check).waitFor();
+}
+
+export async function signOut(page) {
+  await tab(page, 'Settings').click();
+  await pressAndConfirm(page, 'Sign out');
+  await button(page, 'Sign in').waitFor();
 }

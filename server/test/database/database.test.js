@@ -17,13 +17,13 @@ import { eventually } from '../support/eventually.js';
 const emailsIn = async (db) =>
   (await db.selectFrom('users').select('email').orderBy('email').execute()).map((it) => it.email);
 
-describeOnBothDatabases('the database', (newLocation) => {
-  async function open(t, location) {
-    const db = await openDatabase(location ?? (await newLocation()));
-    t.after(() => db.destroy());
-    return db;
-  }
+async function open(t, location) {
+  const db = await openDatabase(location);
+  t.after(() => db.destroy());
+  return db;
+}
 
+describeOnBothDatabases('the database', (newLocation) => {
   it('is migrated once when several processes start on it together', async (t) => {
     const location = await newLocation();
     const emails = ['a@example.com', 'b@example.com', 'c@example.com'];
@@ -45,7 +45,7 @@ describeOnBothDatabases('the database', (newLocation) => {
   });
 
   it('undoes only the faulty work among commits that arrive together', async (t) => {
-    const db = await open(t);
+    const db = await open(t, await newLocation());
     const add = (email) =>
       commit(db, async (trx) => {
         await findOrCreateUser(trx, { email, language: 'en' });
@@ -61,12 +61,6 @@ describeOnBothDatabases('the database', (newLocation) => {
   });
 });
 
-async function openSqlite(t, dataDir = scratchFolder()) {
-  const db = await openDatabase({ dataDir });
-  t.after(() => db.destroy());
-  return db;
-}
-
 async function replaceDiskWait(t, wait) {
   const file = await openFile(import.meta.filename);
   await file.close();
@@ -74,7 +68,7 @@ async function replaceDiskWait(t, wait) {
 }
 
 test('no write to SQLite succeeds unless the disk has taken it', async (t) => {
-  const db = await openSqlite(t);
+  const db = await open(t, { dataDir: scratchFolder() });
   const failure = Object.assign(new Error('The disk failed'), { code: 'EIO' });
   await replaceDiskWait(t, () => Promise.reject(failure));
 
@@ -85,7 +79,7 @@ test('no write to SQLite succeeds unless the disk has taken it', async (t) => {
 });
 
 test('work that arrives while the disk is busy shares the next commit', async (t) => {
-  const db = await openSqlite(t);
+  const db = await open(t, { dataDir: scratchFolder() });
   let freeDisk;
   const busy = new Promise((resolve) => (freeDisk = resolve));
   const diskWaits = await replaceDiskWait(t, () => busy);
@@ -104,7 +98,7 @@ test('work that arrives while the disk is busy shares the next commit', async (t
 
 test('reads that share SQLite’s lock hold up no write, and miss none afterwards', async (t) => {
   const dataDir = scratchFolder();
-  const db = await openSqlite(t, dataDir);
+  const db = await open(t, { dataDir });
   const other = new Database(sqliteFile(dataDir), { timeout: 0 });
   t.after(() => other.close());
   const readUsers = prepared((from) => from.selectFrom('users').select('email'));
@@ -121,7 +115,7 @@ test('reads that share SQLite’s lock hold up no write, and miss none afterward
 });
 
 test('SQLite’s log is copied into its file in the background, and starts afresh', async (t) => {
-  const db = await openSqlite(t);
+  const db = await open(t, { dataDir: scratchFolder() });
   const write = (bytes) => sql`insert into trial_writes values (zeroblob(${bytes}))`.execute(db);
   const log = async () => (await sql`pragma wal_checkpoint(noop)`.execute(db)).rows[0];
   await write(17e6);
